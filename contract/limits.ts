@@ -1,0 +1,23 @@
+/** Limits of the core. A module states its own beside its routes. */
+export const limits = {
+  uploadBytes: 10 * 1024 * 1024,
+  imagePixels: 64_000_000,
+  jsonBytes: 1024 * 1024,
+  jsonDepth: 16,
+  socketFrameBytes: 256 * 1024,
+  pageSize: 200,
+  nameLength: 120,
+  fileNameLength: 255,
+  searchLength: 200,
+  peoplePerRequest: 20_000,
+  groupsPerAudience: 200,
+  passwordMinLength: 10,
+  passwordMaxLength: 200,
+  signInFailures: 5,
+  lockMinutes: 15,
+  issuedPasswordDays: 30,
+  idleSessionDays: 90,
+  requestsPerMinute: 6_000,
+  signInsPerMinute: 3_000,
+  eventsPerSecond: 2_000,
+} as const;
