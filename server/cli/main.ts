@@ -1,0 +1,23 @@
+import { Command } from 'commander';
+import { Refusal } from '@contract/kit/refusal';
+import { OperatorError } from '@server/platform/operator-error';
+import packageJson from '../../package.json';
+import { companyCreate } from './company-create';
+import { serve } from './serve';
+import { userResetPassword } from './user-reset-password';
+
+const program = new Command(packageJson.name)
+  .description(packageJson.description)
+  .version(packageJson.version)
+  .addCommand(serve)
+  .addCommand(new Command('company').description('manage companies').addCommand(companyCreate))
+  .addCommand(new Command('user').description('manage accounts').addCommand(userResetPassword));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const explainsItself =
+    error instanceof OperatorError || error instanceof Refusal || (error instanceof Error && 'syscall' in error);
+  console.error(explainsItself ? error.message : error);
+  process.exitCode = 1;
+}

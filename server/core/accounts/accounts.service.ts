@@ -1,0 +1,119 @@
+import type { accountRoutes, Me } from '@contract/core/accounts';
+import type { IssuedLogin } from '@contract/core/people';
+import { refuse } from '@contract/core/refusals';
+import type { BodyOf, ResponseOf } from '@contract/kit/route';
+import { limits } from '@contract/limits';
+import { days, timestamp } from '@server/platform/clock';
+import { recordAction, type Actor } from '../audit/audit';
+import { found } from '../caller';
+import { getCompany } from '../companies/companies.queries';
+import { transact, type Context } from '../context';
+import { listModuleSettings } from '../modules/modules.queries';
+import { notify } from '../notifications/notify';
+import { getUser } from '../people/people.queries';
+import { countAttempt, liftLock, lockKey } from './lock';
+import { hashPassword, issuePassword, verifyPassword } from './passwords';
+import { revokeSessions, startSession, type Session } from './sessions';
+
+type SignIn = typeof accountRoutes.signIn;
+
+const selectCredentials = (ctx: Context) =>
+  ctx.db
+    .selectFrom('users')
+    .select(['users.id', 'users.companyId', 'users.passwordHash', 'users.passwordIssuedAt'])
+    .where('users.status', '=', 'active');
+
+export async function signIn(
+  ctx: Context,
+  { companyCode, username, password }: BodyOf<SignIn>,
+): Promise<ResponseOf<SignIn>> {
+  const account = await selectCredentials(ctx)
+    .innerJoin('companies', 'companies.id', 'users.companyId')
+    .where('companies.code', '=', companyCode)
+    .where('users.username', '=', username)
+    .executeTakeFirst();
+  const isRight = await verifyPassword(account?.passwordHash, password);
+  await countAttempt(ctx, lockKey(companyCode, username), isRight);
+  if (!account || !isRight) throw refuse('wrong-credentials');
+
+  const issuedAt = account.passwordIssuedAt;
+  if (issuedAt && issuedAt < timestamp(ctx.clock, -days(limits.issuedPasswordDays))) throw refuse('password-expired');
+
+  return transact(ctx, async (ctx) => {
+    // A reset or a deactivation while the password was being checked must not leave a session behind.
+    const unchanged = selectCredentials(ctx)
+      .where('id', '=', account.id)
+      .where('passwordHash', '=', account.passwordHash);
+    if (!(await unchanged.forShare().executeTakeFirst())) throw refuse('wrong-credentials');
+    const user = await getUser(ctx, account.companyId, account.id);
+    return { token: await startSession(ctx, user), user, mustChangePassword: issuedAt !== null };
+  });
+}
+
+export async function changePassword(
+  ctx: Context,
+  session: Session,
+  { currentPassword, newPassword }: BodyOf<typeof accountRoutes.changePassword>,
+): Promise<void> {
+  const { id } = session.caller;
+  const account = found(await selectCredentials(ctx).where('id', '=', id).executeTakeFirst());
+  const isRight = await verifyPassword(account.passwordHash, currentPassword);
+  // Its own counter: someone else's guessing at sign-in leaves a signed-in device alone.
+  await countAttempt(ctx, lockKey(id), isRight);
+  if (!isRight) throw refuse('wrong-current-password').onField('currentPassword');
+  if (newPassword === currentPassword) throw refuse('password-unchanged').onField('newPassword');
+
+  const passwordHash = await hashPassword(newPassword);
+  await transact(ctx, async (ctx) => {
+    const changed = await ctx.db
+      .updateTable('users')
+      .set({ passwordHash, passwordIssuedAt: null })
+      .where('id', '=', id)
+      .where('passwordHash', '=', account.passwordHash)
+      .returning('id')
+      .executeTakeFirst();
+    if (!changed) throw refuse('wrong-current-password').onField('currentPassword');
+    await revokeSessions(ctx, id, { except: session.id });
+  });
+}
+
+export async function resetPassword(ctx: Context, actor: Actor, userId: string): Promise<IssuedLogin> {
+  const { companyId } = actor;
+  const { password, passwordHash } = await issuePassword();
+  return transact(ctx, async (ctx) => {
+    const user = await getUser(ctx, companyId, userId);
+    const company = await getCompany(ctx, companyId);
+    await ctx.db
+      .updateTable('users')
+      .set({ passwordHash, passwordIssuedAt: timestamp(ctx.clock) })
+      .where('id', '=', userId)
+      .execute();
+    await liftLock(ctx, lockKey(company.code, user.username));
+    await liftLock(ctx, lockKey(userId));
+    await revokeSessions(ctx, userId);
+    // Whoever holds the new password could sign in as this person, so the person is told.
+    await recordAction(ctx, actor, 'user.password-reset', user.displayName);
+    await notify(ctx, companyId, [userId], {
+      module: null,
+      kind: 'password-reset',
+      params: { by: actor.displayName ?? '' },
+    });
+    return { user, password };
+  });
+}
+
+export async function describeMe(ctx: Context, { caller, dataEpoch }: Session): Promise<Me> {
+  const [user, company, settings] = await Promise.all([
+    getUser(ctx, caller.companyId, caller.id),
+    getCompany(ctx, caller.companyId),
+    listModuleSettings(ctx, caller.companyId),
+  ]);
+  const visible = settings.filter(({ id }) => caller.isAdmin || caller.modules.includes(id));
+  return {
+    user,
+    company,
+    modules: caller.modules,
+    moduleViews: Object.fromEntries(visible.map((view) => [view.id, view])),
+    dataEpoch,
+  };
+}

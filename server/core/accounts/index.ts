@@ -1,0 +1,21 @@
+import { accountRoutes } from '@contract/core/accounts';
+import { minutes } from '@server/platform/clock';
+import type { Part } from '../part';
+import { handle } from '../route-handler';
+import { changePassword, describeMe, signIn } from './accounts.service';
+import { forgetOldFailures } from './lock';
+import { revokeSessions } from './sessions';
+
+export const accounts: Part = {
+  id: null,
+  routes: [
+    handle(accountRoutes.signIn, ({ ctx, body }) => signIn(ctx, body)),
+    handle(accountRoutes.changePassword, ({ ctx, session, body }) => changePassword(ctx, session, body)),
+    handle(accountRoutes.signOut, ({ ctx, caller, session }) => revokeSessions(ctx, caller.id, { only: session.id })),
+    handle(accountRoutes.signOutOthers, ({ ctx, caller, session }) =>
+      revokeSessions(ctx, caller.id, { except: session.id }),
+    ),
+    handle(accountRoutes.me, ({ ctx, session }) => describeMe(ctx, session)),
+  ],
+  chores: [{ name: 'forget-password-failures', everyMs: minutes(60), run: forgetOldFailures }],
+};

@@ -1,0 +1,70 @@
+import { createHash } from 'node:crypto';
+import { sql } from 'kysely';
+import { refuse } from '@contract/core/refusals';
+import { limits } from '@contract/limits';
+import { days, minutes, timestamp } from '@server/platform/clock';
+import type { Context } from '../context';
+
+declare module '@server/platform/database/tables' {
+  interface Tables {
+    passwordFailures: { key: string; failures: number; failedAt: string };
+  }
+}
+
+// Hashed, because people type their password into the wrong field.
+export const lockKey = (...names: string[]): string => createHash('sha256').update(JSON.stringify(names)).digest('hex');
+
+const refuseLocked = () => refuse('account-locked', { minutes: limits.lockMinutes });
+
+const isLocked = (ctx: Context) =>
+  sql<boolean>`(password_failures.failures >= ${limits.signInFailures} and password_failures.failed_at > ${timestamp(ctx.clock, -minutes(limits.lockMinutes))})`;
+
+/**
+ * Counts an attempt after its password was checked, and throws while the key is locked. Attempts made
+ * at once are counted in turn, so past the fifth failure even a right guess learns nothing.
+ */
+export async function countAttempt(ctx: Context, key: string, succeeded: boolean): Promise<void> {
+  if (succeeded) {
+    await ctx.db
+      .deleteFrom('passwordFailures')
+      .where('key', '=', key)
+      .where((eb) => eb.not(isLocked(ctx)))
+      .execute();
+    if (
+      await ctx.db
+        .selectFrom('passwordFailures')
+        .select('key')
+        .where('key', '=', key)
+        .where(isLocked(ctx))
+        .executeTakeFirst()
+    )
+      throw refuseLocked();
+    return;
+  }
+
+  const failedAt = timestamp(ctx.clock);
+  const counted = await ctx.db
+    .insertInto('passwordFailures')
+    .values({ key, failures: 1, failedAt })
+    .onConflict((conflict) =>
+      conflict
+        .column('key')
+        // The remainder starts a fresh count after a lock has run out.
+        .doUpdateSet({ failures: sql`password_failures.failures % ${limits.signInFailures} + 1`, failedAt })
+        .where((eb) => eb.not(isLocked(ctx))),
+    )
+    .returning('failures')
+    .executeTakeFirst();
+  if (!counted || counted.failures >= limits.signInFailures) throw refuseLocked();
+}
+
+export async function liftLock(ctx: Context, key: string): Promise<void> {
+  await ctx.db.deleteFrom('passwordFailures').where('key', '=', key).execute();
+}
+
+export async function forgetOldFailures(ctx: Context): Promise<void> {
+  await ctx.db
+    .deleteFrom('passwordFailures')
+    .where('failedAt', '<', timestamp(ctx.clock, -days(1)))
+    .execute();
+}

@@ -1,0 +1,97 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { Generated } from 'kysely';
+import { refuse } from '@contract/core/refusals';
+import { limits } from '@contract/limits';
+import { days, timestamp } from '@server/platform/clock';
+import { signals } from '../announce';
+import { callerColumns, type Caller } from '../caller';
+import type { Context } from '../context';
+
+declare module '@server/platform/database/tables' {
+  interface Tables {
+    sessions: {
+      id: Generated<string>;
+      companyId: string;
+      userId: string;
+      tokenHash: string;
+      usedAt: string;
+      revoked: Generated<boolean>;
+    };
+  }
+}
+
+export interface Session {
+  id: string;
+  caller: Caller;
+  mustChangePassword: boolean;
+  dataEpoch: string;
+}
+
+const hashToken = (token: string): string => createHash('sha256').update(token).digest('hex');
+
+export async function startSession(ctx: Context, user: Pick<Caller, 'id' | 'companyId'>): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await ctx.db
+    .insertInto('sessions')
+    .values({ companyId: user.companyId, userId: user.id, tokenHash: hashToken(token), usedAt: timestamp(ctx.clock) })
+    .execute();
+  return token;
+}
+
+/** Read afresh for every request, so that a change on one node holds on all of them at once. */
+export async function authenticate(ctx: Context, token: unknown): Promise<Session> {
+  if (typeof token !== 'string') throw refuse('no-session');
+  const row = await ctx.db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select([
+      ...callerColumns,
+      'users.passwordIssuedAt',
+      'sessions.id as sessionId',
+      'sessions.usedAt',
+      'sessions.revoked',
+    ])
+    .select((eb) => eb.selectFrom('installation').select('dataEpoch').$asScalar().as('dataEpoch'))
+    .where('sessions.tokenHash', '=', hashToken(token))
+    .executeTakeFirst();
+  if (!row) throw refuse('no-session');
+
+  const { sessionId, usedAt, revoked, passwordIssuedAt, dataEpoch, ...caller } = row;
+  if (revoked) throw refuse('session-revoked');
+  if (usedAt < timestamp(ctx.clock, -days(limits.idleSessionDays))) throw refuse('session-expired');
+  if (usedAt < timestamp(ctx.clock, -days(1))) {
+    await ctx.db
+      .updateTable('sessions')
+      .set({ usedAt: timestamp(ctx.clock) })
+      .where('id', '=', sessionId)
+      .execute();
+  }
+  return { id: sessionId, caller, mustChangePassword: passwordIssuedAt !== null, dataEpoch };
+}
+
+export function requireOwnPassword(session: Session): void {
+  if (session.mustChangePassword) throw refuse('password-change-required');
+}
+
+/** Cuts a person's sessions and their sockets. The rows stay, so that a phone learns of it weeks later. */
+export async function revokeSessions(
+  ctx: Context,
+  userId: string,
+  { only, except }: { only?: string; except?: string } = {},
+): Promise<void> {
+  const revoked = await ctx.db
+    .updateTable('sessions')
+    .set({ revoked: true })
+    .where('userId', '=', userId)
+    .where('revoked', '=', false)
+    .$if(only !== undefined, (query) => query.where('id', '=', only!))
+    .$if(except !== undefined, (query) => query.where('id', '!=', except!))
+    .returning('id')
+    .execute();
+  ctx.afterCommit(() =>
+    ctx.realtime.signal(
+      signals.sessionsRevoked,
+      revoked.map(({ id }) => id),
+    ),
+  );
+}

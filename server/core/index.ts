@@ -1,0 +1,24 @@
+import { accounts } from './accounts';
+import { audit } from './audit';
+import { companies } from './companies';
+import { groups } from './groups';
+import { health } from './health';
+import { media } from './media';
+import { moduleSwitches } from './modules';
+import { notifications } from './notifications';
+import type { Part } from './part';
+import { people } from './people';
+import { search } from './search';
+
+export const coreParts: Part[] = [
+  health,
+  accounts,
+  companies,
+  people,
+  groups,
+  moduleSwitches,
+  media,
+  notifications,
+  search,
+  audit,
+];

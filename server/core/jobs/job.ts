@@ -1,0 +1,52 @@
+import type { Generated } from 'kysely';
+import type { ModuleId } from '@contract/module-ids';
+import { timestamp } from '@server/platform/clock';
+import type { Json } from '@server/platform/database/tables';
+import type { Context } from '../context';
+
+declare module '@server/platform/database/tables' {
+  interface Tables {
+    jobs: {
+      id: Generated<string>;
+      companyId: string;
+      module: ModuleId | null;
+      kind: string;
+      payload: Json<unknown>;
+      runAt: string;
+      attempts: Generated<number>;
+    };
+  }
+}
+
+/**
+ * Stored work that one node claims. It is tried again after a failure or a crash, so `run` must be safe to
+ * repeat. It waits while its `module` is off for the company.
+ */
+export interface Job<Payload = never> {
+  module: ModuleId | null;
+  kind: string;
+  run(ctx: Context, companyId: string, payload: Payload): Promise<void>;
+}
+
+/** Upkeep that every node does now and then, so `run` must be safe to run twice at once. */
+export interface Chore {
+  name: string;
+  everyMs: number;
+  run(ctx: Context): Promise<void>;
+}
+
+export const defineJob = <Payload>(job: Job<Payload>): Job<Payload> => job;
+
+/** Stores a job, in the open transaction if there is one, to run at `runAt` or as soon as possible. */
+export async function enqueue<Payload>(
+  ctx: Context,
+  { module, kind }: Job<Payload>,
+  companyId: string,
+  payload: Payload,
+  runAt = timestamp(ctx.clock),
+): Promise<void> {
+  await ctx.db
+    .insertInto('jobs')
+    .values({ companyId, module, kind, payload: JSON.stringify(payload), runAt })
+    .execute();
+}

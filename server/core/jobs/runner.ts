@@ -1,0 +1,72 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { minutes, timestamp } from '@server/platform/clock';
+import type { Context } from '../context';
+import type { Chore } from './job';
+
+const pollMs = 500;
+const leaseMs = minutes(2);
+const longestRetryMs = minutes(60);
+
+/** Claiming moves `run_at` past the lease, so a job whose node dies simply becomes due again. */
+function claimJob(ctx: Context) {
+  const due = sql<string>`(
+    select id from jobs
+    where run_at <= ${timestamp(ctx.clock)}
+      and (module is null or exists (select from company_modules m where m.company_id = jobs.company_id and m.module_id = jobs.module and m.enabled))
+    order by run_at limit 1 for update skip locked)`;
+  return ctx.db
+    .updateTable('jobs')
+    .set((eb) => ({ runAt: timestamp(ctx.clock, leaseMs), attempts: eb('attempts', '+', 1) }))
+    .where('id', '=', due)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Runs one due job. Returns whether there was one. */
+export async function runNextJob(ctx: Context): Promise<boolean> {
+  const claimed = await claimJob(ctx);
+  if (!claimed) return false;
+  const { id, kind, companyId, payload, attempts } = claimed;
+  try {
+    const job = ctx.parts.flatMap((part) => part.jobs ?? []).find((candidate) => candidate.kind === kind);
+    if (!job) throw new Error('No part declares this kind of job');
+    await job.run(ctx, companyId, payload as never);
+    await ctx.db.deleteFrom('jobs').where('id', '=', id).execute();
+  } catch (err) {
+    ctx.log.error({ err, kind, attempts }, 'job failed');
+    const runAt = timestamp(ctx.clock, Math.min(longestRetryMs, 1000 * 2 ** attempts));
+    await ctx.db.updateTable('jobs').set({ runAt }).where('id', '=', id).execute();
+  }
+  return true;
+}
+
+export const choresOf = (ctx: Context): Chore[] => ctx.parts.flatMap((part) => part.chores ?? []);
+
+/** Runs jobs and chores until the returned function is called, which waits for those under way. */
+export function startBackgroundWork(ctx: Context): () => Promise<void> {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+
+  async function repeat({ name, everyMs, run }: Chore): Promise<void> {
+    while (!signal.aborted) {
+      await run(ctx).catch((err: unknown) => ctx.log.error({ err, name }, 'chore failed'));
+      await sleep(everyMs, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  const dueJobs: Chore = {
+    name: 'jobs',
+    everyMs: pollMs,
+    async run() {
+      while (!signal.aborted && (await runNextJob(ctx)));
+    },
+  };
+
+  // Two loops for jobs, so that one slow job does not hold up a scheduled one.
+  const loops = [dueJobs, dueJobs, ...choresOf(ctx)].map(repeat);
+  return async () => {
+    stopping.abort();
+    await Promise.all(loops);
+  };
+}

@@ -1,0 +1,66 @@
+import { isDeepStrictEqual } from 'node:util';
+import { sql } from 'kysely';
+import { refuse } from '@contract/core/refusals';
+import { isAnyOf } from '@server/platform/database/conditions';
+import { announceAccess } from '../announce';
+import { callerColumns } from '../caller';
+import { lockCompany } from '../companies/companies.queries';
+import { transact, type Context } from '../context';
+import type { PersonChange, PersonState } from '../part';
+import { selectActivePeople, selectPeople } from './people.queries';
+
+type Scope = readonly string[] | 'everyone';
+
+const inScope = (scope: Scope) => (scope === 'everyone' ? sql<boolean>`true` : isAnyOf('users.id', scope));
+
+const readStates = (ctx: Context, companyId: string, scope: Scope): Promise<PersonState[]> =>
+  selectPeople(ctx, companyId)
+    .select([...callerColumns, 'status'])
+    .where(inScope(scope))
+    .execute();
+
+/** The one place that decides which modules a person has. */
+async function deriveModules(ctx: Context, companyId: string, scope: Scope): Promise<void> {
+  const granted = sql`array(
+    select m.module_id from company_modules m
+    where m.company_id = users.company_id and m.enabled and users.status = 'active'
+      and (m.target_group_ids = '{}' or m.target_group_ids && users.group_ids)
+    order by m.position)`;
+  await sql`update users set modules = ${granted} where company_id = ${companyId} and ${inScope(scope)} and modules <> ${granted}`.execute(
+    ctx.db,
+  );
+}
+
+/**
+ * Wraps every write to people's status, name, groups or rights, or to a company's modules. It derives their
+ * modules anew, lets every part react in the same transaction, and then tells their open devices.
+ */
+export function changePeople<Result>(
+  ctx: Context,
+  companyId: string,
+  scope: Scope,
+  write: (ctx: Context) => Promise<Result>,
+): Promise<Result> {
+  return transact(ctx, async (ctx) => {
+    await lockCompany(ctx, companyId);
+    const before = new Map((await readStates(ctx, companyId, scope)).map((state) => [state.id, state]));
+    const result = await write(ctx);
+    await deriveModules(ctx, companyId, scope);
+
+    const anAdmin = await selectActivePeople(ctx, companyId, null)
+      .select('id')
+      .where('isAdmin', '=', true)
+      .limit(1)
+      .executeTakeFirst();
+    if (!anAdmin) throw refuse('last-admin');
+
+    const changes: PersonChange[] = (await readStates(ctx, companyId, scope))
+      .map((after) => ({ before: before.get(after.id) ?? null, after }))
+      .filter((change) => !isDeepStrictEqual(change.before, change.after));
+    if (changes.length > 0) {
+      announceAccess(ctx, { callers: changes.filter((change) => change.before).map((change) => change.after) });
+      for (const part of ctx.parts) await part.onPeopleChanged?.(ctx, companyId, changes);
+    }
+    return result;
+  });
+}

@@ -1,0 +1,114 @@
+import { sql, type Generated, type Selectable, type SqlBool } from 'kysely';
+import { mediaRoutes } from '@contract/core/media';
+import type { Person, User } from '@contract/core/people';
+import { refuse } from '@contract/core/refusals';
+import { pathOf } from '@contract/kit/route';
+import type { ModuleId } from '@contract/module-ids';
+import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
+import { found } from '../caller';
+import type { Context } from '../context';
+
+interface UsersTable {
+  id: Generated<string>;
+  companyId: string;
+  username: string;
+  displayName: string;
+  department: Generated<string>;
+  role: Generated<string>;
+  location: Generated<string>;
+  workPhone: string | null;
+  photoKey: string | null;
+  language: string;
+  isAdmin: Generated<boolean>;
+  isApprover: Generated<boolean>;
+  status: Generated<User['status']>;
+  groupIds: Generated<string[]>;
+  modules: Generated<ModuleId[]>;
+  searchText: string;
+  passwordHash: string;
+  passwordIssuedAt: string | null;
+}
+
+declare module '@server/platform/database/tables' {
+  interface Tables {
+    users: UsersTable;
+  }
+}
+
+export const personColumns = [
+  'users.id',
+  'users.displayName',
+  'users.department',
+  'users.role',
+  'users.photoKey',
+  'users.status',
+] as const;
+
+export const userColumns = [
+  ...personColumns,
+  'users.companyId',
+  'users.username',
+  'users.workPhone',
+  'users.location',
+  'users.language',
+  'users.isAdmin',
+  'users.isApprover',
+  'users.groupIds',
+] as const;
+
+/** For `paginate`. */
+export const byName = { by: ['users.displayName', 'users.id'], direction: 'asc' as const };
+
+export function toUser(row: Pick<Selectable<UsersTable>, Exclude<keyof User, 'photoUrl'>>): User {
+  return { ...row, photoUrl: row.photoKey && pathOf(mediaRoutes.read, { key: row.photoKey }) };
+}
+
+export const selectPeople = (ctx: Context, companyId: string) =>
+  ctx.db.selectFrom('users').where('users.companyId', '=', companyId);
+
+/** The people who can be reached through a module, or with `null`, everyone who is active. */
+export function selectActivePeople(ctx: Context, companyId: string, module: ModuleId | null) {
+  const active = selectPeople(ctx, companyId).where('users.status', '=', 'active');
+  return module ? active.where(sql<SqlBool>`${module} = any(users.modules)`) : active;
+}
+
+export async function getUser(ctx: Context, companyId: string, userId: string): Promise<User> {
+  return toUser(
+    found(await selectPeople(ctx, companyId).select(userColumns).where('id', '=', userId).executeTakeFirst()),
+  );
+}
+
+/** Leavers included, so that old records keep their names. */
+export function lookUpPeople(ctx: Context, companyId: string, ids: readonly string[]): Promise<Person[]> {
+  return selectPeople(ctx, companyId).select(personColumns).where(isAnyOf('id', ids)).execute();
+}
+
+/** Everyone in an audience who has the module: those to notify or to announce a change to. */
+export async function audienceIds(
+  ctx: Context,
+  companyId: string,
+  module: ModuleId | null,
+  targetGroupIds: readonly string[],
+): Promise<string[]> {
+  const rows = await selectActivePeople(ctx, companyId, module)
+    .select('id')
+    .$if(targetGroupIds.length > 0, (query) => query.where('groupIds', '&&', uuidArray(targetGroupIds)))
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** Refuses unless all of these people can be written to, sent a card or invited through the module. */
+export async function requireReachable(
+  ctx: Context,
+  companyId: string,
+  module: ModuleId,
+  ids: readonly string[],
+): Promise<void> {
+  const people = await selectPeople(ctx, companyId)
+    .select(['displayName', 'modules'])
+    .where(isAnyOf('id', ids))
+    .execute();
+  if (people.length < new Set(ids).size) throw refuse('not-found');
+  const unreachable = people.find(({ modules }) => !modules.includes(module));
+  if (unreachable) throw refuse('person-unreachable', { name: unreachable.displayName });
+}

@@ -1,0 +1,3 @@
+import type { ServerModule } from '@server/core/part';
+
+export const chat: ServerModule = { id: 'chat', routes: [] };

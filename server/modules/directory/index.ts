@@ -1,0 +1,3 @@
+import type { ServerModule } from '@server/core/part';
+
+export const directory: ServerModule = { id: 'directory', routes: [] };

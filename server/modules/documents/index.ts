@@ -1,0 +1,3 @@
+import type { ServerModule } from '@server/core/part';
+
+export const documents: ServerModule = { id: 'documents', routes: [] };

@@ -1,0 +1,3 @@
+import type { ServerModule } from '@server/core/part';
+
+export const news: ServerModule = { id: 'news', routes: [] };

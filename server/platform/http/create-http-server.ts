@@ -1,0 +1,93 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { refuseLargeFile } from '@contract/core/media';
+import { refuse } from '@contract/core/refusals';
+import { Refusal } from '@contract/kit/refusal';
+import { apiPrefix } from '@contract/kit/route';
+import { parseInput } from '@contract/kit/validation';
+import { limits } from '@contract/limits';
+import packageJson from '../../../package.json';
+import type { Log } from '../log';
+import { refusalOfError } from '../refusal-of-error';
+import { serveWebApp } from './web-app';
+
+const contentSecurityPolicy = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'self'"],
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+    workerSrc: ["'self'", 'blob:'],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    mediaSrc: ["'self'", 'blob:'],
+    connectSrc: ["'self'", 'blob:'],
+    objectSrc: ["'none'"],
+    baseUri: ["'self'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  },
+};
+
+/** Fastify's own complaints about a request, as refusals. */
+function refusalOfHttpError(error: FastifyError): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (error.code === 'FST_REQ_FILE_TOO_LARGE') return refuseLargeFile();
+  if (error.statusCode === 413) return refuse('request-too-large');
+  return error.statusCode && error.statusCode < 500 ? refuse('malformed', { cause: error.message }) : undefined;
+}
+
+/** Everything about HTTP that is the same for every route. */
+export async function createHttpServer(log: Log): Promise<FastifyInstance> {
+  const sendRefusal = (error: FastifyError, where: string, reply: FastifyReply) => {
+    const refusal = refusalOfHttpError(error) ?? refusalOfError(error, log, where);
+    void reply.status(refusal.status).type('application/json').send(refusal.body);
+  };
+
+  const http = Fastify({
+    bodyLimit: limits.jsonBytes,
+    forceCloseConnections: 'idle',
+    frameworkErrors: (error, _request, reply) => sendRefusal(error, 'router', reply),
+  });
+  // The route's pattern, never its URL, which can hold what someone searched for.
+  http.setErrorHandler((error: FastifyError, request, reply) =>
+    sendRefusal(error, `${request.method} ${request.routeOptions.url}`, reply),
+  );
+  http.setValidatorCompiler<z.ZodType>(({ schema }) => (value) => {
+    try {
+      return { value: parseInput(schema, value ?? {}) };
+    } catch (error) {
+      return { error: error as Error };
+    }
+  });
+  http.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (value) =>
+        JSON.stringify(schema.parse(value)),
+  );
+
+  // Many HTTP clients announce JSON on a POST or DELETE that has no body.
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+
+  await http.register(helmet, { contentSecurityPolicy });
+  await http.register(compress, { threshold: 4096 });
+  await http.register(multipart, { limits: { fileSize: limits.uploadBytes, files: 1, fields: 10, fieldSize: 1024 } });
+  await http.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Employee Communication', version: packageJson.version },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  http.get(`${apiPrefix}/openapi.json`, { schema: { hide: true } }, () => http.swagger());
+  await serveWebApp(http);
+  return http;
+}
