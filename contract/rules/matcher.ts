@@ -17,6 +17,10 @@ export function foldText(text: string): string {
     .replace(/[’‘]/g, "'");
 }
 
+/** The words of a query that count, each a query by itself. */
+export const queryWords = (query: string): string[] =>
+  [...new Set(query.split(/\s+/))].filter((word) => foldText(word).trim()).slice(0, maxWords);
+
 /**
  * One regular expression for each word, valid in JavaScript and PostgreSQL, to run on folded text.
  * "ue" is made optional in the query and left alone in the text, so "erlaubnis" still finds "Bauerlaubnis".
