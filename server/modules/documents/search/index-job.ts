@@ -1,0 +1,83 @@
+import { sql } from 'kysely';
+import { readableFormatOf } from '@contract/modules/documents/formats';
+import { transact, type Context } from '@server/core/context';
+import { defineJob } from '@server/core/jobs/job';
+import { selectMedia } from '@server/core/media/media.queries';
+import { readMediaBytes } from '@server/core/media/media.service';
+import { createExtractor } from './extractor';
+import type { SearchableText } from './searchable-text';
+
+const pagesPerStatement = 20;
+
+/**
+ * Counts a slice's words up or down. Locking them in order keeps two nodes from a deadlock, and because the
+ * slice is stored or deleted by the same statement, a repeated job counts nothing twice.
+ */
+const countWords = (companyId: string, step: 1 | -1) => sql`
+  insert into document_words (company_id, word, uses)
+  select ${companyId}::uuid, word, ${step}::int from slice, unnest(string_to_array(slice.words, ' ')) word order by word
+  on conflict (word, company_id) do update set uses = document_words.uses + excluded.uses`;
+
+/** In short statements, since chat shares the embedded database's one connection. */
+async function storeText(ctx: Context, companyId: string, versionId: string, text: SearchableText): Promise<void> {
+  for (let start = 0; start < text.pages.length; start += pagesPerStatement) {
+    await ctx.db
+      .insertInto('documentPages')
+      .values(text.pages.slice(start, start + pagesPerStatement).map((page) => ({ companyId, versionId, ...page })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  for (const [slice, words] of text.slices.entries()) {
+    await sql`
+      with slice as (
+        insert into document_terms values (${companyId}, ${versionId}, ${slice}, ${words})
+        on conflict do nothing returning words)
+      ${countWords(companyId, 1)}`.execute(ctx.db);
+  }
+}
+
+async function forgetText(ctx: Context, companyId: string, versionId: string): Promise<void> {
+  const slices = await ctx.db.selectFrom('documentTerms').select('slice').where('versionId', '=', versionId).execute();
+  for (const { slice } of slices) {
+    await transact(ctx, async (ctx) => {
+      const { rows } = await sql<{ word: string; uses: number }>`
+        with slice as (delete from document_terms where version_id = ${versionId} and slice = ${slice} returning words)
+        ${countWords(companyId, -1)} returning word, uses`.execute(ctx.db);
+      const unused = rows.filter(({ uses }) => uses === 0).map(({ word }) => word);
+      if (unused.length > 0)
+        await ctx.db
+          .deleteFrom('documentWords')
+          .where('companyId', '=', companyId)
+          .where('word', 'in', unused)
+          .execute();
+    });
+  }
+  await ctx.db.deleteFrom('documentPages').where('versionId', '=', versionId).execute();
+}
+
+const findCurrent = (ctx: Context, versionId: string) =>
+  ctx.db
+    .selectFrom('documents')
+    .select(['mediaKey', 'mimeType'])
+    .where('versionId', '=', versionId)
+    .where('isPurged', '=', false)
+    .executeTakeFirst();
+
+/** Brings the index in line with one version: its text is there while it is current, and gone afterwards. */
+export const indexJob = defineJob<string>({
+  module: 'documents',
+  kind: 'index-document-version',
+  async run(ctx, companyId, versionId) {
+    const current = await findCurrent(ctx, versionId);
+    const format = current && readableFormatOf(current.mimeType);
+    if (format && format !== 'image') {
+      const bytes = await readMediaBytes(
+        ctx,
+        await selectMedia(ctx, companyId, current.mediaKey).executeTakeFirstOrThrow(),
+      );
+      await storeText(ctx, companyId, versionId, await ctx.instance(createExtractor).extract({ format, bytes }));
+    }
+    // Asked again, since it may have been replaced while it was read.
+    if (!(await findCurrent(ctx, versionId))) await forgetText(ctx, companyId, versionId);
+  },
+});
