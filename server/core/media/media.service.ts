@@ -13,12 +13,16 @@ import { selectMedia, type Media } from './media.queries';
 
 const textTypes = new Set(['text/plain', 'text/csv', 'text/markdown']);
 
-/** The content decides. Plain text has no signature, so there the name or the sender's word does. */
+/**
+ * The content decides. Plain text has no signature and can start like another's (UTF-16 like MP3, "BMW" like a
+ * bitmap), so there the name or the sender's word does.
+ */
 async function mimeTypeOf({ name, claimedType, bytes }: UploadedFile): Promise<string> {
+  const claimedText = textTypes.has(claimedType) ? claimedType : undefined;
+  if (/\.(txt|csv|md)$/i.test(name)) return claimedText ?? 'text/plain';
   const detected = await fileTypeFromBuffer(bytes).catch(() => undefined);
   if (detected) return detected.mime === 'audio/x-m4a' ? 'audio/mp4' : detected.mime;
-  if (textTypes.has(claimedType)) return claimedType;
-  return /\.(txt|csv|md)$/i.test(name) ? 'text/plain' : 'application/octet-stream';
+  return claimedText ?? 'application/octet-stream';
 }
 
 export async function writeBlob(ctx: Context, bytes: Uint8Array): Promise<string> {
