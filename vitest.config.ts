@@ -11,6 +11,8 @@ const onServer = (name: string, include: string[], exclude: string[] = []) => ({
 
 export default defineConfig({
   resolve: {
+    // The app's logic runs here with its web twins, which need no device.
+    extensions: ['.web.ts', '.ts', '.mjs', '.js', '.json'],
     alias: {
       '@contract': folder('contract'),
       '@server': folder('server'),

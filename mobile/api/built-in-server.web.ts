@@ -1,0 +1,1 @@
+export const builtInServerUrl: string | undefined = location.origin;

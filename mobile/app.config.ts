@@ -1,0 +1,42 @@
+import type { ExpoConfig } from 'expo/config';
+
+const appId = process.env.APP_ID ?? 'org.example.employeecommunication';
+const night = '#050508';
+const cameraText = 'Take photos for chats and forms, and scan your access letter.';
+const microphoneText = 'Record voice messages.';
+
+const config: ExpoConfig = {
+  name: 'Employee Communication',
+  slug: 'employee-communication',
+  scheme: 'employee-communication',
+  version: '0.1.0',
+  icon: './assets/icon.png',
+  backgroundColor: night,
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: appId, supportsTablet: true },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: night },
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: night }],
+    ['expo-audio', { microphonePermission: microphoneText }],
+    ['expo-camera', { cameraPermission: cameraText, microphonePermission: microphoneText }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose photos to send.',
+        cameraPermission: cameraText,
+        microphonePermission: microphoneText,
+      },
+    ],
+    'expo-secure-store',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;

@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(path.dirname(module.filename));
+config.watchFolders.push(path.resolve(config.projectRoot, '../contract'));
+// Metro's cache does not notice a changed address by itself.
+config.cacheVersion = process.env.EXPO_PUBLIC_SERVER_URL ?? 'ask-for-the-server';
+
+module.exports = config;

@@ -1,0 +1,44 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import type { LocalFile } from '@/api/local-file';
+import { sizeOf } from './size-of';
+
+export interface Photo extends LocalFile {
+  width: number;
+  height: number;
+}
+
+const longestEdge = 2048;
+
+/** Redraws a picture, which shrinks it, turns it upright, converts HEIC and leaves its location behind. */
+export async function toPhoto(uri: string, { keepTransparency = false } = {}): Promise<Photo> {
+  const context = ImageManipulator.manipulate(uri);
+  let image = await context.renderAsync();
+  if (Math.max(image.width, image.height) > longestEdge) {
+    image = await context
+      .resize(image.width > image.height ? { width: longestEdge } : { height: longestEdge })
+      .renderAsync();
+  }
+  const format = keepTransparency ? SaveFormat.PNG : SaveFormat.JPEG;
+  const saved = await image.saveAsync({ format, compress: 0.82 });
+  return {
+    uri: saved.uri,
+    width: saved.width,
+    height: saved.height,
+    name: `photo.${format}`,
+    mimeType: `image/${format}`,
+    size: await sizeOf(saved.uri),
+  };
+}
+
+/** Opens the system's photo picker. Cancelling gives an empty list. */
+export async function pickPhotos({ limit = 1, keepTransparency = false } = {}): Promise<Photo[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+  });
+  const photos: Photo[] = [];
+  for (const { uri } of (assets ?? []).slice(0, limit)) photos.push(await toPhoto(uri, { keepTransparency }));
+  return photos;
+}

@@ -1,0 +1,16 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export type FileToShare = { name: string; mimeType: string } & ({ uri: string } | { bytes: Uint8Array<ArrayBuffer> });
+
+/** Opens the system's share sheet, with the file under its real name. */
+export async function shareFile(file: FileToShare): Promise<void> {
+  // Android's receiver reads the file after the sheet has closed, so a copy stays until the next share.
+  const folder = new Directory(Paths.cache, 'shared');
+  if (folder.exists) folder.delete();
+  folder.create();
+  const copy = new File(folder, file.name.replace(/[/\\]/g, '-'));
+  if ('uri' in file) new File(file.uri).copy(copy);
+  else copy.write(file.bytes);
+  await shareAsync(copy.uri, { mimeType: file.mimeType });
+}

@@ -1,0 +1,3 @@
+export { buildTheme, withAlpha, type Scheme, type Theme, type Tone } from './build-theme';
+export * from './scales';
+export { ThemeContext, themedStyles, useTheme } from './use-theme';
