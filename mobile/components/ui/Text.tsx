@@ -1,0 +1,33 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { typeScale, useTheme, type Theme, type Tone } from '@/theme';
+
+export type Ink = 'text' | 'secondary' | 'onAccent' | Tone;
+
+export const inkOf = ({ colors, tones }: Theme, ink: Ink): string =>
+  ink === 'text' || ink === 'secondary' || ink === 'onAccent' ? colors[ink] : tones[ink].text;
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  ink?: Ink;
+  centered?: boolean;
+  bold?: boolean;
+  /** Takes the rest of a row. */
+  grow?: boolean;
+}
+
+export function Text({ variant = 'body', ink = 'text', centered, bold, grow, style, ...rest }: Props) {
+  const color = inkOf(useTheme(), ink);
+  return (
+    <NativeText
+      style={[
+        typeScale[variant],
+        { color },
+        centered && { textAlign: 'center' },
+        bold && { fontWeight: '700' },
+        grow && { flex: 1 },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import type { AppPart } from '@/lib/parts/app-part';
+
+export const adminModules: AppPart = { id: null };
