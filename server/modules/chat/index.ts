@@ -5,7 +5,7 @@ import { events } from './chat.events';
 import { routes } from './chat.routes';
 import { followPeople, impactOfLosingChat } from './follow-people';
 import { addSampleChats } from './sample';
-import { indexFullBlocks } from './search-index';
+import { indexEveryMs, indexFullBlocks } from './search-index';
 import { searchAllChats } from './search.queries';
 import { finishSending } from './send.service';
 import { selectTeamChats } from './team-chats.service';
@@ -15,7 +15,7 @@ export const chat: ServerModule = {
   options: chatOptionsSchema,
   routes,
   events,
-  chores: [{ name: 'index-chat-messages', everyMs: 5_000, run: indexFullBlocks }],
+  chores: [{ name: 'index-chat-messages', everyMs: indexEveryMs, run: indexFullBlocks }],
   mediaRules: { [mediaKinds.message]: maySeeAnyMessageFile, [mediaKinds.photo]: maySeeAnyChat },
   search: searchAllChats,
   onPeopleChanged: followPeople,

@@ -10,6 +10,7 @@ import { isAnyOf } from '@server/platform/database/conditions';
 import { lockChats } from './access';
 import type { ChatRow } from './chat.tables';
 
+export const indexEveryMs = 5_000;
 const blockSize = 128;
 // Short enough not to hold up the chat, or on the embedded database, everyone.
 const blocksPerTransaction = 4;
