@@ -7,6 +7,17 @@ export const dataCommand = (name: string, description: string): Command =>
 
 export const configOf = (options: { demo?: boolean }): Config => readConfig(process.env, options);
 
+/** Aborts at the first Ctrl-C or SIGTERM. A second one ends the process at once. */
+export function stopSignal(): AbortSignal {
+  const controller = new AbortController();
+  const stop = () => {
+    process.off('SIGINT', stop).off('SIGTERM', stop);
+    controller.abort();
+  };
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+  return controller.signal;
+}
+
 export interface Login {
   companyCode: string;
   username: string;

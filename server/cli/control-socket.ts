@@ -63,7 +63,9 @@ export async function askRunningServer(
     .catch(() => undefined);
   if (!socket) return undefined;
 
-  const answer = JSON.parse(await text(socket.end(JSON.stringify(request)))) as ControlAnswer;
+  const reply = await text(socket.end(JSON.stringify(request)));
+  if (!reply) throw new OperatorError('The server stopped before it answered. Run the command again.');
+  const answer = JSON.parse(reply) as ControlAnswer;
   if ('failure' in answer) throw new OperatorError(answer.failure);
   return answer;
 }

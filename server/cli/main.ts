@@ -2,7 +2,9 @@ import { Command } from 'commander';
 import { Refusal } from '@contract/kit/refusal';
 import { OperatorError } from '@server/platform/operator-error';
 import packageJson from '../../package.json';
+import { backup } from './backup';
 import { companyCreate } from './company-create';
+import { restore } from './restore';
 import { serve } from './serve';
 import { userResetPassword } from './user-reset-password';
 
@@ -10,6 +12,8 @@ const program = new Command(packageJson.name)
   .description(packageJson.description)
   .version(packageJson.version)
   .addCommand(serve)
+  .addCommand(backup)
+  .addCommand(restore)
   .addCommand(new Command('company').description('manage companies').addCommand(companyCreate))
   .addCommand(new Command('user').description('manage accounts').addCommand(userResetPassword));
 

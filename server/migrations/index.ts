@@ -9,6 +9,7 @@ import { forms } from './007-forms';
 import { planner } from './008-planner';
 import { translation } from './009-translation';
 import { preferences } from './010-preferences';
+import { backup } from './011-backup';
 
 /** A released migration is never edited: add the next number. */
 export const migrations: Migrations = {
@@ -22,4 +23,5 @@ export const migrations: Migrations = {
   '008-planner': planner,
   '009-translation': translation,
   '010-preferences': preferences,
+  '011-backup': backup,
 };

@@ -4,7 +4,10 @@ import { errorCodeOf } from './database/errors';
 import type { Log } from './log';
 
 const diskFull = /^(ENOSPC|EDQUOT|53100)$/;
-const databaseAway = /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|08...|57P0.|25006|40001|40P01)$/;
+const passingCodes =
+  /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE|E(HOST|NET)UNREACH|STORE_UNAVAILABLE|08...|57P0.|53300|25006|25P03|40001|40P01)$/;
+/** `pg` gives these errors no code. */
+const lostConnection = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a conn)/;
 
 /** What to tell the caller. Anything unplanned is logged, and its details stay on the server. */
 export function refusalOfError(error: unknown, log: Log, where: string): Refusal {
@@ -12,5 +15,6 @@ export function refusalOfError(error: unknown, log: Log, where: string): Refusal
   log.error({ err: error, where }, 'request failed');
   const code = errorCodeOf(error);
   if (diskFull.test(code)) return refuse('storage-full');
-  return refuse(databaseAway.test(code) ? 'server-unavailable' : 'server-error');
+  const mayPass = passingCodes.test(code) || (error instanceof Error && lostConnection.test(error.message));
+  return refuse(mayPass ? 'server-unavailable' : 'server-error');
 }

@@ -23,6 +23,21 @@ function claimJob(ctx: Context) {
     .executeTakeFirst();
 }
 
+/** Keeps a claim for as long as its job runs, so that no other node starts a slow job again. */
+async function whileLeased(ctx: Context, id: string, work: () => Promise<void>): Promise<void> {
+  const renewal = setInterval(() => {
+    postpone(ctx, id, leaseMs).catch((err: unknown) => ctx.log.warn({ err }, 'job lease not renewed'));
+  }, leaseMs / 4);
+  await work().finally(() => clearInterval(renewal));
+}
+
+const postpone = (ctx: Context, id: string, ms: number) =>
+  ctx.db
+    .updateTable('jobs')
+    .set({ runAt: timestamp(ctx.clock, ms) })
+    .where('id', '=', id)
+    .execute();
+
 /** Runs one due job. Returns whether there was one. */
 export async function runNextJob(ctx: Context): Promise<boolean> {
   const claimed = await claimJob(ctx);
@@ -31,12 +46,11 @@ export async function runNextJob(ctx: Context): Promise<boolean> {
   try {
     const job = ctx.parts.flatMap((part) => part.jobs ?? []).find((candidate) => candidate.kind === kind);
     if (!job) throw new Error('No part declares this kind of job');
-    await job.run(ctx, companyId, payload as never);
+    await whileLeased(ctx, id, () => job.run(ctx, companyId, payload as never));
     await ctx.db.deleteFrom('jobs').where('id', '=', id).execute();
   } catch (err) {
     ctx.log.error({ err, kind, attempts }, 'job failed');
-    const runAt = timestamp(ctx.clock, Math.min(longestRetryMs, 1000 * 2 ** attempts));
-    await ctx.db.updateTable('jobs').set({ runAt }).where('id', '=', id).execute();
+    await postpone(ctx, id, Math.min(longestRetryMs, 1000 * 2 ** attempts));
   }
   return true;
 }
@@ -49,8 +63,16 @@ export function startBackgroundWork(ctx: Context): () => Promise<void> {
   const { signal } = stopping;
 
   async function repeat({ name, everyMs, run }: Chore): Promise<void> {
+    let hasFailed = false;
     while (!signal.aborted) {
-      await run(ctx).catch((err: unknown) => ctx.log.error({ err, name }, 'chore failed'));
+      try {
+        await run(ctx);
+        hasFailed = false;
+      } catch (err) {
+        // A quick chore would fill the log for as long as the database is away.
+        if (!hasFailed || everyMs >= minutes(1)) ctx.log.error({ err, chore: name }, 'chore failed');
+        hasFailed = true;
+      }
       await sleep(everyMs, undefined, { signal }).catch(() => undefined);
     }
   }

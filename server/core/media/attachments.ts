@@ -1,7 +1,7 @@
 import { refuse } from '@contract/core/refusals';
 import { days, timestamp } from '@server/platform/clock';
 import { isAnyOf } from '@server/platform/database/conditions';
-import type { Context } from '../context';
+import { transact, type Context } from '../context';
 import { discardBlobs } from './discard-blobs';
 import type { Media } from './media.queries';
 
@@ -64,10 +64,11 @@ export async function detachMedia(
   await removeBlobsOf(ctx, removed);
 }
 
-export async function removeAbandonedUploads(ctx: Context): Promise<void> {
-  const abandoned = ctx.db.deleteFrom('media').where('unattachedSince', '<', timestamp(ctx.clock, -abandonedAfterMs));
-  await removeBlobsOf(ctx, await abandoned.returning(['companyId', 'blobId', 'thumbnailBlobId']).execute());
-}
+export const removeAbandonedUploads = (ctx: Context): Promise<void> =>
+  transact(ctx, async (ctx) => {
+    const abandoned = ctx.db.deleteFrom('media').where('unattachedSince', '<', timestamp(ctx.clock, -abandonedAfterMs));
+    await removeBlobsOf(ctx, await abandoned.returning(['companyId', 'blobId', 'thumbnailBlobId']).execute());
+  });
 
 async function removeBlobsOf(
   ctx: Context,

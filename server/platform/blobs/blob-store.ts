@@ -10,6 +10,7 @@ export interface ByteRange {
 export interface BlobStore {
   /** Resolves only when the bytes would survive a power cut. */
   write(id: string, bytes: Uint8Array): Promise<void>;
+  /** Rejects with the code `ENOENT` when there is no such blob. */
   read(id: string, range?: ByteRange): Promise<Readable>;
   /** Removing a missing blob is not an error. */
   remove(id: string): Promise<void>;

@@ -1,21 +1,39 @@
-import { Migrator, sql } from 'kysely';
+import { sql } from 'kysely';
 import { OperatorError } from '../operator-error';
 import type { Database } from './tables';
 
 /** SQL scripts by name; they run in the order of their names. */
 export type Migrations = Record<string, string>;
 
-/** Runs what is missing in one transaction, under a lock that nodes starting together share. */
-export async function migrate(db: Database, scripts: Migrations): Promise<void> {
-  const migrations = Object.fromEntries(
-    Object.entries(scripts).map(([name, script]) => [
-      name,
-      { up: async (trx: Database) => void (await sql.raw(script).execute(trx)) },
-    ]),
+/** The data's format version. */
+export async function appliedMigrations(db: Database): Promise<string[]> {
+  const rows = await db.selectFrom('migrations').select('name').orderBy('name').execute();
+  return rows.map(({ name }) => name);
+}
+
+export function requireKnownFormat(applied: string[], scripts: Migrations): void {
+  const unknown = applied.filter((name) => !(name in scripts));
+  if (unknown.length === 0) return;
+  throw new OperatorError(
+    `This data was written by a newer version of the program (format ${unknown.at(-1)}). Upgrade the program to open it.`,
   );
-  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
-  if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
-    throw new OperatorError('This data was written by a newer version of the program. Upgrade the program to open it.');
+}
+
+/** Keeps other nodes from migrating until the transaction ends. */
+export async function lockSchema(transaction: Database): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('employee-communication:schema'))`.execute(transaction);
+}
+
+/** Runs what is missing in one transaction, or in the open one. Nodes that start together take turns. */
+export async function migrate(db: Database, scripts: Migrations): Promise<void> {
+  if (!db.isTransaction) return db.transaction().execute((transaction) => migrate(transaction, scripts));
+  await lockSchema(db);
+  await sql`create table if not exists migrations (name text primary key)`.execute(db);
+  const applied = await appliedMigrations(db);
+  requireKnownFormat(applied, scripts);
+  for (const name of Object.keys(scripts).sort()) {
+    if (applied.includes(name)) continue;
+    await sql.raw(scripts[name]!).execute(db);
+    await db.insertInto('migrations').values({ name }).execute();
   }
-  if (error) throw error;
 }

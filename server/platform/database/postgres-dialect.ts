@@ -1,23 +1,33 @@
 import { PostgresDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
+import { OperatorError } from '../operator-error';
+import { connectionSettingsOf } from './postgres-connection';
 import { valueParsers } from './value-parsers';
 
-export function createPostgresDialect(connectionString: string, log: Log): Dialect {
+export async function openPostgresDialect(url: string, log: Log): Promise<Dialect> {
   const types = new pg.TypeOverrides();
   for (const [oid, parse] of Object.entries(valueParsers)) types.setTypeParser(Number(oid), parse);
 
-  // JIT compilation costs more than any of our queries takes.
-  const pool = new pg.Pool({
-    connectionString,
-    types,
-    max: 16,
-    connectionTimeoutMillis: 10_000,
-    keepAlive: true,
-    options: '-c jit=off',
-  });
-  // Without a listener, a connection that breaks between two queries would end the process.
-  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
-  pool.on('error', () => undefined);
-  return new PostgresDialect({ pool });
+  try {
+    const pool = new pg.Pool({
+      ...connectionSettingsOf(url, {
+        // JIT compilation costs more than any of our queries takes.
+        jit: 'off',
+        // A frozen node must not keep its locks.
+        idle_in_transaction_session_timeout: '60s',
+      }),
+      types,
+      max: 16,
+      idleTimeoutMillis: 60_000,
+    });
+    // Without a listener, a connection that breaks between two queries would end the process.
+    pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
+    pool.on('error', () => undefined);
+    (await pool.connect()).release();
+    return new PostgresDialect({ pool });
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(`DATABASE_URL: cannot connect to PostgreSQL: ${message || code}`);
+  }
 }

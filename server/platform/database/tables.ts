@@ -3,6 +3,7 @@ import type { ColumnType, Kysely } from 'kysely';
 /** Every table, by its camelCase name. Each part adds its own with `declare module`. */
 export interface Tables {
   installation: { dataEpoch: string };
+  migrations: { name: string };
 }
 
 export type Database = Kysely<Tables>;

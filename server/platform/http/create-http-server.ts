@@ -12,8 +12,12 @@ import { apiPrefix } from '@contract/kit/route';
 import { parseInput } from '@contract/kit/validation';
 import { limits } from '@contract/limits';
 import packageJson from '../../../package.json';
+import { minutes } from '../clock';
+import type { Config } from '../config';
 import type { Log } from '../log';
 import { refusalOfError } from '../refusal-of-error';
+import { closeGracefully } from './graceful-close';
+import { transportSecurityOf } from './transport-security';
 import { serveWebApp } from './web-app';
 
 const contentSecurityPolicy = {
@@ -42,17 +46,30 @@ function refusalOfHttpError(error: FastifyError): Refusal | undefined {
 }
 
 /** Everything about HTTP that is the same for every route. */
-export async function createHttpServer(log: Log): Promise<FastifyInstance> {
+export async function createHttpServer(config: Config, log: Log): Promise<FastifyInstance> {
   const sendRefusal = (error: FastifyError, where: string, reply: FastifyReply) => {
     const refusal = refusalOfHttpError(error) ?? refusalOfError(error, log, where);
     void reply.status(refusal.status).type('application/json').send(refusal.body);
   };
 
   const http = Fastify({
+    https: transportSecurityOf(config),
+    trustProxy: config.tlsProxies.length > 0 && config.tlsProxies,
     bodyLimit: limits.jsonBytes,
+    // Long enough for the largest upload on a slow phone, and for the largest staff import.
+    requestTimeout: minutes(20),
+    connectionTimeout: minutes(10),
+    // While it closes, the node finishes what still reaches it.
+    return503OnClosing: false,
     forceCloseConnections: 'idle',
     frameworkErrors: (error, _request, reply) => sendRefusal(error, 'router', reply),
   });
+  closeGracefully(http);
+  if (log.isLevelEnabled('debug')) {
+    http.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) =>
+      log.debug({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'request'),
+    );
+  }
   // The route's pattern, never its URL, which can hold what someone searched for.
   http.setErrorHandler((error: FastifyError, request, reply) =>
     sendRefusal(error, `${request.method} ${request.routeOptions.url}`, reply),

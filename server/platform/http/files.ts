@@ -5,6 +5,7 @@ import parseRange from 'range-parser';
 import { refuseLargeFile } from '@contract/core/media';
 import { refuse } from '@contract/core/refusals';
 import { Refusal } from '@contract/kit/refusal';
+import { limits } from '@contract/limits';
 import type { ByteRange } from '../blobs/blob-store';
 import { errorCodeOf } from '../database/errors';
 
@@ -20,11 +21,18 @@ export type Download = { name: string; mimeType: string } & (
   { bytes: Buffer } | { sizeBytes: number; open(range?: ByteRange): Promise<Readable> }
 );
 
+const multipartOverheadBytes = 64 * 1024;
+
 export async function receiveFile(request: FastifyRequest): Promise<UploadedFile> {
+  if (Number(request.headers['content-length']) > limits.uploadBytes + multipartOverheadBytes) throw refuseLargeFile();
   try {
     const part = request.isMultipart() ? await request.file() : undefined;
     if (part?.fieldname !== 'file') throw refuse('file-missing');
-    const bytes = await part.toBuffer();
+    // Without a declared length, the refusal must not wait for the rest of the body.
+    const bytes = await new Promise<Buffer>((resolve, reject) => {
+      part.file.once('limit', () => reject(refuseLargeFile()));
+      part.toBuffer().then(resolve, reject);
+    });
     // The parser cuts a file off at the limit, and does not always throw.
     if (part.file.truncated) throw refuseLargeFile();
     if (bytes.length === 0) throw refuse('file-empty');

@@ -1,6 +1,9 @@
 import { EventEmitter } from 'node:events';
 import { Server } from 'socket.io';
 import { limits } from '@contract/limits';
+import type { Config } from '../config';
+import type { Log } from '../log';
+import { joinCluster, type Cluster } from './cluster';
 
 interface Delivery {
   rooms: string[];
@@ -9,30 +12,68 @@ interface Delivery {
   exceptSocketId?: string;
 }
 
-/** Reaches sockets, and the other nodes, from anywhere in the server. */
+type Announcement = Delivery | { signal: string; payload: unknown };
+
+/** Reaches sockets, and the other nodes, from anywhere in the server. Payloads cross nodes as JSON. */
 export interface Realtime {
   io: Server;
   deliver(delivery: Delivery): void;
   /** Runs the listeners of `name` on every node, this one included. */
   signal(name: string, payload: unknown): void;
   onSignal<Payload>(name: string, listener: (payload: Payload) => void): void;
+  /** Whether this node hears the others. While it does not, it has no sockets. */
+  isInStep(): boolean;
+  /** Cuts every socket and accepts no more. */
+  turnClientsAway(): void;
+  close(): Promise<void>;
 }
 
-export function createRealtime(): Realtime {
-  const io = new Server({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: limits.socketFrameBytes });
-  const signals = new EventEmitter();
+export async function openRealtime({ databaseUrl }: Config, log: Log): Promise<Realtime> {
+  const signals = new EventEmitter().setMaxListeners(0);
+  let isOpen = true;
+  const isInStep = () => cluster?.isLinked() ?? true;
+  const io = new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: limits.socketFrameBytes,
+    allowRequest: (_request, answer) => answer(null, isOpen && isInStep()),
+  });
+
+  function apply(announcement: Announcement): void {
+    if ('signal' in announcement) return void signals.emit(announcement.signal, announcement.payload);
+    const { rooms, event, payload, exceptSocketId } = announcement;
+    const localRooms = rooms.filter((room) => io.sockets.adapter.rooms.has(room));
+    // To Socket.IO, no room means every socket.
+    if (localRooms.length === 0) return;
+    io.to(localRooms)
+      .except(exceptSocketId ?? [])
+      .emit(event, payload);
+  }
+
+  /** Closing the transport, unlike disconnecting a socket, makes a client come back, sign in and catch up. */
+  function makeClientsReconnect(): void {
+    for (const client of Object.values(io.engine?.['clients'] ?? {})) client.close(true);
+  }
+
+  const cluster: Cluster<Announcement> | undefined = databaseUrl
+    ? await joinCluster(databaseUrl, log, { onItem: apply, onGap: makeClientsReconnect })
+    : undefined;
+
+  function announce(announcement: Announcement): void {
+    apply(announcement);
+    cluster?.publish(announcement);
+  }
 
   return {
     io,
-    deliver({ rooms, event, payload, exceptSocketId }) {
-      // To Socket.IO, no room means every socket.
-      if (rooms.length === 0) return;
-      io.local
-        .to(rooms)
-        .except(exceptSocketId ?? [])
-        .emit(event, payload);
-    },
-    signal: (name, payload) => void signals.emit(name, payload),
+    isInStep,
+    deliver: announce,
+    signal: (signal, payload) => announce({ signal, payload }),
     onSignal: (name, listener) => void signals.on(name, listener),
+    turnClientsAway() {
+      isOpen = false;
+      makeClientsReconnect();
+    },
+    close: async () => cluster?.leave(),
   };
 }

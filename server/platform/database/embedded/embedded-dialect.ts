@@ -17,7 +17,8 @@ import {
 } from 'kysely';
 import pLimit from 'p-limit';
 import { workerFile } from '../../built-files';
-import type { WorkerAnswer, WorkerRequest } from './database.worker';
+import type { Config } from '../../config';
+import type { WorkerAnswer, WorkerRequest, WorkerSettings } from './database.worker';
 import { lockFolder } from './folder-lock';
 
 class WorkerConnection implements DatabaseConnection {
@@ -78,12 +79,15 @@ class EmbeddedDriver extends PostgresDriver {
   }
 }
 
-export async function openEmbeddedDialect(dataDir: string): Promise<Dialect> {
+export const databaseFolderOf = (dataDir: string): string => join(dataDir, 'database');
+
+export async function openEmbeddedDialect({ dataDir, diskReserveBytes }: Config): Promise<Dialect> {
   const unlock = await lockFolder(dataDir);
-  const folder = join(dataDir, 'database');
+  const folder = databaseFolderOf(dataDir);
   if (!existsSync(folder)) await promisify(execFile)(process.execPath, [workerFile('create-database'), folder]);
 
-  const worker = new Worker(workerFile('database'), { workerData: folder, execArgv: [] });
+  const workerData: WorkerSettings = { folder, diskReserveBytes };
+  const worker = new Worker(workerFile('database'), { workerData, execArgv: [] });
   await once(worker, 'message');
   const driver = new EmbeddedDriver(new WorkerConnection(worker), async () => {
     await worker.terminate();

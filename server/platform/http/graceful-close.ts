@@ -1,0 +1,22 @@
+import type { Socket } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+
+const graceMs = 10_000;
+
+/** Lets `close` wait for the requests under way, but not for idle, slow or dead clients. */
+export function closeGracefully(http: FastifyInstance): void {
+  const sockets = new Set<Socket>();
+  function forget(this: Socket) {
+    sockets.delete(this);
+  }
+  http.server.on('connection', (socket: Socket) => sockets.add(socket.on('close', forget)));
+
+  http.addHook('preClose', async () => {
+    const sweep = setInterval(() => http.server.closeIdleConnections(), 50).unref();
+    const deadline = setTimeout(() => sockets.forEach((socket) => socket.destroy()), graceMs).unref();
+    http.server.once('close', () => {
+      clearInterval(sweep);
+      clearTimeout(deadline);
+    });
+  });
+}
