@@ -4,7 +4,8 @@ import pg from 'pg';
 import { Server } from 'socket.io';
 import { connectionSettingsOf } from '../database/postgres-connection';
 
-const namePrefix = 'employee-communication node ';
+/** With the id, it must fit the 63 bytes of an `application_name`. */
+const namePrefix = 'employee-communication:';
 const silenceLimitMs = 8_000;
 
 /** One connection to the other nodes. Frames arrive in order and without gaps for as long as it lives. */
