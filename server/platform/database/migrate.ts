@@ -28,7 +28,9 @@ export async function lockSchema(transaction: Database): Promise<void> {
 export async function migrate(db: Database, scripts: Migrations): Promise<void> {
   if (!db.isTransaction) return db.transaction().execute((transaction) => migrate(transaction, scripts));
   await lockSchema(db);
-  await sql`create table if not exists migrations (name text primary key)`.execute(db);
+  // Asked first, so that a database that is read-only for want of space still opens.
+  const { rows } = await sql<{ isNew: boolean }>`select to_regclass('migrations') is null as is_new`.execute(db);
+  if (rows[0]!.isNew) await sql`create table migrations (name text primary key)`.execute(db);
   const applied = await appliedMigrations(db);
   requireKnownFormat(applied, scripts);
   for (const name of Object.keys(scripts).sort()) {
