@@ -21,11 +21,18 @@ interface ReadOptions {
   offline?: boolean;
   /** Shows the last answer while the next loads, as a search field should. */
   keepPrevious?: boolean;
+  /** Never starts from an earlier answer, as an editor that copies it into a form must not. */
+  fresh?: boolean;
 }
 
-function useReadOptions({ enabled, offline, keepPrevious }: ReadOptions) {
+export function useReadOptions({ enabled, offline, keepPrevious, fresh }: ReadOptions) {
   const { persister } = useWorkspace();
-  return { enabled, ...(offline && { persister }), ...(keepPrevious && { placeholderData: keepPreviousData }) } as {
+  return {
+    enabled,
+    ...(offline && { persister }),
+    ...(fresh && { gcTime: 0 }),
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+  } as {
     enabled?: boolean;
   };
 }

@@ -1,0 +1,3 @@
+export { NewsAdminScreen } from './NewsAdminScreen';
+export { PostEditorScreen } from './PostEditorScreen';
+export { PostScreen } from './PostScreen';
