@@ -8,6 +8,7 @@ import { moduleSwitches } from './modules';
 import { notifications } from './notifications';
 import type { Part } from './part';
 import { people } from './people';
+import { profile } from './profile';
 import { search } from './search';
 
 export const coreParts: Part[] = [
@@ -15,6 +16,7 @@ export const coreParts: Part[] = [
   accounts,
   companies,
   people,
+  profile,
   groups,
   moduleSwitches,
   media,

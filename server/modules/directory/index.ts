@@ -1,3 +1,46 @@
+import { sql } from 'kysely';
+import { phonePattern } from '@contract/modules/directory/phone-search';
+import { directoryRoutes } from '@contract/modules/directory/routes';
+import type { PageQuery } from '@contract/kit/fields';
+import { found, type Caller } from '@server/core/caller';
+import type { Context } from '@server/core/context';
 import type { ServerModule } from '@server/core/part';
+import { byName, selectActivePeople, toUser, userColumns } from '@server/core/people/people.queries';
+import { handle } from '@server/core/route-handler';
+import { matchesWords } from '@server/platform/database/conditions';
+import { mapPage, paginate } from '@server/platform/database/paginate';
 
-export const directory: ServerModule = { id: 'directory', routes: [] };
+/** Leavers are hidden. */
+const colleagues = (ctx: Context, caller: Caller) => selectActivePeople(ctx, caller.companyId, null);
+
+async function findColleagues(ctx: Context, caller: Caller, { q = '', ...page }: PageQuery & { q?: string }) {
+  const phone = phonePattern(q);
+  const matching = colleagues(ctx, caller)
+    .select(userColumns)
+    .where((eb) => eb.or([matchesWords('searchText', q), ...(phone ? [eb('workPhone', '~', phone)] : [])]));
+  return mapPage(await paginate(matching, byName, page), toUser);
+}
+
+export const directory: ServerModule = {
+  id: 'directory',
+  routes: [
+    handle(directoryRoutes.list, ({ ctx, caller, query }) => findColleagues(ctx, caller, query)),
+    handle(directoryRoutes.version, ({ ctx, caller }) =>
+      // A row's xmin changes with every write to it.
+      colleagues(ctx, caller)
+        .select(sql<string>`count(*) || '-' || sum(users.xmin::text::bigint)`.as('version'))
+        .executeTakeFirstOrThrow(),
+    ),
+    handle(directoryRoutes.get, async ({ ctx, caller, params }) =>
+      toUser(found(await colleagues(ctx, caller).select(userColumns).where('id', '=', params.id).executeTakeFirst())),
+    ),
+  ],
+
+  async search(ctx, caller, query) {
+    return mapPage(await findColleagues(ctx, caller, query), ({ id, displayName, role, department, workPhone }) => ({
+      id,
+      title: displayName,
+      snippet: [role, department, phonePattern(query.q) && workPhone].filter(Boolean).join(' · '),
+    }));
+  },
+};

@@ -1,0 +1,2 @@
+export { DirectoryScreen } from './DirectoryScreen';
+export { ProfileScreen } from './ProfileScreen';

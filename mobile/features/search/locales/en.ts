@@ -1,0 +1,5 @@
+export default {
+  all: 'All',
+  start: 'One search for everything',
+  nothingFound: 'Nothing found',
+};
