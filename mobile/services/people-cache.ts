@@ -10,14 +10,16 @@ export function createPeopleCache(api: Api, storage: PersonStorage) {
   const asked = new Set<string>();
   let batch: { ids: string[]; done: Promise<void> } | undefined;
 
-  async function fetchPeople(ids: string[]): Promise<void> {
-    const { items } = await api.call(peopleRoutes.lookUp, { body: { ids } });
+  /** Keeps people who came with another answer, such as those picked while offline. */
+  async function remember(people: readonly Person[]): Promise<void> {
     // An unchanged person keeps their identity, so that nothing renders again.
-    const changed = items.filter((person) => JSON.stringify(person) !== JSON.stringify(byId.getState()[person.id]));
+    const changed = people.filter((person) => JSON.stringify(person) !== JSON.stringify(byId.getState()[person.id]));
     if (changed.length === 0) return;
     byId.setState(Object.fromEntries(changed.map((person) => [person.id, person])));
     await archive.write('people', byId.getState());
   }
+
+  const fetchPeople = async (ids: string[]) => remember((await api.call(peopleRoutes.lookUp, { body: { ids } })).items);
 
   /** Resolves when these people are known, or cannot be for now. `refresh` tries them again. */
   async function load(ids: readonly string[]): Promise<void> {
@@ -42,6 +44,7 @@ export function createPeopleCache(api: Api, storage: PersonStorage) {
   return {
     byId,
     load,
+    remember,
     restore: async () => byId.setState((await archive.read('people')) ?? {}),
     refresh(): Promise<void> {
       const ids = [...asked];

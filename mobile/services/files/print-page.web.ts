@@ -15,5 +15,6 @@ export async function printPage(html: string): Promise<void> {
     frame.onload = resolve;
     document.body.append(frame);
   });
+  await frame.contentDocument?.fonts.ready;
   frame.contentWindow?.print();
 }
