@@ -25,7 +25,7 @@ export function createServerData(storage: PersonStorage) {
   const { persisterFn, persistQuery } = experimental_createQueryPersister({
     prefix: keyPrefix,
     maxAge: Infinity,
-    refetchOnRestore: 'always',
+    refetchOnRestore: false,
     storage: {
       getItem: (key) => files.readText(pathOf(key)),
       setItem: (key, value) => files.write(pathOf(key), value),
@@ -50,5 +50,17 @@ export function createServerData(storage: PersonStorage) {
       void files.remove(pathOf(`${keyPrefix}-${query.queryHash}`));
   });
 
-  return { queries, persister: persisterFn };
+  // The library's own refetch after a restore leaves a failure unhandled, and offline it always fails.
+  const persister: typeof persisterFn = async (queryFn, context, query) => {
+    let isRestored = true;
+    const fetchAnew: typeof queryFn = (fetchContext) => {
+      isRestored = false;
+      return queryFn(fetchContext);
+    };
+    const data = await persisterFn(fetchAnew, context, query);
+    if (isRestored) setTimeout(() => void queries.refetchQueries({ queryKey: query.queryKey, exact: true }));
+    return data;
+  };
+
+  return { queries, persister };
 }

@@ -35,6 +35,7 @@ export function Glass({ strength = 'middle', corner = radius.card, floating, sty
   );
 }
 
+// Without the negative index, a browser paints the layers over a text input.
 const styles = StyleSheet.create({
-  layers: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  layers: { position: 'absolute', inset: 0, zIndex: -1, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -13,7 +13,7 @@ export interface Choice<Value extends string> {
 export interface ChoiceProps<Value extends string> {
   choices: Choice<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 interface Props<Value extends string> extends ChoiceProps<Value> {

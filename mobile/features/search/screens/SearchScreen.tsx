@@ -61,7 +61,7 @@ export function SearchScreen() {
         <>
           <SearchPill autoFocus value={typed} onChange={setTyped} />
           {q !== '' && kinds.length > 1 && (
-            <Segments<typeof scope>
+            <Segments
               loose
               value={scope}
               onChange={setScope}
