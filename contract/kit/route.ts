@@ -29,6 +29,8 @@ interface RouteShape {
   upload?: true;
   /** Answers with a file in place of JSON. */
   download?: true;
+  /** May take minutes, so a caller should wait longer than usual. */
+  slow?: true;
 }
 
 export interface Route extends RouteShape {

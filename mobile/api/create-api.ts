@@ -68,7 +68,7 @@ export function createApi(serverUrl: string, session?: { token: string; onEnded(
     serverUrl,
 
     async call<R extends Route>(route: R, ...[input]: InputArgument<R>): Promise<ResponseOf<R>> {
-      return (await send<ResponseOf<R>>(route, input, {})).data;
+      return (await send<ResponseOf<R>>(route, input, route.slow ? { timeout: transferTimeoutMs } : {})).data;
     },
 
     async upload<R extends Route & { upload: true }>(

@@ -6,6 +6,7 @@ import { backup } from './backup';
 import { companyCreate } from './company-create';
 import { restore } from './restore';
 import { serve } from './serve';
+import { translationInstall } from './translation-install';
 import { userResetPassword } from './user-reset-password';
 
 const program = new Command(packageJson.name)
@@ -15,7 +16,8 @@ const program = new Command(packageJson.name)
   .addCommand(backup)
   .addCommand(restore)
   .addCommand(new Command('company').description('manage companies').addCommand(companyCreate))
-  .addCommand(new Command('user').description('manage accounts').addCommand(userResetPassword));
+  .addCommand(new Command('user').description('manage accounts').addCommand(userResetPassword))
+  .addCommand(new Command('translation').description('manage the translation engine').addCommand(translationInstall));
 
 try {
   await program.parseAsync();

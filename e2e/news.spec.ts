@@ -1,0 +1,46 @@
+import { groupRoutes } from '@contract/core/groups';
+import { newsAdminRoutes } from '@contract/modules/news/routes';
+import { expect, fill, seen, tap, test } from './fixtures';
+
+test('a post reaches only its target group, live, and reads offline', async ({ company, phone }) => {
+  const { admin, anna, luca } = await company('Anna Keller', 'Luca');
+  await admin.call(groupRoutes.create, { body: { name: 'Care', memberIds: [anna.id] } });
+  const [annas, editor] = [await phone(anna), await phone(admin, '/admin/news')];
+  await expect(seen(annas, 'No news yet')).toBeVisible();
+
+  await tap(editor, 'Write a post');
+  await fill(editor, 'Title', 'Handover at <b>13:45</b>');
+  await fill(editor, 'Text', 'From Monday on.');
+  await tap(editor, /Who sees it/);
+  await tap(editor, /Care/, 'checkbox');
+  await tap(editor, 'Done');
+  await tap(editor, 'Publish');
+
+  await tap(annas, /Handover at <b>13:45<\/b> From Monday/);
+  await tap(annas, 'Like');
+  await fill(annas, 'Your comment', 'Thank you');
+  await tap(annas, 'Send');
+  await expect(annas.getByRole('textbox', { name: 'Your comment' })).toHaveValue('');
+  await expect(seen(annas, 'Thank you')).toBeVisible();
+  expect((await admin.call(newsAdminRoutes.list)).items).toMatchObject([{ likeCount: 1, commentCount: 1 }]);
+  await expect(seen(await phone(luca), 'No news yet')).toBeVisible();
+
+  await annas.route('**/api/**', (route) => route.abort());
+  await annas.goto('/');
+  await tap(annas, /Handover at/);
+  await expect(seen(annas, 'Thank you')).toBeVisible();
+});
+
+test('leaving the editor asks before typed text is lost', async ({ company, phone }) => {
+  const page = await phone((await company()).admin, '/admin/news');
+  await tap(page, 'Write a post');
+  await fill(page, 'Title', 'Half a thought');
+  await tap(page, 'Publish');
+  await expect(page.getByRole('alert')).toHaveText('Required');
+  await tap(page, 'Back');
+  await tap(page, 'Cancel');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Half a thought');
+  await tap(page, 'Back');
+  await tap(page, 'Discard');
+  await expect(seen(page, 'Tap + to write the first post.')).toBeVisible();
+});

@@ -1,0 +1,2 @@
+export { LanguageSection } from '../components/LanguageSection';
+export { showTranslation } from '../components/TranslationSheet';
