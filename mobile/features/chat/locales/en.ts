@@ -1,0 +1,33 @@
+import { refuseChat } from '@contract/modules/chat/refusals';
+import { refusalTexts } from '@/lib/i18n/define-texts';
+
+export default {
+  ...refusalTexts(refuseChat),
+  chats: 'Chats',
+  description: 'One-to-one and group chats with photos and voice messages',
+  deletedMessage: 'This message was deleted',
+  voiceMessage: 'Voice message',
+  photo: 'Photo',
+  andMore: '{{names}} and {{more}} more',
+  'did.created': '{{actor}} created the group “{{name}}”',
+  'did.renamed': '{{actor}} renamed the group to “{{name}}”',
+  'did.photo-changed': '{{actor}} changed the group’s photo',
+  'did.photo-removed': '{{actor}} removed the group’s photo',
+  'did.added': '{{actor}} added {{names}}',
+  'did.removed': '{{actor}} removed {{names}}',
+  'did.admin-granted': '{{actor}} made {{names}} an admin',
+  'did.admin-revoked': '{{actor}} removed {{names}} as an admin',
+  'did.only-admins-write': '{{actor}} now lets only admins write',
+  'did.everyone-writes': '{{actor}} now lets everyone write',
+  'happened.created': 'The group “{{name}}” was created',
+  'happened.renamed': 'The group is now called “{{name}}”',
+  'happened.photo-changed': 'The group has a new photo',
+  'happened.photo-removed': 'The group’s photo was removed',
+  'happened.added': 'New in the group: {{names}}',
+  'happened.removed': 'No longer in the group: {{names}}',
+  'happened.left': '{{names}} left',
+  'happened.admin-granted': 'Now an admin: {{names}}',
+  'happened.admin-revoked': 'No longer an admin: {{names}}',
+  'happened.only-admins-write': 'Only admins can write now',
+  'happened.everyone-writes': 'Everyone can write now',
+};

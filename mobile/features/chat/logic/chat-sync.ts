@@ -1,0 +1,187 @@
+import pLimit from 'p-limit';
+import { Refusal } from '@contract/kit/refusal';
+import { limits } from '@contract/limits';
+import type { Chat } from '@contract/modules/chat/chat';
+import type { Message } from '@contract/modules/chat/message';
+import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
+import { catchUpOf } from '@contract/modules/chat/rules';
+import { mayPass } from '@/api/errors';
+import type { Workspace } from '@/services/workspace/workspace';
+import { chatStoreOf } from './chat-store';
+import { oneAtATime } from './one-at-a-time';
+import { createReceipts } from './receipts';
+import { pointOf, type Point, type ThreadEvent } from './thread';
+
+const chatsAtOnce = 4;
+const retryMs = 2_000;
+
+/** Keeps the store in step with the server, by the routine that `contract/modules/chat/events.ts` describes. */
+function createChatSync(workspace: Workspace) {
+  const { api, connection } = workspace;
+  const store = chatStoreOf(workspace);
+  const receipts = createReceipts(workspace);
+  /** Requests and interruptions are numbered, so that a slow answer cannot undo what came after it. */
+  let clock = 0;
+  let connectedAt = 0;
+  let startedAt = Infinity;
+  const fetchedAt = new Map<string, number>();
+  const caughtUpAt = new Map<string, number>();
+  let restored = Promise.resolve();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** Whether no event of this chat can have been missed since it was caught up. */
+  const isFollowed = (chatId: string) => (caughtUpAt.get(chatId) ?? 0) > connectedAt;
+  const isLatest = (chatId: string, askedAt: number) => askedAt > startedAt && askedAt >= (fetchedAt.get(chatId) ?? 0);
+
+  /** Failures need no word to the person: the next connect catches up, and while connected, a retry does. */
+  function inBackground(work: Promise<unknown>): void {
+    work.catch((error) => {
+      if (!mayPass(error) || retryTimer || startedAt === Infinity) return;
+      retryTimer = setTimeout(() => {
+        retryTimer = undefined;
+        if (connection.status.getState() === 'online') inBackground(catchUp());
+      }, retryMs);
+    });
+  }
+
+  const settle = (chatId: string) => inBackground(receipts.settle(chatId));
+
+  function take(chat: Chat, askedAt: number, ...events: ThreadEvent[]): void {
+    if (isLatest(chat.id, askedAt)) {
+      fetchedAt.set(chat.id, askedAt);
+      receipts.noteOnServer(chat.id, chat);
+      events.unshift({ type: 'fetched', chat });
+    } else if (store.threadOf(chat.id)?.chat.startSeq !== chat.startSeq) return;
+    store.dispatch(chat.id, ...events);
+  }
+
+  function drop(chatId: string, askedAt = ++clock): void {
+    if (!isLatest(chatId, askedAt)) return;
+    fetchedAt.set(chatId, askedAt);
+    store.drop(chatId);
+  }
+
+  async function reload(chat: Chat, askedAt: number): Promise<void> {
+    caughtUpAt.delete(chat.id);
+    const isEmpty = chat.lastSeq === chat.startSeq;
+    const messages = isEmpty ? [] : (await api.call(messageRoutes.list, { params: { id: chat.id } })).items;
+    take(chat, askedAt, { type: 'reloaded', messages, point: pointOf(chat) });
+  }
+
+  async function fetchChanges(chatId: string, point: Point, askedAt: number): Promise<void> {
+    const messages: Message[] = [];
+    for (let cursor: string | undefined; ;) {
+      const query = { afterRev: point.rev, limit: limits.pageSize, cursor };
+      const { items, nextCursor, chat } = await api.call(messageRoutes.changes, { params: { id: chatId }, query });
+      if (catchUpOf(point, chat) === 'reload') return reload(chat, askedAt);
+      messages.push(...items);
+      if (!nextCursor)
+        return take(chat, askedAt, { type: 'messages', messages }, { type: 'reached', point: pointOf(chat) });
+      cursor = nextCursor;
+    }
+  }
+
+  /** Fetches one chat and all that happened in it, or drops it if the person is no longer part of it. */
+  const refresh = oneAtATime(async (chatId) => {
+    await restored;
+    const askedAt = ++clock;
+    const point = store.threadOf(chatId)?.point;
+    try {
+      if (point) await fetchChanges(chatId, point, askedAt);
+      else await reload(await api.call(chatRoutes.get, { params: { id: chatId } }), askedAt);
+    } catch (error) {
+      if (error instanceof Refusal && error.status === 404) return drop(chatId, askedAt);
+      throw error;
+    }
+    caughtUpAt.set(chatId, askedAt);
+    settle(chatId);
+  });
+
+  async function fetchList(): Promise<{ chats: Chat[]; isOnePage: boolean }> {
+    const chats: Chat[] = [];
+    for (let cursor: string | undefined; ;) {
+      const { items, nextCursor } = await api.call(chatRoutes.list, { query: { limit: limits.pageSize, cursor } });
+      chats.push(...items);
+      if (!nextCursor) return { chats, isOnePage: !cursor };
+      cursor = nextCursor;
+    }
+  }
+
+  async function catchUp(): Promise<void> {
+    await restored;
+    const askedAt = ++clock;
+    const { chats, isOnePage } = await fetchList();
+    if (askedAt < startedAt) return;
+
+    const missing = new Set(Object.keys(store.state.getState().threads));
+    const behind: string[] = [];
+    for (const chat of chats) {
+      missing.delete(chat.id);
+      take(chat, askedAt);
+      if (catchUpOf(store.threadOf(chat.id)?.point, chat) !== 'none') behind.push(chat.id);
+      else {
+        caughtUpAt.set(chat.id, Math.max(askedAt, caughtUpAt.get(chat.id) ?? 0));
+        settle(chat.id);
+      }
+    }
+    if (isOnePage) missing.forEach((chatId) => drop(chatId, askedAt));
+    else behind.push(...missing);
+    store.state.setState({ source: 'server' });
+
+    const { openChatId } = store.state.getState();
+    const inTurn = pLimit(chatsAtOnce);
+    await Promise.all(behind.map((chatId) => (chatId === openChatId ? refresh(chatId) : inTurn(refresh, chatId))));
+  }
+
+  /** Takes a message from an event, an acknowledgement or an action's answer. */
+  function receive(message: Message): void {
+    const { chatId, rev, seq } = message;
+    const point = store.threadOf(chatId)?.point;
+    const stored: ThreadEvent = { type: 'messages', messages: [message] };
+    if (point && isFollowed(chatId) && rev <= point.rev + 1) {
+      store.dispatch(chatId, stored, { type: 'reached', point: { ...point, rev, lastSeq: seq } });
+      return settle(chatId);
+    }
+    store.dispatch(chatId, stored);
+    inBackground(refresh(chatId));
+  }
+
+  return {
+    catchUp,
+    refresh,
+    receive,
+    drop,
+    settle,
+    inBackground,
+    noteOnServer: receipts.noteOnServer,
+    restored: () => restored,
+
+    /** Runs a request that answers with a chat, and shows the result at once. */
+    async change(request: () => Promise<Chat>): Promise<Chat> {
+      await restored;
+      const askedAt = ++clock;
+      const chat = await request();
+      take(chat, askedAt);
+      inBackground(refresh(chat.id));
+      return chat;
+    },
+
+    noteInterruption(): void {
+      connectedAt = ++clock;
+    },
+
+    start(): void {
+      const ownStart = (startedAt = connectedAt = ++clock);
+      restored = store.restore(() => startedAt === ownStart);
+    },
+
+    stop(): void {
+      startedAt = Infinity;
+      clearTimeout(retryTimer);
+      retryTimer = undefined;
+      store.forget();
+    },
+  };
+}
+
+export const chatSyncOf = (workspace: Workspace) => workspace.instance(createChatSync);
