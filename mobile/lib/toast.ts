@@ -22,14 +22,16 @@ let lastId = 0;
 export const hideToast = (id: number): void =>
   useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
 
-export function showToast(toast: Toast): void {
+/** Returns the id for `hideToast`. */
+export function showToast(toast: Toast): number {
   const id = ++lastId;
   useToasts.setState(({ toasts }) => ({
     toasts: [...toasts.filter(({ text }) => text !== toast.text), { ...toast, id }].slice(-shownAtOnce),
   }));
   AccessibilityInfo.announceForAccessibility(toast.text);
   setTimeout(() => hideToast(id), Math.min(3 * shortestMs, Math.max(shortestMs, toast.text.length * msPerLetter)));
+  return id;
 }
 
-export const showSuccess = (text: string): void => showToast({ text, tone: 'success' });
-export const showError = (error: unknown): void => showToast({ text: errorText(error), tone: 'danger' });
+export const showSuccess = (text: string): void => void showToast({ text, tone: 'success' });
+export const showError = (error: unknown): void => void showToast({ text: errorText(error), tone: 'danger' });

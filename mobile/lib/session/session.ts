@@ -13,7 +13,7 @@ import { createShelf } from '@/services/storage/key-values';
 import { openPersonStorage } from '@/services/storage/person-storage';
 import { openWorkspace } from '@/services/workspace/open-workspace';
 import type { Workspace } from '@/services/workspace/workspace';
-import { useDeviceSettings } from '../device-settings';
+import { loadDeviceSettings, useDeviceSettings } from '../device-settings';
 import { dismissOverlays } from '../overlays';
 import { allParts } from '../parts/registry';
 import { useToasts } from '../toast';
@@ -95,7 +95,7 @@ async function begin(token: string): Promise<void> {
 }
 
 /** Opens the last session from the device alone, so that the app starts offline. */
-export async function resumeSession(): Promise<void> {
+async function resumeSession(): Promise<void> {
   const [token, last] = await Promise.all([tokenStore.read(), remembered.read('current')]);
   if (!token || !last) return useSession.setState({ phase: 'signed-out' }, true);
   if (Date.now() - last.fetchedAt < idleLimitMs) return enter(token, last.me);
@@ -104,6 +104,11 @@ export async function resumeSession(): Promise<void> {
   await forget(token, last.me.user.id, reason);
   useSession.setState({ phase: 'signed-out', reason }, true);
 }
+
+let started: Promise<void> | undefined;
+
+/** Once for each launch, whether the first screen or the system's background task comes first. */
+export const startSession = (): Promise<void> => (started ??= loadDeviceSettings().then(resumeSession));
 
 export async function signIn(credentials: BodyOf<typeof accountRoutes.signIn>): Promise<void> {
   const { token, mustChangePassword } = await createApi(serverUrl()).call(accountRoutes.signIn, { body: credentials });

@@ -5,8 +5,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { RootProviders } from '@/components/root/RootProviders';
-import { loadDeviceSettings } from '@/lib/device-settings';
-import { resumeSession, useSession } from '@/lib/session/session';
+import { startSession, useSession } from '@/lib/session/session';
 import { enableOfflineStart } from '@/services/offline-start';
 import { useTheme } from '@/theme';
 
@@ -34,9 +33,7 @@ export function RootLayout() {
   const [hasIcons, iconError] = useFonts(Ionicons.font);
   const isReady = phase !== 'starting' && (hasIcons || iconError !== null);
 
-  useEffect(() => {
-    if (useSession.getState().phase === 'starting') void loadDeviceSettings().then(resumeSession);
-  }, []);
+  useEffect(() => void startSession(), []);
 
   useEffect(() => {
     if (!isReady) return;
