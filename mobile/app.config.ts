@@ -33,6 +33,8 @@ const config: ExpoConfig = {
         microphonePermission: microphoneText,
       },
     ],
+    ['expo-notifications', { icon: './assets/mark.png', color: '#5865F2' }],
+    'expo-background-task',
     'expo-secure-store',
     'expo-localization',
     '@react-native-community/datetimepicker',

@@ -1,2 +1,5 @@
 import 'expo-router/entry';
 import './features';
+import { followSessionOutsideTheApp } from './features/notifications/outside-the-app';
+
+followSessionOutsideTheApp();

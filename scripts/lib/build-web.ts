@@ -19,6 +19,7 @@ async function addServiceWorker(): Promise<void> {
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//],
     maximumFileSizeToCacheInBytes: 10 * 2 ** 20,
+    importScripts: ['/notification-taps.js'],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { quietHoursSchema, type QuietHours } from '@contract/core/notifications';
+import { Column, DateField, Row } from '@/components/ui';
+import { space } from '@/theme';
+import { useT } from '../locales';
+
+/** Saves each change that makes sense, and keeps one that does not on screen with its reason. */
+export function QuietHoursFields({
+  saved,
+  onChange,
+}: {
+  saved: QuietHours;
+  onChange(hours: QuietHours): Promise<void>;
+}) {
+  const t = useT();
+  const [typed, setTyped] = useState<QuietHours>();
+  const hours = typed ?? saved;
+
+  function change(next: QuietHours) {
+    setTyped(next);
+    if (quietHoursSchema.safeParse(next).success)
+      void onChange(next).finally(() => setTyped((latest) => (latest === next ? undefined : latest)));
+  }
+
+  return (
+    <Row gap="lg" align="flex-start" style={{ paddingVertical: space.md }}>
+      <Column grow>
+        <DateField mode="time" label={t('from')} value={hours.from} onChange={(from) => change({ ...hours, from })} />
+      </Column>
+      <Column grow>
+        <DateField
+          mode="time"
+          label={t('until')}
+          value={hours.until}
+          error={hours.from === hours.until ? t('refusal.quiet-hours-empty') : undefined}
+          onChange={(until) => change({ ...hours, until })}
+        />
+      </Column>
+    </Row>
+  );
+}

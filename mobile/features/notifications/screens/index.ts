@@ -1,0 +1,2 @@
+export { NotificationSettings } from '../components/NotificationSettings';
+export { NotificationsScreen } from './NotificationsScreen';
