@@ -21,11 +21,12 @@ function until<State>(store: StoreApi<State>, test: (state: State) => boolean): 
 
 /** The system suspends the app as soon as this resolves, so it waits for receipts, the outbox and the tray. */
 export async function catchUpInBackground(workspace: Workspace): Promise<void> {
-  const { connection, outbox } = workspace;
+  const { connection, outbox, people } = workspace;
   // A suspended app's socket is dead without knowing it.
   connection.reconnect();
   await until(connection.status, (status) => status === 'online');
   await workspace.catchUp();
-  await until(outbox.items, (items) => items.every(({ failure }) => failure));
+  // A notification waits for its sender's name.
+  await Promise.all([people.refresh(), until(outbox.items, (items) => items.every(({ failure }) => failure))]);
   await presenterOf(workspace).settled();
 }

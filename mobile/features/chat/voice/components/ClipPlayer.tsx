@@ -1,0 +1,98 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { OfflineError } from '@/api/errors';
+import { Column, Icon, Row, Tappable, Text } from '@/components/ui';
+import { useCommonT } from '@/lib/i18n/locales';
+import { useWorkspace } from '@/lib/session/use-workspace';
+import { radius, space, touchTarget, useTheme } from '@/theme';
+import { useT } from '../locales';
+import { clockText, lengthText } from '../logic/clock-text';
+import { playerOf, type Track } from '../logic/player';
+import { RateButton } from './RateButton';
+import { Scrubber } from './Scrubber';
+
+interface Props {
+  track: Track;
+  waveform: number[];
+  /** On an own bubble. */
+  onAccent?: boolean;
+  /** `unheard` for the listener, `listened` for the sender. */
+  mark?: 'unheard' | 'listened';
+}
+
+export function ClipPlayer({ track, waveform, onAccent, mark }: Props) {
+  const t = useT();
+  const commonT = useCommonT();
+  const { colors, tones } = useTheme();
+  const player = playerOf(useWorkspace());
+  // Only the clip that plays renders again as it goes.
+  const { status, positionMs, error } = useStore(
+    player.state,
+    useShallow(({ track: current, status, positionMs, failure }) => ({
+      ...(current?.id === track.id && { status, positionMs }),
+      error: failure?.trackId === track.id ? failure.error : undefined,
+    })),
+  );
+  const [disc, glyph] = onAccent ? [colors.onAccent, colors.accent] : [colors.accent, colors.onAccent];
+  const strong = onAccent ? colors.onAccent : tones.accent.text;
+  const faint = onAccent ? colors.onAccentSoft : colors.inputBorder;
+  const isBright = positionMs === undefined && (onAccent || mark === 'unheard');
+  const ink = onAccent ? 'onAccent' : 'secondary';
+  const isPlaying = status === 'playing' || status === 'loading';
+
+  return (
+    <Column gap="none">
+      <Row gap="sm">
+        <Tappable
+          aria-label={t(isPlaying ? 'pause' : 'play')}
+          onPress={() => player.toggle(track)}
+          style={styles.button}
+        >
+          <View style={[styles.disc, { backgroundColor: disc }]}>
+            {status === 'loading' ? (
+              <ActivityIndicator aria-hidden color={glyph} />
+            ) : (
+              <Icon name={isPlaying ? 'pause' : 'play'} color={glyph} size={18} />
+            )}
+          </View>
+        </Tappable>
+        <Scrubber
+          waveform={waveform}
+          durationMs={track.durationMs}
+          positionMs={positionMs}
+          colors={[strong, isBright ? strong : faint]}
+          onSeek={(position) => player.seek(track, position)}
+        />
+        <Column gap="none" align="center" style={styles.time}>
+          <Text variant="caption" ink={ink} style={styles.digits}>
+            {positionMs === undefined ? lengthText(track.durationMs) : clockText(positionMs / 1000)}
+          </Text>
+          {mark && (
+            <View accessible role="img" aria-label={t(`mark.${mark}`)}>
+              {mark === 'listened' ? (
+                <Icon name="headset" size={13} color={colors.readTick} />
+              ) : (
+                <View style={[styles.dot, { backgroundColor: strong }]} />
+              )}
+            </View>
+          )}
+        </Column>
+        {status && <RateButton onAccent={onAccent} />}
+      </Row>
+      {error !== undefined && (
+        <Text role="alert" variant="caption" ink={ink}>
+          {error instanceof OfflineError ? commonT('needsConnection') : t('cannotPlay')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: touchTarget, height: touchTarget, justifyContent: 'center', marginRight: -space.xs },
+  disc: { width: 38, height: 38, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  time: { minWidth: 28 },
+  digits: { fontVariant: ['tabular-nums'] },
+  dot: { width: 8, height: 8, marginTop: 2, borderRadius: radius.pill },
+});

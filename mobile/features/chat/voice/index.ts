@@ -1,0 +1,2 @@
+export { VoiceComposer } from './components/VoiceComposer';
+export { VoiceMessage } from './components/VoiceMessage';

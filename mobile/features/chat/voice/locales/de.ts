@@ -1,0 +1,31 @@
+import type { Translation } from '@/lib/i18n/define-texts';
+import type en from './en';
+
+export default {
+  voiceMessage: 'Sprachnachricht',
+  record: 'Sprachnachricht aufnehmen',
+  recording: 'Aufnahme läuft, {{time}}',
+  slideToCancel: 'Abbrechen',
+  handsFree: 'Freihändig',
+  stop: 'Stoppen und anhören',
+  send: 'Sprachnachricht senden',
+  discard: 'Aufnahme verwerfen',
+  saving: 'Wird gespeichert …',
+  play: 'Sprachnachricht abspielen',
+  pause: 'Sprachnachricht anhalten',
+  closePlayer: 'Wiedergabe beenden',
+  position: 'Stelle in der Sprachnachricht',
+  speed: 'Tempo: {{rate}}',
+  cannotPlay: 'Das liess sich nicht abspielen. Versuche es nochmals',
+  'mark.unheard': 'Noch nicht angehört',
+  'mark.listened': 'Angehört',
+  'hint.too-short': 'Zum Aufnehmen halten, zum Senden loslassen',
+  'hint.just-allowed': 'Das Mikrofon ist bereit. Zum Aufnehmen halten',
+  'hint.denied': 'Erlaube das Mikrofon in den Einstellungen, um aufzunehmen',
+  'hint.insecure': 'Browser erlauben das Mikrofon nur bei einer Adresse, die mit https:// beginnt',
+  'hint.unavailable': 'Das Mikrofon fehlt oder ist besetzt',
+  'hint.failed': 'Es wurde nichts aufgenommen. Versuche es nochmals',
+  'draft.limit': 'Die 5 Minuten sind um. Anhören, senden oder verwerfen',
+  'draft.interrupted': 'Die Aufnahme wurde unterbrochen. Anhören, senden oder verwerfen',
+  'draft.not-sent': 'Das Senden hat nicht geklappt. Deine Aufnahme ist noch da',
+} satisfies Translation<typeof en>;

@@ -1,0 +1,31 @@
+import type { Translation } from '@/lib/i18n/define-texts';
+import type en from './en';
+
+export default {
+  voiceMessage: 'Message vocal',
+  record: 'Enregistrer un message vocal',
+  recording: 'Enregistrement en cours, {{time}}',
+  slideToCancel: 'Annuler',
+  handsFree: 'Mains libres',
+  stop: 'Arrêter et écouter',
+  send: 'Envoyer le message vocal',
+  discard: 'Supprimer l’enregistrement',
+  saving: 'Sauvegarde…',
+  play: 'Écouter le message vocal',
+  pause: 'Mettre le message vocal en pause',
+  closePlayer: 'Arrêter la lecture',
+  position: 'Position dans le message vocal',
+  speed: 'Vitesse : {{rate}}',
+  cannotPlay: 'Lecture impossible. Réessayez',
+  'mark.unheard': 'Pas encore écouté',
+  'mark.listened': 'Écouté',
+  'hint.too-short': 'Maintenez pour enregistrer, relâchez pour envoyer',
+  'hint.just-allowed': 'Le micro est prêt. Maintenez pour enregistrer',
+  'hint.denied': 'Autorisez le micro dans les réglages pour enregistrer',
+  'hint.insecure': 'Les navigateurs n’autorisent le micro qu’à une adresse commençant par https://',
+  'hint.unavailable': 'Le micro est absent ou occupé',
+  'hint.failed': 'Rien n’a été enregistré. Réessayez',
+  'draft.limit': 'Les 5 minutes sont écoulées. Écoutez, envoyez ou supprimez',
+  'draft.interrupted': 'L’enregistrement a été interrompu. Écoutez, envoyez ou supprimez',
+  'draft.not-sent': 'L’envoi a échoué. Votre enregistrement est toujours là',
+} satisfies Translation<typeof en>;

@@ -1,0 +1,31 @@
+import type { Translation } from '@/lib/i18n/define-texts';
+import type en from './en';
+
+export default {
+  voiceMessage: 'Messaggio vocale',
+  record: 'Registra un messaggio vocale',
+  recording: 'Registrazione in corso, {{time}}',
+  slideToCancel: 'Annulla',
+  handsFree: 'Mani libere',
+  stop: 'Ferma e ascolta',
+  send: 'Invia il messaggio vocale',
+  discard: 'Elimina la registrazione',
+  saving: 'Salvataggio…',
+  play: 'Riproduci il messaggio vocale',
+  pause: 'Metti in pausa il messaggio vocale',
+  closePlayer: 'Interrompi la riproduzione',
+  position: 'Posizione nel messaggio vocale',
+  speed: 'Velocità: {{rate}}',
+  cannotPlay: 'Impossibile riprodurre. Riprova',
+  'mark.unheard': 'Non ancora ascoltato',
+  'mark.listened': 'Ascoltato',
+  'hint.too-short': 'Tieni premuto per registrare, rilascia per inviare',
+  'hint.just-allowed': 'Il microfono è pronto. Tieni premuto per registrare',
+  'hint.denied': 'Consenti il microfono nelle impostazioni per registrare',
+  'hint.insecure': 'I browser consentono il microfono solo a un indirizzo che inizia con https://',
+  'hint.unavailable': 'Il microfono manca o è occupato',
+  'hint.failed': 'Non è stato registrato nulla. Riprova',
+  'draft.limit': 'I 5 minuti sono finiti. Ascolta, invia o elimina',
+  'draft.interrupted': 'La registrazione è stata interrotta. Ascolta, invia o elimina',
+  'draft.not-sent': 'Invio non riuscito. La tua registrazione è ancora qui',
+} satisfies Translation<typeof en>;

@@ -1,0 +1,31 @@
+import type { Translation } from '@/lib/i18n/define-texts';
+import type en from './en';
+
+export default {
+  voiceMessage: 'Mensagem de voz',
+  record: 'Gravar uma mensagem de voz',
+  recording: 'A gravar, {{time}}',
+  slideToCancel: 'Cancelar',
+  handsFree: 'Mãos livres',
+  stop: 'Parar e ouvir',
+  send: 'Enviar mensagem de voz',
+  discard: 'Descartar gravação',
+  saving: 'A guardar…',
+  play: 'Reproduzir mensagem de voz',
+  pause: 'Pausar mensagem de voz',
+  closePlayer: 'Parar a reprodução',
+  position: 'Posição na mensagem de voz',
+  speed: 'Velocidade: {{rate}}',
+  cannotPlay: 'Não foi possível reproduzir. Tente novamente',
+  'mark.unheard': 'Ainda não ouvida',
+  'mark.listened': 'Ouvida',
+  'hint.too-short': 'Mantenha premido para gravar, solte para enviar',
+  'hint.just-allowed': 'O microfone está pronto. Mantenha premido para gravar',
+  'hint.denied': 'Permita o microfone nas definições para gravar',
+  'hint.insecure': 'Os navegadores só permitem o microfone num endereço que comece por https://',
+  'hint.unavailable': 'O microfone não existe ou está ocupado',
+  'hint.failed': 'Nada foi gravado. Tente novamente',
+  'draft.limit': 'Os 5 minutos terminaram. Ouça, envie ou descarte',
+  'draft.interrupted': 'A gravação foi interrompida. Ouça, envie ou descarte',
+  'draft.not-sent': 'Não foi possível enviar. A sua gravação continua aqui',
+} satisfies Translation<typeof en>;
