@@ -1,0 +1,1 @@
+export const surveyLimits = { textLength: 2_000, scaleSteps: 5, responsesForResults: 3 } as const;
