@@ -26,6 +26,7 @@ export default defineConfig({
     expect: { requireAssertions: true, poll: { timeout: 15_000 } },
     projects: [
       { extends: true, test: { name: 'contract', include: ['contract/**/*.test.ts'] } },
+      { extends: true, test: { name: 'package', include: ['test/package/*.test.ts'] } },
       onServer('embedded', ['server/**/*.test.ts', 'mobile/**/*.test.ts'], ['**/*.postgres.test.ts']),
       ...(findPostgres() ? [onServer('postgres', ['server/**/*.test.ts'], ['**/*.embedded.test.ts'])] : []),
     ],

@@ -1,0 +1,75 @@
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { healthRoutes } from '@contract/core/health';
+import { ApiClient, signIn } from '../lib/api-client';
+import { certificatesIn } from '../lib/certificates';
+import { createCompanyByCli } from '../lib/server-process';
+import { Conversations } from './conversations';
+import { Layout } from './layout';
+import { publicPort } from './site';
+import { waitFor } from './wait';
+
+/** Long enough for the others to notice the loss, so that a late stall is measured too. */
+const shortestOutageMs = 10_000;
+
+const layout = new Layout(process.argv[2]!, certificatesIn(join(process.argv[2]!, 'certificates')));
+
+// The nodes reach each other through the database, so there is no broker to kill.
+const failures = [
+  { name: 'an app node', limit: 10, victim: async () => [layout.appSites[0]!.services.app] },
+  { name: 'the other app node', limit: 10, victim: async () => [layout.appSites[1]!.services.app] },
+  {
+    name: 'the primary database',
+    limit: 60,
+    victim: async () => [(await layout.siteWithRole('leader')).services.database],
+  },
+  {
+    name: 'the synchronous standby',
+    limit: 60,
+    victim: async () => [(await layout.siteWithRole('sync_standby')).services.database],
+  },
+  { name: 'the leading media server', limit: 60, victim: async () => (await layout.siteLeadingMedia()).mediaServer },
+];
+
+async function drill(): Promise<boolean> {
+  console.log('Starting three sites…');
+  await layout.start();
+  const urls = layout.sites.map(({ address }) => `https://${address}:${publicPort}`);
+  for (const url of urls) await waitFor(url, () => new ApiClient(url).call(healthRoutes.ready));
+  const admin = await signIn(urls[0]!, await createCompanyByCli(layout.sites[0]!.appVariables, 'drill'));
+  const conversations = new Conversations();
+  await conversations.start(admin, urls);
+
+  const report = [];
+  for (const { name, limit, victim } of failures) {
+    await conversations.flowingSince(Date.now());
+    const services = await victim();
+    console.log(`Killing ${name}…`);
+    const killedAt = Date.now();
+    await Promise.all(services.map((service) => service.kill()));
+    await sleep(shortestOutageMs);
+    await conversations.flowingSince(Date.now());
+    const textSeconds = conversations.longestWaitSince(killedAt, 'text');
+    const voiceSeconds = conversations.longestWaitSince(killedAt, 'voice');
+    // While the victim is still down, so that only the surviving copies count.
+    report.push({ killed: name, ...(await conversations.readBack()), textSeconds, voiceSeconds, limit });
+    for (const service of services) service.start();
+    await layout.untilWhole();
+  }
+  await conversations.finish();
+
+  const atEnd = await conversations.readBack();
+  console.table([...report, { killed: 'at the end', ...atEnd }]);
+  return (
+    [...report, atEnd].every(({ lost, doubled }) => lost + doubled === 0) &&
+    report.every(({ textSeconds, voiceSeconds, limit }) => Math.max(textSeconds, voiceSeconds) < limit)
+  );
+}
+
+const interrupted = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(() => false);
+const crashed = once(process, 'uncaughtException').then(([error]) => Promise.reject(error as Error));
+const passed = await Promise.race([drill(), interrupted, crashed]).catch((error: unknown) => console.error(error));
+await layout.stop();
+console.log(passed ? 'The drill passed.' : 'The drill failed.');
+process.exit(passed ? 0 : 1);
