@@ -38,6 +38,7 @@ export class Layout {
     const bin = join(folder, 'bin');
     mkdirSync(bin);
     chmodSync(folder, 0o755);
+    chmodSync('dist/cli.js', 0o755);
     symlinkSync(resolve('dist/cli.js'), join(bin, 'employee-communication'));
     const path = [bin, ...searchPath].join(delimiter);
 

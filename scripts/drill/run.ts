@@ -1,10 +1,9 @@
-import { once } from 'node:events';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { healthRoutes } from '@contract/core/health';
 import { ApiClient, signIn } from '../lib/api-client';
 import { certificatesIn } from '../lib/certificates';
-import { createCompanyByCli } from '../lib/server-process';
+import { createCompanyByCli, runCli } from '../lib/server-process';
 import { Conversations } from './conversations';
 import { Layout } from './layout';
 import { publicPort } from './site';
@@ -13,7 +12,8 @@ import { waitFor } from './wait';
 /** Long enough for the others to notice the loss, so that a late stall is measured too. */
 const shortestOutageMs = 10_000;
 
-const layout = new Layout(process.argv[2]!, certificatesIn(join(process.argv[2]!, 'certificates')));
+const folder = process.argv[2]!;
+const layout = new Layout(folder, certificatesIn(join(folder, 'certificates')));
 
 // The nodes reach each other through the database, so there is no broker to kill.
 const failures = [
@@ -59,6 +59,7 @@ async function drill(): Promise<boolean> {
   }
   await conversations.finish();
 
+  console.log(await runCli(layout.sites[0]!.appVariables, 'backup', join(folder, 'backup.tar.gz')));
   const atEnd = await conversations.readBack();
   console.table([...report, { killed: 'at the end', ...atEnd }]);
   return (
@@ -67,8 +68,11 @@ async function drill(): Promise<boolean> {
   );
 }
 
-const interrupted = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(() => false);
-const crashed = once(process, 'uncaughtException').then(([error]) => Promise.reject(error as Error));
+const interrupted = new Promise<void>((resolve) =>
+  process.on('SIGINT', () => resolve()).on('SIGTERM', () => resolve()),
+);
+// Whatever goes wrong, the services must still be stopped.
+const crashed = new Promise<never>((_, reject) => process.on('uncaughtException', reject));
 const passed = await Promise.race([drill(), interrupted, crashed]).catch((error: unknown) => console.error(error));
 await layout.stop();
 console.log(passed ? 'The drill passed.' : 'The drill failed.');

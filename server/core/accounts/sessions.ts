@@ -64,7 +64,9 @@ export async function authenticate(ctx: Context, token: unknown): Promise<Sessio
       .updateTable('sessions')
       .set({ usedAt: timestamp(ctx.clock) })
       .where('id', '=', sessionId)
-      .execute();
+      .execute()
+      // People can still read while the disk is full.
+      .catch((err: unknown) => ctx.log.warn({ err }, 'session not renewed'));
   }
   return { id: sessionId, caller, mustChangePassword: passwordIssuedAt !== null, dataEpoch };
 }

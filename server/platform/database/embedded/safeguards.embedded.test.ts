@@ -5,6 +5,7 @@ import { expect, inject, onTestFinished, test, vi } from 'vitest';
 import { accountRoutes } from '@contract/core/accounts';
 import { groupRoutes } from '@contract/core/groups';
 import { healthRoutes } from '@contract/core/health';
+import { days } from '@server/platform/clock';
 import { freshStorage } from '@test/storage';
 import { useServer } from '@test/test-server';
 import { openDurablePglite } from './durable-pglite';
@@ -66,6 +67,7 @@ test('a full disk refuses writes, keeps reads, and loses nothing', async () => {
   await restartWithReserve(String(2 ** 40));
   await expect(addGroup('During')).rejects.toMatchObject({ status: 507, code: 'storage-full' });
   await expect(admin.upload('text')).rejects.toMatchObject({ status: 507, code: 'storage-full' });
+  server.advanceClock(days(2));
   await expect(admin.call(accountRoutes.me)).resolves.toBeDefined();
 
   await restartWithReserve('0');
