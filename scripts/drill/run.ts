@@ -6,7 +6,7 @@ import { certificatesIn } from '../lib/certificates';
 import { createCompanyByCli, runCli } from '../lib/server-process';
 import { Conversations } from './conversations';
 import { Layout } from './layout';
-import { publicPort } from './site';
+import { publicPort, type Site } from './site';
 import { waitFor } from './wait';
 
 /** Long enough for the others to notice the loss, so that a late stall is measured too. */
@@ -15,21 +15,17 @@ const shortestOutageMs = 10_000;
 const folder = process.argv[2]!;
 const layout = new Layout(folder, certificatesIn(join(folder, 'certificates')));
 
+const appNode = { port: 4000, servicesAt: ({ services }: Site) => [services.app] };
+const database = { port: 5432, servicesAt: ({ services }: Site) => [services.database] };
+const mediaServer = { port: 8080, servicesAt: (site: Site) => site.mediaServer };
+
 // The nodes reach each other through the database, so there is no broker to kill.
 const failures = [
-  { name: 'an app node', limit: 10, victim: async () => [layout.appSites[0]!.services.app] },
-  { name: 'the other app node', limit: 10, victim: async () => [layout.appSites[1]!.services.app] },
-  {
-    name: 'the primary database',
-    limit: 60,
-    victim: async () => [(await layout.siteWithRole('leader')).services.database],
-  },
-  {
-    name: 'the synchronous standby',
-    limit: 60,
-    victim: async () => [(await layout.siteWithRole('sync_standby')).services.database],
-  },
-  { name: 'the leading media server', limit: 60, victim: async () => (await layout.siteLeadingMedia()).mediaServer },
+  { name: 'an app node', limit: 10, part: appNode, where: async () => layout.appSites[0]! },
+  { name: 'the other app node', limit: 10, part: appNode, where: async () => layout.appSites[1]! },
+  { name: 'the primary database', limit: 60, part: database, where: () => layout.siteWithRole('leader') },
+  { name: 'the synchronous standby', limit: 60, part: database, where: () => layout.siteWithRole('sync_standby') },
+  { name: 'the leading media server', limit: 60, part: mediaServer, where: () => layout.siteLeadingMedia() },
 ];
 
 async function drill(): Promise<boolean> {
@@ -42,13 +38,15 @@ async function drill(): Promise<boolean> {
   await conversations.start(admin, urls);
 
   const report = [];
-  for (const { name, limit, victim } of failures) {
+  for (const { name, limit, part, where } of failures) {
     await conversations.flowingSince(Date.now());
-    const services = await victim();
+    const site = await where();
+    const services = part.servicesAt(site);
     console.log(`Killing ${name}…`);
     const killedAt = Date.now();
     await Promise.all(services.map((service) => service.kill()));
     await sleep(shortestOutageMs);
+    if (await site.listensOn(part.port)) throw new Error(`The kill did not end ${name}`);
     await conversations.flowingSince(Date.now());
     const textSeconds = conversations.longestWaitSince(killedAt, 'text');
     const voiceSeconds = conversations.longestWaitSince(killedAt, 'voice');

@@ -1,17 +1,16 @@
 import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { openSync, readFileSync } from 'node:fs';
+import { existsSync, openSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
 import { postgresAccount } from '../lib/postgres';
 
 export const readEnvFile = (file: string) => parseEnv(readFileSync(file, 'utf8')) as Record<string, string>;
 
-/** PostgreSQL leaves Patroni's process group, so children are found by their parents. */
-function withDescendants(pid: number): number[] {
+function withDescendants(pids: number[]): number[] {
   const lines = execFileSync('ps', ['-A', '-o', 'pid=,ppid='], { encoding: 'utf8' }).trim().split('\n');
   const processes = lines.map((line) => line.trim().split(/\s+/).map(Number) as [number, number]);
-  const family = [pid];
+  const family = [...pids];
   for (const member of family) family.push(...processes.filter(([, parent]) => parent === member).map(([id]) => id));
   return family;
 }
@@ -33,6 +32,8 @@ export class Service {
     private readonly name: string,
     private readonly folder: string,
     private readonly path: string,
+    /** Names a process that the service has detached from itself, as Patroni does with PostgreSQL. */
+    private readonly pidFile?: string,
   ) {}
 
   start(): void {
@@ -60,10 +61,13 @@ export class Service {
     const { child } = this;
     this.child = undefined;
     clearTimeout(this.restart);
-    if (!child?.pid || child.exitCode !== null || child.signalCode !== null) return;
+    if (!child) return;
+    const isRunning = child.pid !== undefined && child.exitCode === null && child.signalCode === null;
+    const roots = isRunning ? [child.pid] : [];
+    if (this.pidFile && existsSync(this.pidFile)) roots.push(parseInt(readFileSync(this.pidFile, 'utf8')));
     // Frozen first, so that none starts another or reacts to the end of one.
-    for (const pid of withDescendants(child.pid)) signalIfAlive(pid, 'SIGSTOP');
-    for (const pid of withDescendants(child.pid)) signalIfAlive(pid, 'SIGKILL');
-    await once(child, 'exit');
+    for (const signal of ['SIGSTOP', 'SIGKILL'] as const)
+      for (const pid of withDescendants(roots.filter((root) => root > 0))) signalIfAlive(pid, signal);
+    if (isRunning) await once(child, 'exit');
   }
 }

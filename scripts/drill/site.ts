@@ -1,6 +1,8 @@
 import { execFile, execFileSync } from 'node:child_process';
+import { once } from 'node:events';
 import { chownSync, copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { get } from 'node:https';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { promisify } from 'node:util';
@@ -24,7 +26,11 @@ export class Site {
     private readonly path: string,
   ) {
     this.config = join(folder, 'config');
-    const services = serviceNames.map((service) => [service, new Service(service, folder, path)]);
+    const postmaster = join(folder, 'data/database/data/postmaster.pid');
+    const services = serviceNames.map((service) => [
+      service,
+      new Service(service, folder, path, service === 'database' ? postmaster : undefined),
+    ]);
     this.services = Object.fromEntries(services) as Site['services'];
   }
 
@@ -55,6 +61,17 @@ export class Site {
 
   get mediaServer(): Service[] {
     return mediaNames.map((name) => this.services[name]);
+  }
+
+  /** Whether anything still listens on a port. */
+  async listensOn(port: number): Promise<boolean> {
+    const socket = connect(port, this.address);
+    return once(socket, 'connect')
+      .then(
+        () => true,
+        () => false,
+      )
+      .finally(() => socket.destroy());
   }
 
   get appVariables(): Record<string, string> {
