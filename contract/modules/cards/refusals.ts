@@ -8,7 +8,7 @@ export const refuseCard = defineRefusals({
   'card-too-many-recipients': [400, 'A card can go to at most {{max}} people'],
   'card-too-many-signers': [400, 'At most {{max}} people can be invited to sign'],
   'card-recipient-as-signer': [400, 'Someone who gets the card cannot sign it'],
-  'card-needs-time': [400, 'Choose a delivery time in the future, so that the others can sign'],
+  'card-needs-time': [400, 'Choose a delivery time in the future'],
   'card-too-far-ahead': [400, 'A card can be scheduled at most {{days}} days ahead'],
   'card-design-unavailable': [400, 'This design is not available. Choose another'],
   'card-value-unavailable': [400, 'This company value no longer exists'],

@@ -8,7 +8,6 @@ import {
   letterDetailSchema,
   letterInputSchema,
   letterSchema,
-  receivedCardSchema,
   reportSchema,
   valueNameSchema,
   wallCardSchema,
@@ -25,13 +24,6 @@ export const cardRoutes = defineRoutes('cards', {
     summary: 'The designs that are on, and the company’s values',
     access: 'person',
     response: catalogueSchema,
-  },
-  summary: {
-    method: 'GET',
-    path: '/cards/summary',
-    summary: 'How many cards wait to be opened or signed',
-    access: 'person',
-    response: z.object({ unopened: z.number(), toSign: z.number() }),
   },
   send: {
     method: 'POST',
@@ -54,7 +46,7 @@ export const cardRoutes = defineRoutes('cards', {
     path: '/cards/:id',
     summary: 'A received card with its signatures, by its own id or its letter’s',
     access: 'person',
-    response: receivedCardSchema,
+    response: cardSchema,
   },
   open: { method: 'POST', path: '/cards/:id/open', summary: 'Mark a received card as opened', access: 'person' },
   thank: {
@@ -63,7 +55,7 @@ export const cardRoutes = defineRoutes('cards', {
     summary: 'Thank the sender and all who signed, with or without a line',
     access: 'person',
     body: z.object({ text: cardTextSchema.default('') }),
-    response: receivedCardSchema,
+    response: cardSchema,
   },
   consent: {
     method: 'PUT',
@@ -71,7 +63,7 @@ export const cardRoutes = defineRoutes('cards', {
     summary: 'As a recipient, agree to the wall or withdraw',
     access: 'person',
     body: z.object({ agreed: z.boolean() }),
-    response: receivedCardSchema,
+    response: cardSchema,
   },
   report: {
     method: 'POST',
@@ -79,7 +71,7 @@ export const cardRoutes = defineRoutes('cards', {
     summary: 'Show a received card to the admins',
     access: 'person',
     body: z.object({ reason: cardTextSchema.default('') }),
-    response: receivedCardSchema,
+    response: cardSchema,
   },
   remove: { method: 'DELETE', path: '/cards/:id', summary: 'Remove a received card for oneself', access: 'person' },
 });
@@ -151,7 +143,7 @@ export const wallRoutes = defineRoutes('cards', {
     method: 'GET',
     path: '/cards/wall',
     summary: 'The company wall, newest first',
-    access: 'person',
+    access: 'person-or-admin',
     query: pageQuerySchema,
     response: pageSchema(wallCardSchema),
   },

@@ -40,11 +40,11 @@ export const cardSchema = faceSchema.extend({
   /** `null` until the recipient says thanks; empty when they did so without a line. */
   thanks: z.string().nullable(),
   wall: wallStateSchema,
+  /** These two are for the recipient: in the sent box they are empty and false. */
+  signatures: z.array(signatureSchema),
+  isReported: z.boolean(),
 });
 export type AppreciationCard = z.infer<typeof cardSchema>;
-
-export const receivedCardSchema = cardSchema.extend({ signatures: z.array(signatureSchema), isReported: z.boolean() });
-export type ReceivedCard = z.infer<typeof receivedCardSchema>;
 
 const groupNameSchema = z.object({ id: idSchema, name: z.string() });
 export type GroupName = z.infer<typeof groupNameSchema>;
@@ -55,6 +55,7 @@ export type GroupName = z.infer<typeof groupNameSchema>;
  */
 export const letterSchema = faceSchema.extend({
   id: idSchema,
+  clientId: idSchema,
   status: z.enum(['scheduled', 'delivered', 'undeliverable']),
   deliverAt: timeSchema,
   toId: idSchema,
@@ -68,6 +69,7 @@ export const letterSchema = faceSchema.extend({
   invitedCount: z.number(),
   wall: wallStateSchema,
   canEdit: z.boolean(),
+  canCancel: z.boolean(),
   canSign: z.boolean(),
   canOfferToWall: z.boolean(),
 });

@@ -1,6 +1,6 @@
 import { cardAdminRoutes, cardRoutes, letterRoutes, wallRoutes } from '@contract/modules/cards/routes';
 import { handle, type RouteHandler } from '@server/core/route-handler';
-import { countWaiting, getReceivedCard, listCards } from './cards.queries';
+import { getReceivedCard, listCards } from './cards.queries';
 import { consentToWall, openCard, removeCard, reportCard, thankForCard } from './cards.service';
 import { addDesign, readCatalogue, removeDesign, setValues, switchDesign } from './designs.service';
 import { getLetter, listCopies, listLetters } from './letters.queries';
@@ -13,7 +13,6 @@ export const routes: RouteHandler[] = [
     const catalogue = await readCatalogue(ctx, caller.companyId);
     return { ...catalogue, items: catalogue.items.filter(({ enabled }) => enabled) };
   }),
-  handle(cardRoutes.summary, ({ ctx, caller }) => countWaiting(ctx, caller)),
   handle(cardRoutes.send, ({ ctx, caller, body }) => sendLetter(ctx, caller, body)),
   handle(cardRoutes.list, ({ ctx, caller, query }) => listCards(ctx, caller, query)),
   handle(cardRoutes.get, ({ ctx, caller, params }) => getReceivedCard(ctx, caller, params.id)),

@@ -1,6 +1,6 @@
 import type { Updateable } from 'kysely';
 import { refuseCard } from '@contract/modules/cards/refusals';
-import { cardNotices, type ReceivedCard } from '@contract/modules/cards/schemas';
+import { cardNotices, type AppreciationCard } from '@contract/modules/cards/schemas';
 import { announceChange } from '@server/core/announce';
 import { found, type Caller } from '@server/core/caller';
 import { transact, type Context } from '@server/core/context';
@@ -47,7 +47,7 @@ function changeCopy(
   caller: Caller,
   id: string,
   change: (ctx: Context, copy: Copy) => Promise<void>,
-): Promise<ReceivedCard> {
+): Promise<AppreciationCard> {
   return transact(ctx, async (ctx) => {
     await change(ctx, await lockCopy(ctx, caller, id));
     return getReceivedCard(ctx, caller, id);
@@ -58,7 +58,7 @@ export const openCard = (ctx: Context, caller: Caller, id: string): Promise<void
   transact(ctx, async (ctx) => markOpened(ctx, await lockCopy(ctx, caller, id)));
 
 /** A line may follow the one-tap thanks; only the first thanks raises a notification. */
-export const thankForCard = (ctx: Context, caller: Caller, id: string, text: string): Promise<ReceivedCard> =>
+export const thankForCard = (ctx: Context, caller: Caller, id: string, text: string): Promise<AppreciationCard> =>
   changeCopy(ctx, caller, id, async (ctx, copy) => {
     await markOpened(ctx, copy);
     await updateCopy(ctx, copy, { thanks: text || (copy.thanks ?? '') });
@@ -73,7 +73,7 @@ export const thankForCard = (ctx: Context, caller: Caller, id: string, text: str
       });
   });
 
-export const consentToWall = (ctx: Context, caller: Caller, id: string, agreed: boolean): Promise<ReceivedCard> =>
+export const consentToWall = (ctx: Context, caller: Caller, id: string, agreed: boolean): Promise<AppreciationCard> =>
   changeCopy(ctx, caller, id, async (ctx, copy) => {
     if (agreed) {
       await requireWall(ctx, caller.companyId);
@@ -82,7 +82,7 @@ export const consentToWall = (ctx: Context, caller: Caller, id: string, agreed: 
     await updateCopy(ctx, copy, { agreedAt: agreed ? (copy.agreedAt ?? timestamp(ctx.clock)) : null });
   });
 
-export const reportCard = (ctx: Context, caller: Caller, id: string, reason: string): Promise<ReceivedCard> =>
+export const reportCard = (ctx: Context, caller: Caller, id: string, reason: string): Promise<AppreciationCard> =>
   changeCopy(ctx, caller, id, async (ctx, copy) => {
     const authors = await authorIds(ctx, copy.letterId);
     const reviewers = await selectActivePeople(ctx, caller.companyId, null)

@@ -15,6 +15,7 @@ const selectLetters = (ctx: Context, caller: Caller) =>
     .select(faceColumns)
     .select(['letters.id', 'letters.deliverAt', 'letters.toGroups', 'letters.openedCount', 'letters.wall'])
     .select([
+      'letters.clientId',
       'letters.shownAt',
       sql<Letter['status']>`letters.status`.as('status'),
       sql<string[]>`letters.recipient_ids[1:${sql.lit(namedPeople)}]`.as('namedIds'),
@@ -36,6 +37,7 @@ function toLetter(row: Row, caller: Caller, person: (id: string) => Person): Let
     sentAt: row.status === 'delivered' ? row.deliverAt : null,
     wall: row.shownAt ? 'shown' : row.wall,
     canEdit: isSender && row.status === 'scheduled',
+    canCancel: isSender && row.status !== 'delivered',
     canSign: !isSender && row.status === 'scheduled',
     canOfferToWall: isSender && row.status !== 'undeliverable' && row.wall !== 'taken-down',
   };

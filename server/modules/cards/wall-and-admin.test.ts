@@ -62,6 +62,7 @@ test('a report shows a card to the admins, but never to one who wrote it', async
   const params = { id: (await sendCard(anna, [luca])).id };
   expect((await report(params)).isReported).toBe(true);
   expect(await reportsOf(admin)).toMatchObject([{ message: 'Merci vielmal', reason: 'Hurtful', to: { id: luca.id } }]);
+  expect(await cardsOf(anna, 'sent')).toMatchObject([{ isReported: false }]);
   expect(await noticesOf(server, admin)).toEqual(['reported']);
   await admin.call(cardAdminRoutes.closeReport, { params, body: { removeCard: true } });
   expect([...(await reportsOf(admin)), ...(await cardsOf(luca))]).toEqual([]);

@@ -1,0 +1,46 @@
+import type { Ref } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, Column, Row, Text } from '@/components/ui';
+import { textActionsFor } from '@/lib/parts/use-parts';
+import { useWorkspace } from '@/lib/session/use-workspace';
+import type { Printable } from '../wording';
+import { CardFace } from './CardFace';
+import { OpeningEnvelope } from './Envelope';
+
+export const fullCardWidth = { width: '100%', maxWidth: 420, alignSelf: 'center' } as const;
+
+interface Props {
+  card: Printable;
+  authorId: string;
+  isSealed?: boolean;
+  ref?: Ref<View>;
+}
+
+/** A card at full size, with what other modules offer on its message. */
+export function CardDisplay({ card, authorId, isSealed = false, ref }: Props) {
+  const workspace = useWorkspace();
+  const actions = authorId === workspace.userId ? [] : textActionsFor(workspace, card.message, authorId);
+  // The lettering on a card cannot follow the system's text size.
+  const hasLargeText = useWindowDimensions().fontScale > 1.1;
+  return (
+    <Column gap="xs" style={fullCardWidth}>
+      <View style={{ zIndex: 1 }}>
+        <OpeningEnvelope look={card} isSealed={isSealed}>
+          <CardFace card={card} ref={ref} />
+        </OpeningEnvelope>
+      </View>
+      {hasLargeText && (
+        <Text variant="message" centered aria-hidden>
+          {card.message}
+        </Text>
+      )}
+      {actions.length > 0 && (
+        <Row justify="center" wrap>
+          {actions.map((action) => (
+            <Button key={action.label} kind="text" {...action} />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}

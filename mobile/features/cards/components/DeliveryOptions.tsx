@@ -1,0 +1,105 @@
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import type { LetterInput } from '@contract/modules/cards/schemas';
+import { AudienceField } from '@/components/people/AudienceField';
+import { Column, RowGroup, SwitchRow } from '@/components/ui';
+import { space } from '@/theme';
+import { useCardOptions } from '../hooks/use-card-options';
+import { useT } from '../locales';
+import { DeliveryTimeField } from './DeliveryTimeField';
+import { PeopleField } from './PeopleField';
+
+interface Props {
+  draft: LetterInput;
+  /** Invitations that have gone out already. They cannot be taken back. */
+  invited: Pick<LetterInput, 'signerIds' | 'signerGroupIds'>;
+  errorOf(field: keyof LetterInput): string | undefined;
+  onChange(changes: Partial<LetterInput>): void;
+}
+
+const morningIn = (days: number) => dayjs().add(days, 'day').hour(9).startOf('hour').toISOString();
+const daysToSign = 3;
+
+export const hasSigners = ({ signerIds, signerGroupIds }: Props['invited']): boolean =>
+  signerIds.length + signerGroupIds.length > 0;
+const union = (a: string[], b: string[]) => [...new Set([...a, ...b])];
+
+/** When a card goes, who else signs it, and whether it may go on the wall. */
+export function DeliveryOptions({ draft, invited, errorOf, onChange }: Props) {
+  const t = useT();
+  const options = useCardOptions();
+  const [isGroupCard, setGroupCard] = useState(hasSigners(draft));
+
+  function switchGroupCard(isOn: boolean) {
+    setGroupCard(isOn);
+    onChange(isOn ? { deliverAt: draft.deliverAt ?? morningIn(daysToSign) } : invited);
+  }
+
+  function switchLater(isOn: boolean) {
+    if (!isOn && !hasSigners(invited)) switchGroupCard(false);
+    onChange(isOn ? { deliverAt: morningIn(1) } : { ...invited, deliverAt: null });
+  }
+
+  return (
+    <RowGroup>
+      <Column gap="none">
+        <SwitchRow
+          icon="calendar-outline"
+          tone="gold"
+          title={t('sendLater')}
+          value={draft.deliverAt !== null}
+          onChange={switchLater}
+        />
+        {draft.deliverAt !== null && (
+          <Column style={{ paddingBottom: space.lg }}>
+            <DeliveryTimeField
+              value={draft.deliverAt}
+              error={errorOf('deliverAt')}
+              onChange={(deliverAt) => onChange({ deliverAt })}
+            />
+          </Column>
+        )}
+      </Column>
+      {(options.groupCards || isGroupCard) && (
+        <Column gap="none">
+          <SwitchRow
+            icon="people-outline"
+            tone="purple"
+            title={t('groupCard')}
+            subtitle={t(hasSigners(invited) ? 'invitationsStay' : 'groupCardHint')}
+            value={isGroupCard}
+            disabled={hasSigners(invited)}
+            onChange={switchGroupCard}
+          />
+          {isGroupCard && (
+            <Column style={{ paddingBottom: space.lg }}>
+              <PeopleField
+                label={t('signers')}
+                error={errorOf('signerIds')}
+                value={draft.signerIds}
+                excludeIds={draft.toIds}
+                onChange={(ids) => onChange({ signerIds: union(invited.signerIds, ids) })}
+              />
+              <AudienceField
+                label={t('signerGroups')}
+                emptyLabel={t('none')}
+                value={draft.signerGroupIds}
+                onChange={(ids) => onChange({ signerGroupIds: union(invited.signerGroupIds, ids) })}
+              />
+            </Column>
+          )}
+        </Column>
+      )}
+      {(options.wall || draft.offerToWall) && (
+        <SwitchRow
+          icon="images-outline"
+          tone="cyan"
+          title={t('offerToWall')}
+          subtitle={t('offerToWallHint')}
+          value={draft.offerToWall}
+          onChange={(offerToWall) => onChange({ offerToWall })}
+        />
+      )}
+    </RowGroup>
+  );
+}

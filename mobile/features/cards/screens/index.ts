@@ -1,0 +1,12 @@
+export { WallSection } from '../components/WallSection';
+export { AdminWallScreen } from './AdminWallScreen';
+export { CardsAdminScreen } from './CardsAdminScreen';
+export { CardsScreen } from './CardsScreen';
+export { DesignsScreen } from './DesignsScreen';
+export { EditCardScreen } from './EditCardScreen';
+export { NewCardScreen } from './NewCardScreen';
+export { NewDesignScreen } from './NewDesignScreen';
+export { ReceivedCardScreen } from './ReceivedCardScreen';
+export { ReportsScreen } from './ReportsScreen';
+export { SentCardScreen } from './SentCardScreen';
+export { ValuesScreen } from './ValuesScreen';
