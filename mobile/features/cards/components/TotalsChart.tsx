@@ -35,7 +35,7 @@ export function TotalsChart({ months, totals }: { months: string[]; totals: Card
       <Segments
         choices={(['occasion', 'value'] as const).map((value) => ({ value, label: t(`by.${value}`) }))}
         value={by}
-        onChange={setBy}
+        onChange={(value) => setBy(value)}
       />
       <Row
         gap="xs"

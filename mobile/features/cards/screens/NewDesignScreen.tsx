@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { z } from 'zod';
 import { refuse } from '@contract/core/refusals';
 import { occasions, type Artwork } from '@contract/modules/cards/designs';
 import { cardAdminRoutes } from '@contract/modules/cards/routes';
@@ -15,6 +16,7 @@ import { useT } from '../locales';
 import { phrasesFor } from '../wording';
 
 const schema = cardAdminRoutes.addDesign.body.pick({ name: true, occasion: true, ink: true });
+const defaults: z.input<typeof schema> = { name: '', occasion: 'thanks', ink: 'dark' };
 
 const places = ['top', 'middle', 'bottom'] as const;
 const sizes = ['small', 'large'] as const;
@@ -38,7 +40,7 @@ export function NewDesignScreen() {
   const [size, setSize] = useState<(typeof sizes)[number]>('small');
   const textArea = textAreaOf(place, size);
 
-  const form = useZodForm(schema, { name: '', occasion: 'thanks', ink: 'dark' }, async (values) => {
+  const form = useZodForm(schema, defaults, async (values) => {
     await add.mutateAsync({ body: { ...values, textArea, imageKey: await media.upload(photo!) } });
     allowLeaving();
     goBack();
@@ -83,12 +85,12 @@ export function NewDesignScreen() {
         <Segments
           choices={places.map((value) => ({ value, label: t(`place.${value}`) }))}
           value={place}
-          onChange={setPlace}
+          onChange={(value) => setPlace(value)}
         />
         <Segments
           choices={sizes.map((value) => ({ value, label: t(`size.${value}`) }))}
           value={size}
-          onChange={setSize}
+          onChange={(value) => setSize(value)}
         />
         <Segments
           choices={inks.map((value) => ({ value, label: t(`ink.${value}`) }))}
