@@ -7,6 +7,7 @@ export const limits = {
   socketFrameBytes: 256 * 1024,
   pageSize: 200,
   nameLength: 120,
+  moduleLabelLength: 30,
   fileNameLength: 255,
   searchLength: 200,
   peoplePerRequest: 20_000,

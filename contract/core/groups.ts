@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idListSchema, idSchema, nameSchema, pageQuerySchema, pageSchema } from '@contract/kit/fields';
 import { defineRoutes } from '@contract/kit/route';
 import { limits } from '@contract/limits';
+import { moduleIdSchema } from '@contract/module-ids';
 
 const groupSummarySchema = z.object({ id: idSchema, name: z.string(), memberCount: z.number() });
 export type GroupSummary = z.infer<typeof groupSummarySchema>;
@@ -10,6 +11,25 @@ const groupSchema = z.object({ id: idSchema, companyId: idSchema, name: z.string
 export type Group = z.infer<typeof groupSchema>;
 
 const memberIdsSchema = idListSchema(limits.peoplePerRequest);
+
+const groupChangesSchema = z
+  .object({
+    name: nameSchema,
+    memberIds: memberIdsSchema,
+    addMemberIds: memberIdsSchema,
+    removeMemberIds: memberIdsSchema,
+  })
+  .partial();
+export type GroupChanges = z.infer<typeof groupChangesSchema>;
+
+const groupUseSchema = z.object({
+  module: moduleIdSchema,
+  /** Whether the module itself is given to this group. */
+  isAudience: z.boolean(),
+  /** The module's records that name the group. */
+  titles: z.array(z.string()),
+});
+export type GroupUse = z.infer<typeof groupUseSchema>;
 
 export const groupRoutes = defineRoutes(null, {
   list: {
@@ -38,10 +58,17 @@ export const groupRoutes = defineRoutes(null, {
   update: {
     method: 'PATCH',
     path: '/admin/groups/:id',
-    summary: 'Rename a group or set its members',
+    summary: 'Rename a group, or set, add or remove members',
     access: 'admin',
-    body: z.object({ name: nameSchema, memberIds: memberIdsSchema }).partial(),
+    body: groupChangesSchema,
     response: groupSchema,
+  },
+  uses: {
+    method: 'GET',
+    path: '/admin/groups/:id/uses',
+    summary: 'Where a group is in use, by module',
+    access: 'admin',
+    response: z.object({ items: z.array(groupUseSchema) }),
   },
   remove: {
     method: 'DELETE',

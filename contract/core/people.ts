@@ -69,6 +69,12 @@ export type NewUser = z.infer<typeof newUserSchema>;
 export const issuedLoginSchema = z.object({ user: userSchema, password: z.string() });
 export type IssuedLogin = z.infer<typeof issuedLoginSchema>;
 
+const accountSchema = userSchema.extend({
+  /** Whether the person has yet to choose their first own password. */
+  neverSignedIn: z.boolean(),
+});
+export type Account = z.infer<typeof accountSchema>;
+
 export const peopleRoutes = defineRoutes(null, {
   list: {
     method: 'GET',
@@ -94,10 +100,30 @@ export const userAdminRoutes = defineRoutes(null, {
     path: '/admin/users',
     summary: 'All accounts, by name',
     access: 'admin',
-    query: pageQuerySchema.extend({ q: searchTextSchema.optional(), status: personSchema.shape.status.optional() }),
-    response: pageSchema(userSchema),
+    query: pageQuerySchema.extend({
+      q: searchTextSchema.optional(),
+      status: personSchema.shape.status.optional(),
+      only: z.enum(['admins', 'approvers', 'never-signed-in']).optional(),
+      groupId: idSchema.optional(),
+    }),
+    response: pageSchema(accountSchema),
   },
-  get: { method: 'GET', path: '/admin/users/:id', summary: 'One account', access: 'admin', response: userSchema },
+  get: { method: 'GET', path: '/admin/users/:id', summary: 'One account', access: 'admin', response: accountSchema },
+  neverSignedIn: {
+    method: 'GET',
+    path: '/admin/users/never-signed-in',
+    summary: 'All active people who never signed in, by department and name',
+    access: 'admin',
+    response: z.object({ items: z.array(userSchema.pick({ id: true, displayName: true, groupIds: true })) }),
+  },
+  reissue: {
+    method: 'POST',
+    path: '/admin/users/reissue',
+    summary: 'Issue new passwords to those of these people who still have never signed in',
+    access: 'admin',
+    body: z.object({ userIds: idListSchema(limits.pageSize) }),
+    response: z.object({ items: z.array(issuedLoginSchema) }),
+  },
   create: {
     method: 'POST',
     path: '/admin/users',

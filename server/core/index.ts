@@ -10,12 +10,14 @@ import type { Part } from './part';
 import { people } from './people';
 import { profile } from './profile';
 import { search } from './search';
+import { staffImport } from './staff-import';
 
 export const coreParts: Part[] = [
   health,
   accounts,
   companies,
   people,
+  staffImport,
   profile,
   groups,
   moduleSwitches,

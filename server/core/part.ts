@@ -34,8 +34,6 @@ export interface Part {
   mediaRules?: Record<string, (ctx: Context, caller: Caller, recordIds: string[]) => Promise<boolean>>;
   /** The media kinds that the module's admin screens show, which admins can read while it is off for them. */
   preparedByAdmins?: string[];
-  /** The titles of records whose audience names this group. While there are any, it cannot be deleted. */
-  groupUses?(ctx: Context, companyId: string, groupId: string): Promise<string[]>;
   /** People were created, deactivated or reactivated, or their name, groups, rights or modules changed. */
   onPeopleChanged?(ctx: Context, companyId: string, changes: PersonChange[]): Promise<void>;
   /** Work to finish, and processes to end, before the database closes. */
@@ -57,6 +55,8 @@ export interface ServerModule extends Part {
   search?(ctx: Context, caller: Caller, query: PageQuery & { q: string }): Promise<Page<Omit<SearchHit, 'module'>>>;
   /** Which of these records the caller may still see; notifications about the others are hidden. */
   visibleRecords?(ctx: Context, caller: Caller, recordIds: string[]): Promise<string[]>;
+  /** The titles of records whose audience names this group. While there are any, it cannot be deleted. */
+  groupUses?(ctx: Context, companyId: string, groupId: string): Promise<string[]>;
   /** What it would touch if these people lost the module, by a switch or by leaving. */
   impactOfLosing?(ctx: Context, companyId: string, userIds: string[]): Promise<ImpactFigure[]>;
   /** Something that the operator must still do, as a code for the admin's screen and a sentence for the log. */

@@ -57,6 +57,8 @@ create table users (
   password_hash text not null,
   -- Null once the person has chosen their own password.
   password_issued_at timestamptz,
+  -- Stays true through a reset, which tells it from an account that was never used.
+  has_chosen_password boolean not null default false,
   constraint users_username_unique unique (company_id, username)
 );
 create index users_by_name on users (company_id, display_name, id);

@@ -1,18 +1,20 @@
+import { sql } from 'kysely';
 import type { accountRoutes, Me } from '@contract/core/accounts';
-import type { IssuedLogin } from '@contract/core/people';
+import type { IssuedLogin, User } from '@contract/core/people';
 import { refuse } from '@contract/core/refusals';
 import type { BodyOf, ResponseOf } from '@contract/kit/route';
 import { limits } from '@contract/limits';
 import { days, timestamp } from '@server/platform/clock';
+import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
 import { recordAction, type Actor } from '../audit/audit';
 import { found } from '../caller';
 import { getCompany } from '../companies/companies.queries';
 import { transact, type Context } from '../context';
 import { listModuleSettings } from '../modules/modules.queries';
 import { notify } from '../notifications/notify';
-import { getUser } from '../people/people.queries';
-import { countAttempt, liftLock, lockKey } from './lock';
-import { hashPassword, issuePassword, verifyPassword } from './passwords';
+import { getUser, hasNeverSignedIn, selectActivePeople, toUser, userColumns } from '../people/people.queries';
+import { countAttempt, liftLocks, lockKey } from './lock';
+import { hashPassword, issuePassword, issuePasswords, verifyPassword, type IssuedPassword } from './passwords';
 import { revokeSessions, startSession, type Session } from './sessions';
 
 type SignIn = typeof accountRoutes.signIn;
@@ -67,7 +69,7 @@ export async function changePassword(
   await transact(ctx, async (ctx) => {
     const changed = await ctx.db
       .updateTable('users')
-      .set({ passwordHash, passwordIssuedAt: null })
+      .set({ passwordHash, passwordIssuedAt: null, hasChosenPassword: true })
       .where('id', '=', id)
       .where('passwordHash', '=', account.passwordHash)
       .returning('id')
@@ -77,20 +79,46 @@ export async function changePassword(
   });
 }
 
+/** Also lifts these people's locks and cuts their sessions. */
+async function storeIssued(ctx: Context, companyId: string, logins: (IssuedPassword & { user: User })[]) {
+  const ids = logins.map(({ user }) => user.id);
+  const hashes = logins.map(({ passwordHash }) => passwordHash);
+  await sql`
+    update users set password_hash = issued.hash, password_issued_at = ${timestamp(ctx.clock)}
+    from unnest(${uuidArray(ids)}, ${hashes}::text[]) as issued (id, hash) where users.id = issued.id`.execute(ctx.db);
+  const { code } = await getCompany(ctx, companyId);
+  await liftLocks(
+    ctx,
+    logins.flatMap(({ user }) => [lockKey(code, user.username), lockKey(user.id)]),
+  );
+  await revokeSessions(ctx, ids);
+}
+
+/** Someone who has chosen a password meanwhile is left alone. */
+export async function reissuePasswords(ctx: Context, admin: Actor, userIds: string[]): Promise<IssuedLogin[]> {
+  const issued = await issuePasswords(userIds.length);
+  return transact(ctx, async (ctx) => {
+    const rows = await selectActivePeople(ctx, admin.companyId, null)
+      .select(userColumns)
+      .where(isAnyOf('id', userIds))
+      .where(hasNeverSignedIn)
+      .orderBy(sql`array_position(${uuidArray(userIds)}, id)`)
+      .forNoKeyUpdate()
+      .execute();
+    if (rows.length === 0) return [];
+    const logins = rows.map((row, index) => ({ user: toUser(row), ...issued[index]! }));
+    await storeIssued(ctx, admin.companyId, logins);
+    await recordAction(ctx, admin, 'user.letters-reissued', rows.map(({ displayName }) => displayName).join(', '));
+    return logins.map(({ user, password }) => ({ user, password }));
+  });
+}
+
 export async function resetPassword(ctx: Context, actor: Actor, userId: string): Promise<IssuedLogin> {
   const { companyId } = actor;
   const { password, passwordHash } = await issuePassword();
   return transact(ctx, async (ctx) => {
     const user = await getUser(ctx, companyId, userId);
-    const company = await getCompany(ctx, companyId);
-    await ctx.db
-      .updateTable('users')
-      .set({ passwordHash, passwordIssuedAt: timestamp(ctx.clock) })
-      .where('id', '=', userId)
-      .execute();
-    await liftLock(ctx, lockKey(company.code, user.username));
-    await liftLock(ctx, lockKey(userId));
-    await revokeSessions(ctx, userId);
+    await storeIssued(ctx, companyId, [{ user, password, passwordHash }]);
     // Whoever holds the new password could sign in as this person, so the person is told.
     await recordAction(ctx, actor, 'user.password-reset', user.displayName);
     await notify(ctx, companyId, [userId], {

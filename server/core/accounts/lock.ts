@@ -58,8 +58,11 @@ export async function countAttempt(ctx: Context, key: string, succeeded: boolean
   if (!counted || counted.failures >= limits.signInFailures) throw refuseLocked();
 }
 
-export async function liftLock(ctx: Context, key: string): Promise<void> {
-  await ctx.db.deleteFrom('passwordFailures').where('key', '=', key).execute();
+export async function liftLocks(ctx: Context, keys: string[]): Promise<void> {
+  await ctx.db
+    .deleteFrom('passwordFailures')
+    .where('key', '=', sql<string>`any(${keys}::text[])`)
+    .execute();
 }
 
 export async function forgetOldFailures(ctx: Context): Promise<void> {

@@ -3,6 +3,7 @@ import type { Generated } from 'kysely';
 import { refuse } from '@contract/core/refusals';
 import { limits } from '@contract/limits';
 import { days, timestamp } from '@server/platform/clock';
+import { isAnyOf } from '@server/platform/database/conditions';
 import { signals } from '../announce';
 import { callerColumns, type Caller } from '../caller';
 import type { Context } from '../context';
@@ -78,13 +79,13 @@ export function requireOwnPassword(session: Session): void {
 /** Cuts a person's sessions and their sockets. The rows stay, so that a phone learns of it weeks later. */
 export async function revokeSessions(
   ctx: Context,
-  userId: string,
+  userIds: string | string[],
   { only, except }: { only?: string; except?: string } = {},
 ): Promise<void> {
   const revoked = await ctx.db
     .updateTable('sessions')
     .set({ revoked: true })
-    .where('userId', '=', userId)
+    .where(isAnyOf('userId', [userIds].flat()))
     .where('revoked', '=', false)
     .$if(only !== undefined, (query) => query.where('id', '=', only!))
     .$if(except !== undefined, (query) => query.where('id', '!=', except!))

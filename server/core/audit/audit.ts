@@ -25,7 +25,10 @@ export interface Actor {
   displayName?: string;
 }
 
-/** Writes the company's change history. `action` is `<area>.<verb>`; `subject` names what was changed. */
+/**
+ * Writes the company's change history. `action` is `<area>.<verb>`; `subject` names what was changed. Of the
+ * `details`, the history shows `changes` (see `changesBetween`).
+ */
 export async function recordAction(
   ctx: Context,
   actor: Actor,

@@ -1,12 +1,14 @@
 import { sql } from 'kysely';
-import type { Group } from '@contract/core/groups';
+import type { Group, GroupChanges, GroupUse } from '@contract/core/groups';
 import { refuse } from '@contract/core/refusals';
 import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
 import { violates } from '@server/platform/database/errors';
 import { announceToCompany } from '../announce';
 import { recordAction } from '../audit/audit';
+import { changesBetween } from '../audit/changes';
 import type { Caller } from '../caller';
 import type { Context } from '../context';
+import { listModuleSettings } from '../modules/modules.queries';
 import { changePeople } from '../people/change-people';
 import { lookUpPeople } from '../people/people.queries';
 import { getGroup } from './groups.queries';
@@ -62,18 +64,44 @@ export function updateGroup(
   ctx: Context,
   admin: Caller,
   groupId: string,
-  { name, memberIds }: Partial<Pick<Group, 'name' | 'memberIds'>>,
+  { name, memberIds, addMemberIds = [], removeMemberIds = [] }: GroupChanges,
 ): Promise<Group> {
   const { companyId } = admin;
   return changePeople(ctx, companyId, 'everyone', async (ctx) => {
     const group = await getGroup(ctx, companyId, groupId);
     if (name)
       await ctx.db.updateTable('groups').set({ name }).where('id', '=', groupId).execute().catch(refuseTakenName(name));
-    if (memberIds) await setMembers(ctx, companyId, groupId, memberIds);
-    await recordAction(ctx, admin, 'group.changed', name ?? group.name);
+    const members = new Set([...(memberIds ?? group.memberIds), ...addMemberIds]);
+    for (const id of removeMemberIds) members.delete(id);
+    await setMembers(ctx, companyId, groupId, [...members]);
+
+    const after = await getGroup(ctx, companyId, groupId);
+    const namesOnlyIn = async (one: Group, other: Group) => {
+      const others = new Set(other.memberIds);
+      const people = await lookUpPeople(
+        ctx,
+        companyId,
+        one.memberIds.filter((id) => !others.has(id)),
+      );
+      return people.map(({ displayName }) => displayName);
+    };
+    const changes = changesBetween(
+      { name: group.name, members: await namesOnlyIn(group, after) },
+      { name: after.name, members: await namesOnlyIn(after, group) },
+    );
+    if (changes.length > 0) await recordAction(ctx, admin, 'group.changed', after.name, { changes });
     announceToCompany(ctx, companyId, 'groups');
-    return getGroup(ctx, companyId, groupId);
+    return after;
   });
+}
+
+export async function listGroupUses(ctx: Context, companyId: string, groupId: string): Promise<GroupUse[]> {
+  const uses: GroupUse[] = [];
+  for (const { id, targetGroupIds } of await listModuleSettings(ctx, companyId)) {
+    const titles = await ctx.modules.find((module) => module.id === id)?.groupUses?.(ctx, companyId, groupId);
+    uses.push({ module: id, isAudience: targetGroupIds.includes(groupId), titles: titles ?? [] });
+  }
+  return uses.filter(({ isAudience, titles }) => isAudience || titles.length > 0);
 }
 
 /** An empty audience means everyone, so a group that any audience names must stay. */
@@ -84,8 +112,9 @@ export function deleteGroup(ctx: Context, admin: Caller, groupId: string): Promi
     // Waits for whoever is storing an audience with this group, so that their record is seen below.
     await ctx.db.selectFrom('groups').select('id').where('id', '=', groupId).forUpdate().execute();
 
-    const uses: string[] = [];
-    for (const part of ctx.parts) uses.push(...((await part.groupUses?.(ctx, companyId, groupId)) ?? []));
+    const uses = (await listGroupUses(ctx, companyId, groupId)).flatMap(({ module, isAudience, titles }) =>
+      isAudience ? [`${module} (module)`, ...titles] : titles,
+    );
     if (uses.length > 0)
       throw refuse('group-in-use', {
         uses: uses.slice(0, usesNamed).join(', ') + (uses.length > usesNamed ? ', …' : ''),

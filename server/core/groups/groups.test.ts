@@ -29,7 +29,7 @@ test('a group that an audience names cannot be deleted', async () => {
   await target([group.id]);
   await expect(admin.call(groupRoutes.remove, { params: group })).rejects.toMatchObject({
     status: 409,
-    message: 'This group is still in use: cards',
+    message: 'This group is still in use: cards (module)',
   });
   await target([]);
   await admin.call(groupRoutes.remove, { params: group });

@@ -2,7 +2,7 @@ import { groupRoutes } from '@contract/core/groups';
 import type { Part } from '../part';
 import { handle } from '../route-handler';
 import { getGroup, listGroups } from './groups.queries';
-import { createGroup, deleteGroup, updateGroup } from './groups.service';
+import { createGroup, deleteGroup, listGroupUses, updateGroup } from './groups.service';
 
 export const groups: Part = {
   id: null,
@@ -11,6 +11,10 @@ export const groups: Part = {
     handle(groupRoutes.get, ({ ctx, caller, params }) => getGroup(ctx, caller.companyId, params.id)),
     handle(groupRoutes.create, ({ ctx, caller, body }) => createGroup(ctx, caller, body)),
     handle(groupRoutes.update, ({ ctx, caller, params, body }) => updateGroup(ctx, caller, params.id, body)),
+    handle(groupRoutes.uses, async ({ ctx, caller, params }) => {
+      const { id } = await getGroup(ctx, caller.companyId, params.id);
+      return { items: await listGroupUses(ctx, caller.companyId, id) };
+    }),
     handle(groupRoutes.remove, ({ ctx, caller, params }) => deleteGroup(ctx, caller, params.id)),
   ],
 };

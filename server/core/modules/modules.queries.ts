@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { ModuleSettings } from '@contract/core/modules';
 import type { ModuleId } from '@contract/module-ids';
 import type { JsonWithDefault } from '@server/platform/database/tables';
+import { found } from '../caller';
 import type { Context } from '../context';
 
 declare module '@server/platform/database/tables' {
@@ -34,6 +35,9 @@ export async function listModuleSettings(ctx: Context, companyId: string): Promi
     .execute();
   return rows.map((row) => ({ ...row, options: optionsSchemaOf(ctx, row.id).parse(row.options) }));
 }
+
+export const getModuleSettings = async (ctx: Context, companyId: string, moduleId: ModuleId): Promise<ModuleSettings> =>
+  found((await listModuleSettings(ctx, companyId)).find(({ id }) => id === moduleId));
 
 /** A company's options for a module, with the schema's defaults filled in. */
 export async function readOptions<Schema extends z.ZodObject>(

@@ -1,38 +1,73 @@
-import type { moduleRoutes, ModuleSettings } from '@contract/core/modules';
-import type { BodyOf } from '@contract/kit/route';
+import { sql } from 'kysely';
+import type { ModuleChanges, ModuleSettings } from '@contract/core/modules';
 import { parseInput } from '@contract/kit/validation';
 import type { ModuleId } from '@contract/module-ids';
 import { announceAccess } from '../announce';
 import { recordAction } from '../audit/audit';
-import { found, type Caller } from '../caller';
+import { changesBetween } from '../audit/changes';
+import type { Caller } from '../caller';
 import { transact, type Context } from '../context';
 import { requireGroups } from '../groups/groups.queries';
 import { changePeople } from '../people/change-people';
-import { listModuleSettings, optionsSchemaOf } from './modules.queries';
+import { getModuleSettings, listModuleSettings, optionsSchemaOf } from './modules.queries';
+
+/** The announcement comes last, so that each socket already holds its person's new modules. */
+function changeModules<Result>(ctx: Context, companyId: string, write: (ctx: Context) => Promise<Result>) {
+  return transact(ctx, async (ctx) => {
+    const result = await changePeople(ctx, companyId, 'everyone', write);
+    announceAccess(ctx, { callers: [], wholeCompanyId: companyId });
+    return result;
+  });
+}
 
 export function updateModule(
   ctx: Context,
   admin: Caller,
   moduleId: ModuleId,
-  changes: BodyOf<typeof moduleRoutes.update>,
+  wanted: ModuleChanges,
+  details: Record<string, unknown> = {},
 ): Promise<ModuleSettings> {
   const { companyId } = admin;
-  return transact(ctx, async (ctx) => {
-    const settings = await changePeople(ctx, companyId, 'everyone', async (ctx) => {
-      const before = found((await listModuleSettings(ctx, companyId)).find(({ id }) => id === moduleId));
-      const options = parseInput(optionsSchemaOf(ctx, moduleId).strict(), { ...before.options, ...changes.options });
-      const after = { ...before, ...changes, options };
-      await requireGroups(ctx, companyId, after.targetGroupIds);
-      await ctx.db
-        .updateTable('companyModules')
-        .set({ enabled: after.enabled, targetGroupIds: after.targetGroupIds, options: JSON.stringify(options) })
-        .where('companyId', '=', companyId)
-        .where('moduleId', '=', moduleId)
-        .execute();
-      await recordAction(ctx, admin, 'module.changed', moduleId, { before, after });
-      return after;
-    });
-    announceAccess(ctx, { callers: [], wholeCompanyId: companyId });
-    return settings;
+  return changeModules(ctx, companyId, async (ctx) => {
+    const before = await getModuleSettings(ctx, companyId, moduleId);
+    const options = parseInput(optionsSchemaOf(ctx, moduleId).strict(), { ...before.options, ...wanted.options });
+    const labels = Object.fromEntries(
+      Object.entries({ ...before.labels, ...wanted.labels }).filter(([, name]) => name),
+    );
+    const after = { ...before, ...wanted, options, labels };
+    const changes = changesBetween(before, after);
+    if (changes.length === 0) return before;
+
+    const { enabled, targetGroupIds } = after;
+    await requireGroups(ctx, companyId, targetGroupIds);
+    await ctx.db
+      .updateTable('companyModules')
+      .set({ enabled, targetGroupIds, options: JSON.stringify(options), labels: JSON.stringify(labels) })
+      .where('companyId', '=', companyId)
+      .where('moduleId', '=', moduleId)
+      .execute();
+    await recordAction(ctx, admin, 'module.changed', moduleId, { changes, ...details });
+    return after;
+  });
+}
+
+export function orderModules(
+  ctx: Context,
+  admin: Caller,
+  ids: ModuleId[],
+  details: Record<string, unknown> = {},
+): Promise<void> {
+  const { companyId } = admin;
+  return changeModules(ctx, companyId, async (ctx) => {
+    const before = (await listModuleSettings(ctx, companyId)).map(({ id }) => id);
+    const order = [...new Set([...ids, ...before])];
+    const changes = changesBetween({ order: before }, { order });
+    if (changes.length === 0) return;
+    await ctx.db
+      .updateTable('companyModules')
+      .set({ position: sql`array_position(${order}::text[], module_id)` })
+      .where('companyId', '=', companyId)
+      .execute();
+    await recordAction(ctx, admin, 'module.ordered', '', { changes, ...details });
   });
 }

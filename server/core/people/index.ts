@@ -1,19 +1,11 @@
 import { peopleRoutes, userAdminRoutes } from '@contract/core/people';
 import { matchesWords } from '@server/platform/database/conditions';
-import { mapPage, paginate } from '@server/platform/database/paginate';
-import { resetPassword } from '../accounts/accounts.service';
+import { paginate } from '@server/platform/database/paginate';
+import { reissuePasswords, resetPassword } from '../accounts/accounts.service';
 import type { Part } from '../part';
 import { handle } from '../route-handler';
-import {
-  byName,
-  getUser,
-  lookUpPeople,
-  personColumns,
-  selectActivePeople,
-  selectPeople,
-  toUser,
-  userColumns,
-} from './people.queries';
+import { getAccount, listAccounts, listNeverSignedIn } from './accounts.queries';
+import { byName, lookUpPeople, personColumns, selectActivePeople } from './people.queries';
 import { createUser, setUserStatus, signOutUser, updateUser } from './people.service';
 
 export const people: Part = {
@@ -27,14 +19,14 @@ export const people: Part = {
       items: await lookUpPeople(ctx, caller.companyId, body.ids),
     })),
 
-    handle(userAdminRoutes.list, async ({ ctx, caller, query: { q = '', status, ...page } }) => {
-      const users = selectPeople(ctx, caller.companyId)
-        .select(userColumns)
-        .where((eb) => eb.or([matchesWords('searchText', q), matchesWords('username', q)]))
-        .$if(status !== undefined, (query) => query.where('status', '=', status!));
-      return mapPage(await paginate(users, byName, page), toUser);
-    }),
-    handle(userAdminRoutes.get, ({ ctx, caller, params }) => getUser(ctx, caller.companyId, params.id)),
+    handle(userAdminRoutes.list, ({ ctx, caller, query }) => listAccounts(ctx, caller.companyId, query)),
+    handle(userAdminRoutes.get, ({ ctx, caller, params }) => getAccount(ctx, caller.companyId, params.id)),
+    handle(userAdminRoutes.neverSignedIn, async ({ ctx, caller }) => ({
+      items: await listNeverSignedIn(ctx, caller.companyId),
+    })),
+    handle(userAdminRoutes.reissue, async ({ ctx, caller, body }) => ({
+      items: await reissuePasswords(ctx, caller, body.userIds),
+    })),
     handle(userAdminRoutes.create, ({ ctx, caller, body }) => createUser(ctx, caller, body)),
     handle(userAdminRoutes.update, ({ ctx, caller, params, body }) => updateUser(ctx, caller, params.id, body)),
     handle(userAdminRoutes.deactivate, ({ ctx, caller, params }) =>

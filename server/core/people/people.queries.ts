@@ -27,6 +27,7 @@ interface UsersTable {
   searchText: string;
   passwordHash: string;
   passwordIssuedAt: string | null;
+  hasChosenPassword: Generated<boolean>;
 }
 
 declare module '@server/platform/database/tables' {
@@ -55,6 +56,8 @@ export const userColumns = [
   'users.isApprover',
   'users.groupIds',
 ] as const;
+
+export const hasNeverSignedIn = sql<boolean>`(users.password_issued_at is not null and not users.has_chosen_password)`;
 
 /** For `paginate`. */
 export const byName = { by: ['users.displayName', 'users.id'], direction: 'asc' as const };

@@ -9,6 +9,7 @@ import { issuePassword } from '../accounts/passwords';
 import { revokeSessions } from '../accounts/sessions';
 import { announceToCompany } from '../announce';
 import { recordAction } from '../audit/audit';
+import { changesBetween } from '../audit/changes';
 import type { Caller } from '../caller';
 import { getCompany } from '../companies/companies.queries';
 import { transact, type Context } from '../context';
@@ -19,7 +20,7 @@ import { getUser, toUser, userColumns } from './people.queries';
 // Keeps an insert below the database's limit on parameters.
 const rowsPerInsert = 1_000;
 
-const searchTextOf = ({ displayName, department = '', role = '' }: UserChanges): string =>
+export const searchTextOf = ({ displayName, department = '', role = '' }: UserChanges): string =>
   foldText([displayName, department, role].join('\n'));
 
 function storedPhone(typed: string | null | undefined, company: Company): string | null {
@@ -29,11 +30,10 @@ function storedPhone(typed: string | null | undefined, company: Company): string
   return number;
 }
 
-export function createUsers(
-  ctx: Context,
-  companyId: string,
-  newUsers: (NewUser & { passwordHash: string })[],
-): Promise<User[]> {
+type NewAccount = NewUser & { passwordHash: string };
+
+/** Tells no open app, so that an import can do that once at its end. */
+export function insertUsers(ctx: Context, companyId: string, newUsers: NewAccount[]): Promise<User[]> {
   const withIds = newUsers.map((user) => ({ ...user, id: randomUUID() }));
   return changePeople(
     ctx,
@@ -64,7 +64,6 @@ export function createUsers(
           .execute())
           created.set(row.id, toUser(row));
       }
-      announceToCompany(ctx, companyId, 'people');
       return rows.map(({ id, username }) => {
         const user = created.get(id);
         if (!user) throw refuse('username-taken', { username }).onField('username');
@@ -74,11 +73,20 @@ export function createUsers(
   );
 }
 
+export async function createUsers(ctx: Context, companyId: string, newUsers: NewAccount[]): Promise<User[]> {
+  const users = await insertUsers(ctx, companyId, newUsers);
+  announceToCompany(ctx, companyId, 'people');
+  return users;
+}
+
 export async function createUser(ctx: Context, admin: Caller, newUser: NewUser): Promise<IssuedLogin> {
   const { password, passwordHash } = await issuePassword();
   return transact(ctx, async (ctx) => {
     const [user] = await createUsers(ctx, admin.companyId, [{ ...newUser, passwordHash }]);
-    await recordAction(ctx, admin, 'user.created', newUser.displayName);
+    const { isAdmin, isApprover } = user!;
+    await recordAction(ctx, admin, 'user.created', newUser.displayName, {
+      changes: changesBetween({ isAdmin: false, isApprover: false }, { isAdmin, isApprover }),
+    });
     return { user: user!, password };
   });
 }
@@ -95,9 +103,11 @@ export function updateUser(ctx: Context, admin: Caller, userId: string, changes:
       .set({ ...changes, workPhone, searchText: searchTextOf({ ...user, ...changes }) })
       .where('id', '=', userId)
       .execute();
-    await recordAction(ctx, admin, 'user.changed', user.displayName);
+    const after = await getUser(ctx, companyId, userId);
+    const changed = changesBetween(user, after);
+    if (changed.length > 0) await recordAction(ctx, admin, 'user.changed', user.displayName, { changes: changed });
     announceToCompany(ctx, companyId, 'people');
-    return getUser(ctx, companyId, userId);
+    return after;
   });
 }
 

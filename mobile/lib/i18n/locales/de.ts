@@ -113,4 +113,7 @@ export default {
   'refusal.server-error': 'Auf dem Server ist ein Fehler aufgetreten. Versuche es erneut',
   'refusal.server-unavailable': 'Der Server ist gerade nicht erreichbar. Versuche es gleich noch einmal',
   'refusal.storage-full': 'Der Server hat keinen Speicherplatz mehr. Informiere deine Admins',
+  'refusal.invalid-country': 'Dieses Land ist nicht bekannt',
+  'refusal.invalid-color': 'Gib sechs Ziffern oder Buchstaben von A bis F ein, etwa #0E7490',
+  'refusal.cannot-undo': 'Das lässt sich nicht mehr rückgängig machen: Es wurde inzwischen geändert',
 } satisfies Translation<typeof en>;

@@ -114,4 +114,7 @@ export default {
   'refusal.server-error': 'Une erreur est survenue sur le serveur. Réessayez',
   'refusal.server-unavailable': 'Le serveur est indisponible. Réessayez dans un instant',
   'refusal.storage-full': 'Le serveur n’a plus d’espace. Prévenez un admin',
+  'refusal.invalid-country': 'Ce pays n’est pas connu',
+  'refusal.invalid-color': 'Saisissez six chiffres ou lettres de A à F, par exemple #0E7490',
+  'refusal.cannot-undo': 'Impossible d’annuler : cela a été modifié entre-temps',
 } satisfies Translation<typeof en>;

@@ -113,4 +113,7 @@ export default {
   'refusal.server-error': 'Si è verificato un errore sul server. Riprova',
   'refusal.server-unavailable': 'Il server non è disponibile. Riprova tra poco',
   'refusal.storage-full': 'Il server non ha più spazio. Avvisa un admin',
+  'refusal.invalid-country': 'Questo paese non è noto',
+  'refusal.invalid-color': 'Inserisci sei cifre o lettere dalla A alla F, ad esempio #0E7490',
+  'refusal.cannot-undo': 'Non si può più annullare: nel frattempo è stato modificato',
 } satisfies Translation<typeof en>;

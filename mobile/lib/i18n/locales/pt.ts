@@ -113,4 +113,7 @@ export default {
   'refusal.server-error': 'Ocorreu um erro no servidor. Tente de novo',
   'refusal.server-unavailable': 'O servidor está indisponível. Tente de novo daqui a pouco',
   'refusal.storage-full': 'O servidor não tem espaço. Avise um administrador',
+  'refusal.invalid-country': 'Este país não é conhecido',
+  'refusal.invalid-color': 'Introduza seis algarismos ou letras de A a F, por exemplo #0E7490',
+  'refusal.cannot-undo': 'Já não é possível anular: foi alterado entretanto',
 } satisfies Translation<typeof en>;

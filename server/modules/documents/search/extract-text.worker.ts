@@ -1,12 +1,7 @@
-/**
- * A process that reads the text of one file after another. The reading happens on a second thread, so that
- * the first can end the process when a file, such as a zip bomb, takes too much memory outside the heap.
- */
-import { fileURLToPath } from 'node:url';
-import { parentPort, Worker } from 'node:worker_threads';
 import type { ReadableFormat } from '@contract/modules/documents/formats';
 import { decodeText } from '@contract/rules/decode-text';
-import { extractionLimits, splitIntoPages, toSearchableText } from './searchable-text';
+import { serveReader } from '@server/platform/file-reader/serve-reader';
+import { splitIntoPages, toSearchableText } from './searchable-text';
 
 export interface ExtractionRequest {
   format: Exclude<ReadableFormat, 'image'>;
@@ -40,16 +35,6 @@ async function readWord(bytes: Uint8Array): Promise<string[]> {
 
 const readers = { pdf: readPdf, word: readWord, text: async (bytes: Uint8Array) => splitIntoPages(decodeText(bytes)) };
 
-if (parentPort) {
-  const port = parentPort;
-  port.on('message', async ({ format, bytes }: ExtractionRequest) => {
-    const pages = await readers[format](bytes).catch(() => []);
-    port.postMessage(toSearchableText(pages));
-  });
-} else {
-  const reader = new Worker(fileURLToPath(import.meta.url));
-  const end = () => process.kill(process.pid, 'SIGKILL');
-  reader.on('message', (text) => process.send!(text)).on('error', end);
-  process.on('message', (request) => reader.postMessage(request)).on('disconnect', end);
-  setInterval(() => process.memoryUsage.rss() > extractionLimits.memoryMegabytes * 2 ** 20 && end(), 25);
-}
+serveReader(import.meta.url, async ({ format, bytes }: ExtractionRequest) =>
+  toSearchableText(await readers[format](bytes).catch(() => [])),
+);
