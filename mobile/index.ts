@@ -1,3 +1,4 @@
+import './features/auth/logic/take-opened-link';
 import 'expo-router/entry';
 import './features';
 import { followSessionOutsideTheApp } from './features/notifications/outside-the-app';

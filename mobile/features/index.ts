@@ -1,6 +1,7 @@
 import { registerParts } from '@/lib/parts/registry';
 import { adminModules } from './admin-modules';
 import { adminPeople } from './admin-people';
+import { auth } from './auth';
 import { cards } from './cards';
 import { chat } from './chat';
 import { directory } from './directory';
@@ -13,6 +14,6 @@ import { surveys } from './surveys';
 import { translation } from './translation';
 
 registerParts({
-  coreParts: [notifications, adminPeople, adminModules],
+  coreParts: [auth, notifications, adminPeople, adminModules],
   modules: [news, chat, directory, documents, cards, surveys, forms, planner, translation],
 });

@@ -1,11 +1,11 @@
-import { CameraView as Viewfinder, useCameraPermissions, type CameraType } from 'expo-camera';
+import { CameraView as Viewfinder, type CameraType } from 'expo-camera';
 import { useRef, useState } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonT } from '@/lib/i18n/locales';
 import { showError } from '@/lib/toast';
-import { space, useTheme } from '@/theme';
-import { Dialog, IconButton, Overlay, Row } from '../ui';
+import { space } from '@/theme';
+import { IconButton, Row } from '../ui';
+import { CameraFrame } from './CameraFrame';
 
 interface Props {
   /** With the picture's address, or with nothing when cancelled. */
@@ -14,9 +14,7 @@ interface Props {
 
 export function CameraView({ onClose }: Props) {
   const t = useCommonT();
-  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const [permission] = useCameraPermissions({ request: true, get: false });
   const [facing, setFacing] = useState<CameraType>('back');
   const [isReady, setReady] = useState(false);
   const viewfinder = useRef<Viewfinder>(null);
@@ -29,40 +27,19 @@ export function CameraView({ onClose }: Props) {
       .finally(() => setReady(true));
   }
 
-  if (!permission) return null;
-  if (!permission.granted) {
-    return (
-      <Dialog
-        icon="camera-outline"
-        title={t('allowCamera')}
-        confirmLabel={t('openSettings')}
-        onConfirm={() => Linking.openSettings().then(() => onClose())}
-        onClose={() => onClose()}
-      />
-    );
-  }
   return (
-    <Overlay label={t('takePhoto')} onClose={() => onClose()}>
-      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.photoBackdrop }]}>
-        <Viewfinder ref={viewfinder} facing={facing} onCameraReady={() => setReady(true)} style={{ flex: 1 }} />
-        <Row justify="space-around" style={{ paddingTop: space.xl, paddingBottom: bottom + space.xl }}>
-          <IconButton kind="glass" icon="close" label={t('cancel')} onPress={() => onClose()} />
-          <IconButton
-            kind="accent"
-            size={72}
-            icon="camera"
-            label={t('takePhoto')}
-            disabled={!isReady}
-            onPress={shoot}
-          />
-          <IconButton
-            kind="glass"
-            icon="camera-reverse-outline"
-            label={t('switchCamera')}
-            onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
-          />
-        </Row>
-      </View>
-    </Overlay>
+    <CameraFrame label={t('takePhoto')} onClose={() => onClose()}>
+      <Viewfinder ref={viewfinder} facing={facing} onCameraReady={() => setReady(true)} style={{ flex: 1 }} />
+      <Row justify="space-around" style={{ paddingTop: space.xl, paddingBottom: bottom + space.xl }}>
+        <IconButton kind="glass" icon="close" label={t('cancel')} onPress={() => onClose()} />
+        <IconButton kind="accent" size={72} icon="camera" label={t('takePhoto')} disabled={!isReady} onPress={shoot} />
+        <IconButton
+          kind="glass"
+          icon="camera-reverse-outline"
+          label={t('switchCamera')}
+          onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
+        />
+      </Row>
+    </CameraFrame>
   );
 }

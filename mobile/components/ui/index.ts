@@ -29,7 +29,7 @@ export { chooseOne, Select } from './Select';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { StatusChip } from './StatusChip';
-export { SwitchRow } from './SwitchRow';
+export { Switch, SwitchRow } from './SwitchRow';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { TextField } from './TextField';

@@ -37,12 +37,9 @@ const shownLength = 80;
 
 function check<Value>(schema: z.ZodType<Value>, cell: string): Value {
   if (cell.includes('\0') || /\p{Surrogate}/u.test(cell)) throw refuse('broken-text');
-  const result = schema.safeParse(cell.replace(/\s+/g, ' '), {
-    error(issue) {
-      throw refusalOfIssue(issue);
-    },
-  });
-  return result.data!;
+  const result = schema.safeParse(cell.replace(/\s+/g, ' '), { reportInput: true });
+  if (!result.success) throw refusalOfIssue(result.error.issues[0] as z.core.$ZodRawIssue);
+  return result.data;
 }
 
 function orRefuse(value: string | undefined, refusal: () => Refusal): string {

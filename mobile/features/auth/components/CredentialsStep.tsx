@@ -1,6 +1,7 @@
 import { signInSchema } from '@contract/core/accounts';
 import type { Refusal } from '@contract/kit/refusal';
 import { Button, Dialog, FormText, Notice } from '@/components/ui';
+import type { Credentials } from '@/lib/access-link';
 import { useDeviceSettings } from '@/lib/device-settings';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { errorText } from '@/lib/i18n/error-text';
@@ -8,9 +9,13 @@ import { commonT } from '@/lib/i18n/locales';
 import { present } from '@/lib/overlays';
 import { signIn } from '@/lib/session/session';
 import { useT } from '../locales';
+import { setLetter } from '../logic/letter';
+import { ScanButton } from './ScanButton';
 import { WelcomeCard } from './WelcomeCard';
 
 interface Props {
+  /** From an access letter. */
+  filledIn?: Credentials;
   /** Why the last session ended. */
   reason?: Refusal;
   /** Where the build has no server of its own: the one in use, and how to change it. */
@@ -24,13 +29,13 @@ const typedAsIs = {
   submitBehavior: 'submit',
 } as const;
 
-export function CredentialsStep({ reason, server }: Props) {
+export function CredentialsStep({ filledIn, reason, server }: Props) {
   const t = useT();
   const { companyCode } = useDeviceSettings();
   const { control, submit, setFocus, isSubmitting, failure } = useZodForm(
     signInSchema,
-    { companyCode, username: '', password: '' },
-    signIn,
+    filledIn ?? { companyCode, username: '', password: '' },
+    (credentials) => signIn(credentials).then(() => setLetter()),
   );
 
   const explainForgotten = () =>
@@ -45,7 +50,7 @@ export function CredentialsStep({ reason, server }: Props) {
     ));
 
   return (
-    <WelcomeCard title={t('welcome')} caption={t('welcomeCaption')}>
+    <WelcomeCard title={t('welcome')} caption={t(filledIn ? 'filledInCaption' : 'welcomeCaption')}>
       <FormText
         control={control}
         name="companyCode"
@@ -72,6 +77,7 @@ export function CredentialsStep({ reason, server }: Props) {
       />
       <Notice tone={failure ? 'danger' : 'accent'} text={failure ?? (reason && errorText(reason))} />
       <Button label={t('signIn')} busy={isSubmitting} onPress={submit} />
+      <ScanButton />
       <Button kind="text" label={t('forgotPassword')} onPress={explainForgotten} />
       {server && (
         <Button kind="outline" icon="server-outline" label={new URL(server.url).host} onPress={server.onChange} />

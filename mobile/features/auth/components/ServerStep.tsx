@@ -5,6 +5,7 @@ import { parseServerUrl } from '@/api/server-url';
 import { Button, FormText } from '@/components/ui';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { useT } from '../locales';
+import { ScanButton } from './ScanButton';
 import { WelcomeCard } from './WelcomeCard';
 
 const schema = z.object({ address: z.string().trim().min(1) });
@@ -36,6 +37,7 @@ export function ServerStep({ onFound }: { onFound(serverUrl: string): void }) {
         onSubmitEditing={submit}
       />
       <Button label={t('connect')} busy={isSubmitting} onPress={submit} />
+      <ScanButton />
     </WelcomeCard>
   );
 }

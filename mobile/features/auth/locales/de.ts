@@ -21,4 +21,11 @@ export default {
   connect: 'Verbinden',
   httpsOnly: 'Gib eine sichere Adresse ein, etwa staff.example.ch',
   serverNotFound: 'Unter dieser Adresse antwortet kein Server',
+  filledInCaption: 'Deine Angaben sind aus deinem Brief übernommen.',
+  othersLetter: 'Dieser Zugangsbrief ist für {{username}}, hier ist aber {{name}} angemeldet.',
+  scanLetter: 'Zugangsbrief scannen',
+  scanHint: 'Richte die Kamera auf den QR-Code in deinem Brief.',
+  notALetter: 'Das ist nicht der Code eines Zugangsbriefs.',
+  otherServer: 'Dieser Brief gehört zu einem anderen Server als diese App.',
+  letterNotSecure: 'Die Adresse in diesem Brief ist nicht sicher (https). Frag einen Admin.',
 } satisfies Translation<typeof en>;

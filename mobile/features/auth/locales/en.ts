@@ -17,4 +17,11 @@ export default {
   connect: 'Connect',
   httpsOnly: 'Enter a secure address, such as staff.example.ch',
   serverNotFound: 'No server answers at this address',
+  filledInCaption: 'Your details are filled in from your letter.',
+  othersLetter: 'This access letter is for {{username}}, but {{name}} is signed in here.',
+  scanLetter: 'Scan access letter',
+  scanHint: 'Point the camera at the QR code on your letter.',
+  notALetter: 'This is not the code of an access letter.',
+  otherServer: 'This letter is for another server than this app.',
+  letterNotSecure: 'The address on this letter is not secure (https). Ask an admin.',
 };

@@ -21,4 +21,11 @@ export default {
   connect: 'Continuer',
   httpsOnly: 'Saisissez une adresse sécurisée, par exemple staff.example.ch',
   serverNotFound: 'Aucun serveur ne répond à cette adresse',
+  filledInCaption: 'Vos données sont reprises de votre lettre.',
+  othersLetter: 'Cette lettre d’accès est pour {{username}}, mais la session de {{name}} est ouverte ici.',
+  scanLetter: 'Scanner la lettre d’accès',
+  scanHint: 'Visez le code QR de votre lettre.',
+  notALetter: 'Ce n’est pas le code d’une lettre d’accès.',
+  otherServer: 'Cette lettre concerne un autre serveur que cette app.',
+  letterNotSecure: 'L’adresse de cette lettre n’est pas sécurisée (https). Demandez à un admin.',
 } satisfies Translation<typeof en>;

@@ -21,4 +21,11 @@ export default {
   connect: 'Connetti',
   httpsOnly: 'Inserisci un indirizzo sicuro, ad esempio staff.example.ch',
   serverNotFound: 'Nessun server risponde a questo indirizzo',
+  filledInCaption: 'I tuoi dati sono stati ripresi dalla lettera.',
+  othersLetter: 'Questa lettera di accesso è per {{username}}, ma qui ha eseguito l’accesso {{name}}.',
+  scanLetter: 'Scansiona la lettera di accesso',
+  scanHint: 'Inquadra il codice QR della tua lettera.',
+  notALetter: 'Questo non è il codice di una lettera di accesso.',
+  otherServer: 'Questa lettera è per un server diverso da quello dell’app.',
+  letterNotSecure: 'L’indirizzo di questa lettera non è sicuro (https). Chiedi a un admin.',
 } satisfies Translation<typeof en>;

@@ -20,4 +20,11 @@ export default {
   connect: 'Ligar',
   httpsOnly: 'Introduza um endereço seguro, como staff.example.ch',
   serverNotFound: 'Nenhum servidor responde neste endereço',
+  filledInCaption: 'Os seus dados foram preenchidos a partir da carta.',
+  othersLetter: 'Esta carta de acesso é para {{username}}, mas {{name}} tem sessão iniciada aqui.',
+  scanLetter: 'Ler carta de acesso',
+  scanHint: 'Aponte a câmara para o código QR da sua carta.',
+  notALetter: 'Este não é o código de uma carta de acesso.',
+  otherServer: 'Esta carta é para um servidor diferente do desta app.',
+  letterNotSecure: 'O endereço desta carta não é seguro (https). Fale com um administrador.',
 } satisfies Translation<typeof en>;
