@@ -1,10 +1,13 @@
 const tables = /* sql */ `
+create type chat_type as enum ('direct', 'group');
+create type chat_member_state as enum ('active', 'away', 'left');
+
 -- Every message updates a row here and in chat_members. Free space on each page, and no index on the columns
--- that change, keep those updates in place.
+-- that change, keep those updates in place. Enums stand in for checks, which each statement would parse anew.
 create table chats (
   id uuid primary key default gen_random_uuid(),
   company_id uuid not null references companies,
-  type text not null check (type in ('direct', 'group')),
+  type chat_type not null,
   -- The two people of a direct chat, sorted.
   pair_ids uuid[] unique,
   -- Set while one of the two cannot be reached.
@@ -27,7 +30,7 @@ create table chat_members (
   user_id uuid not null references users,
   company_id uuid not null references companies,
   -- 'away' is deactivated or without the module. Rows stay after leaving, since their receipts were real.
-  state text not null default 'active' check (state in ('active', 'away', 'left')),
+  state chat_member_state not null default 'active',
   is_admin boolean not null default false,
   joined_at timestamptz not null,
   -- Sees the messages after start_seq, and counts for the ticks of those after joined_seq.
@@ -84,7 +87,8 @@ create table chat_messages (
   unique (sender_id, client_id)
 );
 create index chat_messages_by_rev on chat_messages (chat_id, rev);
-create index chat_messages_by_sender on chat_messages (chat_id, sender_id, seq);
+-- Negated and partial, so that even a plan made on an empty table takes it for ticks, and for nothing else.
+create index chat_messages_by_sender on chat_messages (chat_id, sender_id, (-seq)) where kind <> 'system';
 create index chat_messages_with_media on chat_messages (id) where media_key is not null;
 create index chat_messages_replies on chat_messages (chat_id, reply_to_seq) where reply_to_seq is not null;
 create index chat_messages_played on chat_messages (chat_id, played_at_rev) where played_at_rev is not null;
@@ -127,15 +131,15 @@ end $$;
  */
 const newestTicked = (mark: 'delivered' | 'read') => /* sql */ `coalesce((
   select m.seq from chat_messages m
-  where m.chat_id = sender.chat_id and m.sender_id = sender.user_id and m.seq > sender.${mark}_tick_seq
-    and m.seq <= least(sender.sent_seq, lowest.${mark}[
+  where m.chat_id = sender.chat_id and m.sender_id = sender.user_id and m.kind <> 'system'
+    and -m.seq < -sender.${mark}_tick_seq and -m.seq >= -least(sender.sent_seq, lowest.${mark}[
       case when lowest.${mark}[1] = greatest(sender.joined_seq, sender.${mark}_seq) then 2 else 1 end])
     and exists (
       select from chat_members other
       where other.chat_id = m.chat_id and other.user_id <> m.sender_id
         and other.start_seq < m.seq and other.${mark}_seq >= m.seq
       offset 0)
-  order by m.seq desc limit 1), sender.${mark}_tick_seq)`;
+  order by -m.seq limit 1), sender.${mark}_tick_seq)`;
 
 const lowestTwo = (mark: 'delivered' | 'read') =>
   /* sql */ `(array_agg(greatest(joined_seq, ${mark}_seq) order by greatest(joined_seq, ${mark}_seq)))[1:2]`;
@@ -156,8 +160,9 @@ begin
       select ${lowestTwo('delivered')} as delivered, ${lowestTwo('read')} as read
       from chat_members where chat_id = chat.id and state = 'active') lowest
     cross join lateral (
-      select * from chat_members
-      where chat_id = chat.id and state = 'active' and sent_seq > read_tick_seq and lowest.read is not null
+      select chat_id, user_id, joined_seq, delivered_seq, read_seq, sent_seq, delivered_tick_seq, read_tick_seq
+      from chat_members
+      where chat_id = chat.id and state = 'active' and sent_seq > read_tick_seq
       offset 0) sender
   ), written as (
     update chat_members member
@@ -173,7 +178,7 @@ end $$;
 
 const commit = /* sql */ `
 -- Stores a batch of messages and receipts. What is not allowed, or stored already, is left out of the answer.
-create function chat_commit(chat_ids uuid[], sends json, receipts json, now timestamptz, most_unread integer)
+create function chat_commit(chat_ids uuid[], sends jsonb, receipts jsonb, now timestamptz, most_unread integer)
 returns json language plpgsql ${byIndexOnly} as $$
 declare
   stored json;
@@ -189,11 +194,12 @@ begin
   if sends is not null then
     with allowed as (
       select distinct on (s."senderId", s."clientId") s.*, chat.company_id, chat.last_seq, chat.rev, chat.last_message_at
-      from rows from (json_to_recordset(sends) as (
+      from rows from (jsonb_to_recordset(sends) as (
         id uuid, "chatId" uuid, "senderId" uuid, "clientId" uuid, "createdAt" timestamptz, kind text, text text,
         "searchText" text, "mediaKey" uuid, "replyToSeq" integer, details jsonb)) with ordinality s
       cross join lateral (
-        select chats.* from chats join chat_members member on member.chat_id = chats.id
+        select chats.company_id, last_seq, rev, last_message_at
+        from chats join chat_members member on member.chat_id = chats.id
         where chats.id = s."chatId" and member.user_id = s."senderId" and member.state = 'active'
           and chat_read_only_reason(chats, member) is null
         offset 0) chat
@@ -216,12 +222,12 @@ begin
       update chats set last_seq = newest.seq, rev = newest.rev, last_message_at = newest.created_at
       from (select chat_id, max(seq) as seq, max(rev) as rev, max(created_at) as created_at from inserted group by 1) newest
       where chats.id = newest.chat_id
-      returning chats.id
+      returning chats.id, chats.pair_ids
     )
     select
       (select json_agg(json_build_array(id, seq, rev, created_at)) from inserted),
-      (select json_agg(json_build_array(id, array(
-        select user_id from chat_members where chat_id = moved.id and state = 'active'))) from moved)
+      (select json_agg(json_build_array(id, coalesce(pair_ids, array(
+        select user_id from chat_members where chat_id = moved.id and state = 'active')))) from moved)
     into stored, recipients;
   end if;
 
@@ -233,7 +239,7 @@ begin
           select from company_modules
           where company_id = chat.company_id and module_id = 'chat' and options -> 'readReceipts' = 'false'
           offset 0)) as read
-      from json_to_recordset(receipts) r ("chatId" uuid, "userId" uuid, seq integer, "isRead" boolean)
+      from jsonb_to_recordset(receipts) r ("chatId" uuid, "userId" uuid, seq integer, "isRead" boolean)
       cross join lateral (select company_id from chats where id = r."chatId" and last_seq >= r.seq offset 0) chat
       group by 1, 2
     ), written as (

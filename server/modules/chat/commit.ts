@@ -35,11 +35,8 @@ interface Outcome {
 const isDraft = (write: Write): write is Draft => 'clientId' in write;
 const jsonOrNull = (items: unknown[]) => (items.length > 0 ? JSON.stringify(items) : null);
 
-/**
- * Stores messages and receipts in one round trip, and sends the events that the receipts cause. Answers in the
- * order of `writes`, with a placement for each draft that is new and allowed.
- */
-export async function commit(ctx: Context, writes: Write[]): Promise<(Placement | undefined)[]> {
+/** Stores messages and receipts in one round trip. */
+export async function store(ctx: Context, writes: Write[]): Promise<Outcome> {
   const { rows } = await ctx.db.executeQuery<{ outcome: Outcome }>(
     CompiledQuery.raw('select chat_commit($1, $2, $3, $4, $5) as outcome', [
       `{${[...new Set(writes.map(({ chatId }) => chatId))].join()}}`,
@@ -49,8 +46,15 @@ export async function commit(ctx: Context, writes: Write[]): Promise<(Placement 
       chatLimits.unreadCount,
     ]),
   );
-  const { stored, recipients, seen, ticks, watchers } = rows[0]!.outcome;
+  return rows[0]!.outcome;
+}
 
+/**
+ * Sends the events that the stored receipts cause. Answers in the order of `writes`, with a placement for each
+ * draft that was new and allowed.
+ */
+export function publishOutcome(ctx: Context, writes: Write[], outcome: Outcome): (Placement | undefined)[] {
+  const { stored, recipients, seen, ticks, watchers } = outcome;
   publishTicks(ctx, ticks);
   for (const [chatId, userId, seenSeq, lastSeq, unreadCount] of seen ?? [])
     emitTo(ctx, [userId], chatEvents.seen, { chatId, seenSeq, lastSeq, unreadCount });
@@ -70,3 +74,7 @@ export async function commit(ctx: Context, writes: Write[]): Promise<(Placement 
     };
   });
 }
+
+/** A batch of the caller's own, such as inside a transaction. */
+export const commit = async (ctx: Context, writes: Write[]): Promise<(Placement | undefined)[]> =>
+  publishOutcome(ctx, writes, await store(ctx, writes));

@@ -26,13 +26,15 @@ function groupsConcerned(change: PersonChange): string[] {
 async function updateStates(ctx: Context, userIds: string[]): Promise<void> {
   await sql`
     update chat_members member
-    set state = case when member.state = 'away' then 'active' else 'away' end,
+    set state = case when member.state = 'away' then 'active' else 'away' end::chat_member_state,
       away_seq = case when member.state = 'active' then chats.last_seq end,
       joined_seq = case when member.state = 'away' and member.away_seq is distinct from chats.last_seq
         then chats.last_seq else member.joined_seq end
     from chats, users
     where member.user_id = any(${uuidArray(userIds)}) and chats.id = member.chat_id and users.id = member.user_id
-      and member.state = case when 'chat' = any(users.modules) then 'away' else 'active' end`.execute(ctx.db);
+      and member.state = case when 'chat' = any(users.modules) then 'away' else 'active' end::chat_member_state`.execute(
+    ctx.db,
+  );
 
   await sql`
     update chats set rev = rev + 1, closed_reason = (

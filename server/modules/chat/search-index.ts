@@ -15,7 +15,7 @@ const blockSize = 128;
 // Short enough not to hold up the chat, or on the embedded database, everyone.
 const blocksPerTransaction = 4;
 
-export const searchTextOf = (text: string): string => foldText(text).replace(/\s+/g, ' ');
+export const searchTextOf = (text: string): string => foldText(text).replace(/[^\S ]/g, ' ');
 
 async function writeBlocks(ctx: Context, chat: ChatRow, afterSeq: number, lastSeq: number): Promise<void> {
   const size = sql.lit(blockSize);
