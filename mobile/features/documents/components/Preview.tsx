@@ -1,0 +1,98 @@
+import { Image } from 'expo-image';
+import { openURL } from 'expo-linking';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { readableFormatOf } from '@contract/modules/documents/formats';
+import { lazyComponent } from '@/components/lazy-component';
+import { Zoomable } from '@/components/media/Zoomable';
+import { Column } from '@/components/ui';
+import { useCommonT } from '@/lib/i18n/locales';
+import { showError } from '@/lib/toast';
+import { useTheme } from '@/theme';
+import { readRange } from '../viewers/read-range';
+import type { Reading, ViewerFailure, ViewerProps } from '../viewers/viewer-props';
+import { FileDetails, type PreviewFile } from './FileDetails';
+import { ReadingBar } from './ReadingBar';
+
+const PdfViewer = lazyComponent(async () => (await import('../viewers/PdfViewer')).default);
+const WordViewer = lazyComponent(async () => (await import('../viewers/WordViewer')).default);
+const TextViewer = lazyComponent(async () => (await import('../viewers/TextViewer')).default);
+
+/** On phones a viewer is a web view, which scrolls and zooms its own content. */
+const webView: ViewerProps['dom'] = { scrollEnabled: false, bounces: false, style: { backgroundColor: 'transparent' } };
+
+/** A file on the device, filling its parent. Give it a `key`, so that another file starts anew. */
+export function Preview({ file, startPage = 1 }: { file: PreviewFile; startPage?: number }) {
+  const common = useCommonT();
+  const { colors, tones } = useTheme();
+  const [reading, setReading] = useState<Reading>();
+  const [failure, setFailure] = useState<ViewerFailure>();
+  const [password, setPassword] = useState<string>();
+  const [zoom, setZoom] = useState(1);
+  const [target, setTarget] = useState({ targetPage: startPage, jump: 0 });
+  const format = readableFormatOf(file.mimeType);
+
+  if (!format || failure) {
+    const unlock = (typed: string) => {
+      setPassword(typed);
+      setFailure(undefined);
+    };
+    return <FileDetails file={file} failure={failure} triedPassword={password !== undefined} onPassword={unlock} />;
+  }
+
+  if (format === 'image')
+    return (
+      <Zoomable>
+        <Image
+          source={file.uri}
+          accessibilityLabel={file.name}
+          cachePolicy="none"
+          contentFit="contain"
+          onError={() => setFailure('unreadable')}
+          style={styles.image}
+        />
+      </Zoomable>
+    );
+
+  const viewer: ViewerProps = {
+    label: file.name,
+    size: file.sizeBytes,
+    zoom,
+    textColor: colors.text,
+    linkColor: tones.accent.text,
+    read: (start, end) => readRange(file.uri, start, end),
+    onReading: async (now) => setReading(now),
+    onFailed: async (cause) => setFailure(cause),
+    dom: webView,
+  };
+
+  return (
+    <Column grow gap="sm">
+      <View style={styles.viewer}>
+        {!reading && (
+          <ActivityIndicator aria-label={common('loading')} color={colors.secondary} style={StyleSheet.absoluteFill} />
+        )}
+        {format === 'pdf' && (
+          <PdfViewer
+            {...viewer}
+            {...target}
+            password={password}
+            paperColor={colors.onAccent}
+            edgeColor={colors.divider}
+            onZoom={async (pinched) => setZoom(pinched)}
+          />
+        )}
+        {format === 'word' && <WordViewer {...viewer} onLink={async (url) => void openURL(url).catch(showError)} />}
+        {format === 'text' && <TextViewer {...viewer} />}
+      </View>
+      <ReadingBar
+        reading={reading}
+        zoom={zoom}
+        onZoom={setZoom}
+        onPage={(targetPage) => setTarget(({ jump }) => ({ targetPage, jump: jump + 1 }))}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ viewer: { flex: 1 }, image: { flex: 1, pointerEvents: 'none' } });
