@@ -8,11 +8,22 @@ export const uuidArray = (ids: readonly string[]): RawBuilder<string[]> => sql<s
 export const isAnyOf = (column: string, ids: readonly string[]): Expression<SqlBool> =>
   sql<SqlBool>`${sql.ref(column)} = any(${uuidArray(ids)})`;
 
+/** LIKE is several times cheaper than a regular expression, also once for each spelling of a few umlauts. */
+function matchesPattern(column: string, pattern: string): Expression<unknown> {
+  const [first, ...afterOptionalE] = pattern.split('e?');
+  if (/[\\%_]/.test(pattern) || afterOptionalE.length > 2) return sql`${sql.ref(column)} ~ ${pattern}`;
+  const spellings = afterOptionalE.reduce(
+    (starts, rest) => starts.flatMap((start) => [start + rest, `${start}e${rest}`]),
+    [first!],
+  );
+  return sql`(${sql.join(
+    spellings.map((spelling) => sql`${sql.ref(column)} like ${`%${spelling}%`}`),
+    sql` or `,
+  )})`;
+}
+
 /** The shared matcher, on a column written with `foldText`. A `gin_trgm_ops` index serves it. */
 export function matchesWords(column: string, query: string): Expression<SqlBool> {
-  const tests = wordPatterns(query).map((pattern) =>
-    // LIKE is several times cheaper, and most words need no regular expression.
-    /[\\?%_]/.test(pattern) ? sql`${sql.ref(column)} ~ ${pattern}` : sql`${sql.ref(column)} like ${`%${pattern}%`}`,
-  );
+  const tests = wordPatterns(query).map((pattern) => matchesPattern(column, pattern));
   return sql<SqlBool>`(${sql.join([sql`true`, ...tests], sql` and `)})`;
 }
