@@ -37,7 +37,7 @@ export const findDocuments = async (person, q) =>
 /** Pages that each hold a picture of noise, which does not compress: 300 of them come to nearly 10 MB. */
 export async function illustratedPdf(pageCount, textOf) {
   const pdf = await PDFDocument.create();
-  const raw = { width: 256, height: 184, channels: 1 };
+  const raw = { width: 256, height: 204, channels: 1 };
   for (let number = 1; number <= pageCount; number++) {
     const jpeg = await sharp(randomBytes(raw.width * raw.height), { raw })
       .jpeg({ quality: 85 })

@@ -100,6 +100,7 @@ create table document_confirmations (
 );
 
 -- The search index of each current version. A job fills and clears it in slices, hence no foreign keys.
+-- Its rows stay uncompressed, since a search reads hundreds of them.
 create table document_pages (
   company_id uuid not null,
   version_id uuid not null,
@@ -107,9 +108,9 @@ create table document_pages (
   text text not null,
   search_text text not null,
   primary key (version_id, page)
-);
+) with (toast_tuple_target = 8160);
 
--- A version's distinct folded words, separated by spaces, in rows short enough to stay uncompressed.
+-- A version's distinct folded words, separated by spaces.
 create table document_terms (
   company_id uuid not null,
   version_id uuid not null,

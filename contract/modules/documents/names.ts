@@ -42,10 +42,11 @@ export const joinPath = (folderPath: string, name: string): string => `${folderP
 
 export const extensionOf = (name: string): string => /(?<=.)\.[\p{L}\p{N}]{1,8}$/u.exec(name)?.[0] ?? '';
 
+export const stemOf = (name: string): string => name.slice(0, name.length - extensionOf(name).length);
+
 /** "Rota.pdf" as "Rota (2).pdf", shortened where it would pass `maxLength`. */
 export function numberedName(name: string, number: number, maxLength: number): string {
-  const extension = extensionOf(name);
-  const ending = ` (${number})${extension}`;
-  const stem = name.slice(0, Math.min(name.length - extension.length, maxLength - ending.length));
+  const ending = ` (${number})${extensionOf(name)}`;
+  const stem = stemOf(name).slice(0, maxLength - ending.length);
   return stem.replace(/[\uD800-\uDBFF]$/, '') + ending;
 }

@@ -13,11 +13,11 @@ const reportSummarySchema = z.object({
   dueOn: daySchema.nullable(),
   /** After `open`, the report lists those who confirmed and nobody is missing. */
   state: z.enum(['open', 'ended', 'deleted']),
-  ...tally,
 });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
 
 const reportSchema = reportSummarySchema.extend({
+  ...tally,
   groups: z.array(z.object({ id: idSchema, name: z.string(), ...tally })),
 });
 export type ReadingReport = z.infer<typeof reportSchema>;

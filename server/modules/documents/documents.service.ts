@@ -112,12 +112,10 @@ export async function markOpened(ctx: Context, caller: Caller, id: string, versi
   const openedAt = timestamp(ctx.clock);
   await insertMark(ctx, caller, id, { openedAt, openedVersion: version })
     .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'documentId'])
-        .doUpdateSet({
-          openedAt,
-          openedVersion: sql`greatest(document_marks.opened_version, excluded.opened_version)`,
-        }),
+      conflict.columns(['userId', 'documentId']).doUpdateSet({
+        openedAt,
+        openedVersion: sql`greatest(document_marks.opened_version, excluded.opened_version)`,
+      }),
     )
     .execute();
   await settleNotifications(ctx, caller.id, id);

@@ -1,6 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
-import { extensionOf } from '@contract/modules/documents/names';
+import { stemOf } from '@contract/modules/documents/names';
 import type { Caller } from '@server/core/caller';
 import { getCompany } from '@server/core/companies/companies.queries';
 import type { Context } from '@server/core/context';
@@ -107,6 +107,5 @@ export async function exportReport(ctx: Context, caller: Caller, id: string): Pr
     quoted_match: /[\r\n,]/,
     escape_formulas: true,
   });
-  const stem = document.name.slice(0, document.name.length - extensionOf(document.name).length);
-  return { name: `${stem}.csv`, mimeType: 'text/csv; charset=utf-8', bytes: Buffer.from(csv) };
+  return { name: `${stemOf(document.name)}.csv`, mimeType: 'text/csv; charset=utf-8', bytes: Buffer.from(csv) };
 }

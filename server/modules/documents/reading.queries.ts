@@ -5,7 +5,7 @@ import type { Reader, ReadingReport, readingRoutes, ReportSummary } from '@contr
 import type { Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import { byName, selectPeople } from '@server/core/people/people.queries';
-import { paginate } from '@server/platform/database/paginate';
+import { mapPage, paginate } from '@server/platform/database/paginate';
 import { editsIn, getEditableDocument, selectAnyDocuments } from './access';
 import { isAddressee } from './audiences';
 import type { DocumentRow } from './tables';
@@ -81,10 +81,7 @@ export async function listReports(ctx: Context, caller: Caller, query: PageQuery
     .where(editsIn(caller));
   const isOver = sql`(documents.bin_id is not null or not documents.requires_reading)`;
   const page = await paginate(documents, { by: [isOver, 'documents.name', 'documents.id'], direction: 'asc' }, query);
-  const items: ReportSummary[] = [];
-  for (const document of page.items)
-    items.push({ ...document, state: stateOf(document), ...sumOf(await tallyByGroups(ctx, document)) });
-  return { ...page, items };
+  return mapPage(page, (document) => ({ ...document, state: stateOf(document) }));
 }
 
 export async function listReaders(

@@ -4,7 +4,7 @@ import { DataList, Loaded } from '@/components/layout';
 import { Button, ListRow, Sheet, StatusChip } from '@/components/ui';
 import { useMediaUri } from '@/lib/hooks/use-media-uri';
 import { useRouteList } from '@/lib/hooks/use-route';
-import { formatBytes, formatDateTime } from '@/lib/i18n/format';
+import { formatDateTime } from '@/lib/i18n/format';
 import { present } from '@/lib/overlays';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { showSuccess } from '@/lib/toast';
@@ -82,7 +82,7 @@ export function HistorySheet({ document, onClose }: { document: StoredDocument; 
           <ListRow
             leading={<FileIcon mimeType={version.mimeType} />}
             title={[t('version', { version: version.version }), version.note].filter(Boolean).join(' · ')}
-            subtitle={`${version.uploaderName} · ${formatDateTime(version.uploadedAt)} · ${formatBytes(version.sizeBytes)}`}
+            subtitle={`${version.uploaderName} · ${formatDateTime(version.uploadedAt)}`}
             trailing={index === 0 ? <StatusChip tone="success" label={t('current')} /> : undefined}
             onPress={index === 0 ? undefined : () => open(version)}
           >

@@ -42,11 +42,13 @@ function Remedies({ upload }: { upload: Upload }) {
   );
 }
 
-/** The files on their way to the server, and those that need a decision. */
-export function UploadList() {
+/** The files on their way to the server, and those that need a decision: all, or one document's new version. */
+export function UploadList({ replacing }: { replacing?: string }) {
   const t = useT();
   const { items, cancel } = useWorkspace().instance(createUploads);
-  const uploads = useStore(items);
+  const uploads = useStore(items).filter(
+    ({ target }) => !replacing || ('replaces' in target && target.replaces === replacing),
+  );
   if (uploads.length === 0) return null;
   const hidden = uploads.filter(({ status }) => status === 'waiting').slice(waitingShown);
 

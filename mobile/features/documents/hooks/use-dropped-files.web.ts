@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { LocalFile } from '@/api/local-file';
 
 const toLocalFile = (file: File): LocalFile => ({
@@ -12,7 +13,7 @@ const toLocalFile = (file: File): LocalFile => ({
 export function useDroppedFiles(onDrop: ((files: LocalFile[]) => void) | undefined): boolean {
   const [isOver, setOver] = useState(false);
   const isActive = useIsFocused() && onDrop !== undefined;
-  const receive = useEffectEvent((files: File[]) => onDrop?.(files.map(toLocalFile)));
+  const receive = useLatestCallback((files: File[]) => onDrop?.(files.map(toLocalFile)));
 
   useEffect(() => {
     if (!isActive) return;
@@ -34,7 +35,7 @@ export function useDroppedFiles(onDrop: ((files: LocalFile[]) => void) | undefin
       receive(Array.from(dataTransfer!.files));
     });
     return () => listening.abort();
-  }, [isActive]);
+  }, [isActive, receive]);
 
   return isActive && isOver;
 }

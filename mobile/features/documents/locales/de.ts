@@ -79,7 +79,6 @@ export default {
   confirmRead: 'Ich habe das gelesen',
   confirmationWaits: 'Notiert. Es wird gesendet, sobald eine Verbindung besteht.',
   youConfirmed: 'Von dir bestätigt am {{date}}',
-  readBy: 'Lesen bis {{date}}',
   overdue: 'War fällig am {{date}}',
   dueOn: 'Frist',
   clearDay: 'Entfernen: {{label}}',
@@ -183,4 +182,6 @@ export default {
   'refusal.move-widens-access': 'Dort könnten mehr Personen {{name}} sehen',
   'refusal.restore-folder-first': 'Stelle zuerst den Ordner {{name}} wieder her',
   'refusal.reading-not-required': 'Dieses Dokument ist keine Pflichtlektüre',
+  allGroups: 'Alle Gruppen',
+  readBy: 'Lesen bis {{date}}',
 } satisfies Translation<typeof en>;

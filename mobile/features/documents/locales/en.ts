@@ -79,7 +79,6 @@ export default {
   confirmRead: 'I have read this',
   confirmationWaits: 'Noted. It is sent as soon as there is a connection.',
   youConfirmed: 'You confirmed on {{date}}',
-  readBy: 'Read by {{date}}',
   overdue: 'Was due {{date}}',
   dueOn: 'Due date',
   clearDay: 'Remove: {{label}}',
@@ -170,4 +169,6 @@ export default {
   impactEditors_other: '{{count}} folder editors',
   impactConfirmations_one: '{{count}} reading confirmation outstanding',
   impactConfirmations_other: '{{count}} reading confirmations outstanding',
+  allGroups: 'All groups',
+  readBy: 'To read by {{date}}',
 };

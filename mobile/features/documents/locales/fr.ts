@@ -79,7 +79,6 @@ export default {
   confirmRead: 'J’ai lu ce document',
   confirmationWaits: 'C’est noté. L’envoi se fera dès qu’il y aura une connexion.',
   youConfirmed: 'Vous avez confirmé le {{date}}',
-  readBy: 'À lire d’ici au {{date}}',
   overdue: 'Était à lire le {{date}}',
   dueOn: 'Échéance',
   clearDay: 'Retirer : {{label}}',
@@ -181,4 +180,6 @@ export default {
   'refusal.move-widens-access': 'Davantage de personnes pourraient y voir {{name}}',
   'refusal.restore-folder-first': 'Restaurez d’abord le dossier {{name}}',
   'refusal.reading-not-required': 'Ce document n’est pas une lecture obligatoire',
+  allGroups: 'Tous les groupes',
+  readBy: 'À lire d’ici au {{date}}',
 } satisfies Translation<typeof en>;

@@ -79,7 +79,6 @@ export default {
   confirmRead: 'L’ho letto',
   confirmationWaits: 'Annotato. Verrà inviato appena c’è una connessione.',
   youConfirmed: 'Hai confermato il {{date}}',
-  readBy: 'Da leggere entro il {{date}}',
   overdue: 'Scadeva il {{date}}',
   dueOn: 'Scadenza',
   clearDay: 'Rimuovi: {{label}}',
@@ -181,4 +180,6 @@ export default {
   'refusal.move-widens-access': 'Lì più persone potrebbero vedere {{name}}',
   'refusal.restore-folder-first': 'Ripristina prima la cartella {{name}}',
   'refusal.reading-not-required': 'Questo documento non è una lettura obbligatoria',
+  allGroups: 'Tutti i gruppi',
+  readBy: 'Da leggere entro il {{date}}',
 } satisfies Translation<typeof en>;

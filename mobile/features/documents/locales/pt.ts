@@ -79,7 +79,6 @@ export default {
   confirmRead: 'Li este documento',
   confirmationWaits: 'Registado. Será enviado assim que houver ligação.',
   youConfirmed: 'Confirmou em {{date}}',
-  readBy: 'Ler até {{date}}',
   overdue: 'O prazo era {{date}}',
   dueOn: 'Prazo',
   clearDay: 'Remover: {{label}}',
@@ -182,4 +181,6 @@ export default {
   'refusal.move-widens-access': 'Aí mais pessoas poderiam ver {{name}}',
   'refusal.restore-folder-first': 'Restaure primeiro a pasta {{name}}',
   'refusal.reading-not-required': 'Este documento não é de leitura obrigatória',
+  allGroups: 'Todos os grupos',
+  readBy: 'Ler até {{date}}',
 } satisfies Translation<typeof en>;

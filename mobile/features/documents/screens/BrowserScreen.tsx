@@ -92,7 +92,7 @@ export function BrowserScreen() {
     );
 
   const inner = view === 'all' ? folders.filter(({ parentId }) => parentId === folderId) : [];
-  const hasFoldersOnly = !documents.data && Boolean(documents.error) && inner.length > 0;
+  const hasFoldersOnly = !documents.data && inner.length > 0;
   const content = documents.data && !tree.isPending ? [...inner, ...documents.data] : undefined;
   const list: PagedList<Item> = query ? hits : { ...documents, data: hasFoldersOnly ? inner : content };
   const empty: EmptyStateProps = query
@@ -148,7 +148,7 @@ export function BrowserScreen() {
         </Row>
       )}
       {isDropping && <Notice icon="cloud-upload-outline" text={t('dropHere')} />}
-      {hasFoldersOnly && !query && (
+      {hasFoldersOnly && !query && Boolean(documents.error) && (
         <Notice tone="warning" icon="cloud-offline-outline" text={t('documentsNeedConnection')} />
       )}
       <UploadList />

@@ -90,7 +90,7 @@ export function DocumentScreen() {
         shown ? (
           <Column key={version} grow gap="sm" style={{ paddingTop, paddingBottom: paddingBottom - space.sm }}>
             <Column gap="sm" style={inset}>
-              <UploadList />
+              <UploadList replacing={id} />
               <Warnings document={document} shown={shown.document} />
             </Column>
             <Preview

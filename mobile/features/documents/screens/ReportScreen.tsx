@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { stemOf } from '@contract/modules/documents/names';
 import { readingRoutes, type Reader, type ReadingReport } from '@contract/modules/documents/reading';
 import { ListScreen } from '@/components/layout';
 import { Avatar } from '@/components/people/Avatar';
@@ -7,6 +8,7 @@ import {
   Button,
   Card,
   ChoiceRow,
+  chooseOne,
   Column,
   confirm,
   IconButton,
@@ -63,6 +65,53 @@ function Summary({ report }: { report: ReadingReport }) {
   );
 }
 
+const groupsShown = 4;
+
+interface GroupsProps {
+  groups: ReadingReport['groups'];
+  chosenId: string | undefined;
+  onChoose(id: string | undefined): void;
+}
+
+/** Those furthest behind come first. Choosing one narrows the list of people below. */
+function Groups({ groups, chosenId, onChoose }: GroupsProps) {
+  const t = useT();
+  const sorted = [...groups].sort((a, b) => a.confirmed / a.total - b.confirmed / b.total);
+  const labelOf = ({ name, confirmed, total }: (typeof groups)[number]) => `${name} · ${confirmed} / ${total}`;
+  const choose = async () =>
+    onChoose(
+      (await chooseOne(
+        t('byGroup'),
+        groups.map((group) => ({ value: group.id, label: labelOf(group) })),
+        chosenId,
+      )) ?? chosenId,
+    );
+
+  return (
+    <Section
+      title={t('byGroup')}
+      action={groups.length > groupsShown && <Button kind="text" label={t('allGroups')} onPress={choose} />}
+    >
+      <RowGroup>
+        {sorted
+          .filter(({ id }, index) => index < groupsShown || id === chosenId)
+          .map((group) => (
+            <ChoiceRow
+              key={group.id}
+              title={labelOf(group)}
+              checked={group.id === chosenId}
+              onPress={() => onChoose(group.id === chosenId ? undefined : group.id)}
+            >
+              <Column grow aria-hidden>
+                <ProgressBar fraction={group.confirmed / group.total} label={group.name} />
+              </Column>
+            </ChoiceRow>
+          ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
 function ReaderRow({ reader }: { reader: Reader }) {
   const t = useT();
   const common = useCommonT();
@@ -97,30 +146,13 @@ export function ReportScreen() {
 
   async function exportCsv() {
     const { bytes } = await api.download(readingRoutes.export, { params });
-    await shareFile({ bytes, name: `${report!.name}.csv`, mimeType: 'text/csv' });
+    await shareFile({ bytes, name: `${stemOf(report!.name)}.csv`, mimeType: 'text/csv' });
   }
 
   const header = report && (
     <>
       <Summary report={report} />
-      {report.groups.length > 0 && (
-        <Section title={t('byGroup')}>
-          <RowGroup>
-            {report.groups.map(({ id, name, confirmed, total }) => (
-              <ChoiceRow
-                key={id}
-                title={`${name} · ${confirmed} / ${total}`}
-                checked={id === groupId}
-                onPress={() => setGroupId(id === groupId ? undefined : id)}
-              >
-                <Column grow>
-                  <ProgressBar fraction={confirmed / total} label={name} />
-                </Column>
-              </ChoiceRow>
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      {report.groups.length > 0 && <Groups groups={report.groups} chosenId={groupId} onChoose={setGroupId} />}
       <Segments<typeof status>
         value={status}
         onChange={setStatus}

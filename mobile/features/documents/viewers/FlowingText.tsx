@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { toBytes, type ViewerProps } from './viewer-props';
 
 const restMs = 200;
@@ -32,7 +33,7 @@ export function FlowingText({ toBlocks, ...props }: ViewerProps & { toBlocks(byt
     void props.onReading({ text: inView.map((block) => block.innerText || block.textContent).join('\n') });
   }
 
-  const load = useEffectEvent(async () => {
+  const load = useLatestCallback(async () => {
     try {
       const blocks = await toBlocks(toBytes(await props.read(0, props.size)));
       scroller.current?.replaceChildren(blocks);
@@ -41,7 +42,7 @@ export function FlowingText({ toBlocks, ...props }: ViewerProps & { toBlocks(byt
       await props.onFailed('unreadable');
     }
   });
-  useEffect(() => void load(), []);
+  useEffect(() => void load(), [load]);
 
   return (
     <>

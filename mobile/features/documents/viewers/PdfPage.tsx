@@ -1,5 +1,6 @@
 import type { PDFDocumentProxy, RenderTask } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 'react';
+import { useEffect, useRef, useState, type CSSProperties } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 /** Phones refuse larger canvases, or run out of memory on a few of them. */
 const maxPixels = 8_000_000;
@@ -16,7 +17,7 @@ interface Props {
 export function PdfPage({ pdf, number, frame, onLoaded }: Props) {
   const holder = useRef<HTMLDivElement>(null);
   const [text, setText] = useState('');
-  const report = useEffectEvent(onLoaded);
+  const report = useLatestCallback(onLoaded);
 
   useEffect(() => {
     let isWanted = true;
@@ -55,7 +56,7 @@ export function PdfPage({ pdf, number, frame, onLoaded }: Props) {
       clearTimeout(timer);
       task?.cancel();
     };
-  }, [pdf, number, frame.width]);
+  }, [pdf, number, frame.width, report]);
 
   return <div ref={holder} role="img" aria-label={`${number} / ${pdf.numPages}. ${text}`} style={frame} />;
 }

@@ -1,5 +1,6 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { PdfPage } from './PdfPage';
 import { usePinch, type Point } from './use-pinch';
 import { maxZoom, type ViewerProps } from './viewer-props';
@@ -56,7 +57,7 @@ export function PdfPages({ pdf, firstRatio, ...props }: PdfPagesProps & { pdf: P
   }
 
   // Whatever changes the layout, the point being looked at stays where it is.
-  const keepPlace = useEffectEvent(() => {
+  const keepPlace = useLatestCallback(() => {
     const element = scroller.current!;
     const before = last.current;
     if (before.jump === jump) {
@@ -76,7 +77,7 @@ export function PdfPages({ pdf, firstRatio, ...props }: PdfPagesProps & { pdf: P
   });
   useLayoutEffect(() => {
     if (width > 0) keepPlace();
-  }, [tops, width, jump, view.height]);
+  }, [tops, width, jump, view.height, keepPlace]);
 
   useEffect(() => {
     const element = scroller.current!;
@@ -95,17 +96,18 @@ export function PdfPages({ pdf, firstRatio, ...props }: PdfPagesProps & { pdf: P
   usePinch(scroller, (factor, centre) => zoomAround(centre, (now) => now * factor));
 
   // A pinch is drawn here at once; the app hears of it when it rests.
-  const reportZoom = useEffectEvent((rested: number) => props.onZoom(rested).then(() => setPinched(undefined)));
+  const reportZoom = useLatestCallback((rested: number) => props.onZoom(rested).then(() => setPinched(undefined)));
   useEffect(() => {
     const timer = pinched && setTimeout(() => void reportZoom(pinched), 200);
     return () => clearTimeout(timer);
-  }, [pinched]);
+  }, [pinched, reportZoom]);
 
+  const page = shown.current + 1;
   const text = loaded[shown.current]?.text ?? '';
-  const reportReading = useEffectEvent(props.onReading);
+  const reportReading = useLatestCallback(props.onReading);
   useEffect(() => {
-    void reportReading({ page: shown.current + 1, pageCount: pdf.numPages, text });
-  }, [pdf, shown.current, text]);
+    void reportReading({ page, pageCount: pdf.numPages, text });
+  }, [pdf, page, text, reportReading]);
 
   const from = Math.max(0, shown.first - 1);
   const count = width > 0 ? Math.min(pdf.numPages, shown.last + 2) - from : 0;

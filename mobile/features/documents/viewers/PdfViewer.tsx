@@ -1,7 +1,8 @@
 'use dom';
 
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { openPdf } from './open-pdf';
 import { PdfPages, type PdfPagesProps } from './PdfPages';
 import type { ViewerProps } from './viewer-props';
@@ -9,7 +10,7 @@ import type { ViewerProps } from './viewer-props';
 export default function PdfViewer(props: ViewerProps & PdfPagesProps & { password?: string }) {
   const [opened, setOpened] = useState<{ pdf: PDFDocumentProxy; firstRatio: number }>();
 
-  const open = useEffectEvent(() => {
+  const open = useLatestCallback(() => {
     let isWanted = true;
     const fail = (error?: Error) =>
       isWanted && void props.onFailed(error?.name === 'PasswordException' ? 'needs-password' : 'unreadable');
@@ -25,7 +26,7 @@ export default function PdfViewer(props: ViewerProps & PdfPagesProps & { passwor
       void task.destroy();
     };
   });
-  useEffect(() => open(), []);
+  useEffect(() => open(), [open]);
 
   return opened ? <PdfPages {...props} {...opened} /> : null;
 }

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { useEffect, type RefObject } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 export interface Point {
   x: number;
@@ -10,7 +11,7 @@ export function usePinch(
   element: RefObject<HTMLElement | null>,
   onPinch: (factor: number, centre: Point) => void,
 ): void {
-  const pinch = useEffectEvent(onPinch);
+  const pinch = useLatestCallback(onPinch);
 
   useEffect(() => {
     const target = element.current!;
@@ -43,5 +44,5 @@ export function usePinch(
       options,
     );
     return () => listening.abort();
-  }, [element]);
+  }, [element, pinch]);
 }

@@ -53,9 +53,10 @@ export function toSearchableText(rawPages: string[]): SearchableText {
     for (const word of searchText.match(/\S+/g) ?? []) for (const piece of piecesOf(word)) words.add(piece);
   }
 
-  const sorted = [...words].sort();
-  const slices = Array.from({ length: Math.ceil(sorted.length / wordsPerSlice) }, (_, index) =>
-    sorted.slice(index * wordsPerSlice, (index + 1) * wordsPerSlice).join(' '),
+  // In the order of their first use, so that a common word is found in the first slice.
+  const ordered = [...words];
+  const slices = Array.from({ length: Math.ceil(ordered.length / wordsPerSlice) }, (_, index) =>
+    ordered.slice(index * wordsPerSlice, (index + 1) * wordsPerSlice).join(' '),
   );
   return { pages, slices };
 }
