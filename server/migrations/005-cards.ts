@@ -31,8 +31,8 @@ create table card_letters (
   search_text text not null,
   value text,
   -- The people and groups as picked. recipient_ids has the groups resolved.
-  chosen jsonb not null,
-  to_groups jsonb not null,
+  chosen jsonb not null default '{"toIds": [], "signerIds": [], "signerGroups": []}',
+  to_groups jsonb not null default '[]',
   recipient_ids uuid[] not null,
   missed_ids uuid[] not null default '{}',
   -- How many of recipient_ids have their copy.

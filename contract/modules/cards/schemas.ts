@@ -61,10 +61,11 @@ export const letterSchema = faceSchema.extend({
   toId: idSchema,
   sentAt: timeSchema.nullable(),
   readAt: timeSchema.nullable(),
-  /** The first few. */
+  /** The first few. The `pickedCount` people who were picked by name come before the groups' members. */
   recipients: z.array(personSchema),
   toGroups: z.array(groupNameSchema),
   recipientCount: z.number(),
+  pickedCount: z.number(),
   openedCount: z.number(),
   invitedCount: z.number(),
   wall: wallStateSchema,

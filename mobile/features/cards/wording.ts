@@ -20,12 +20,17 @@ export function namesOf(people: Named[], total = people.length, shown = 2): stri
   return total > shown ? t('andOthers', { names, count: total - shown }) : names;
 }
 
-export const recipientsOf = ({ toGroups, recipients, recipientCount }: Letter): string =>
-  toGroups.map(({ name }) => name).join(', ') || namesOf(recipients, recipientCount);
+/** Groups by their names, and those who were picked one by one by theirs. */
+export function recipientsOf({ toGroups, recipients, recipientCount, pickedCount }: Letter): string {
+  const count = toGroups.length > 0 ? Math.min(pickedCount, recipientCount) : recipientCount;
+  return [...toGroups.map(({ name }) => name), namesOf(recipients.slice(0, count), count)].filter(Boolean).join(', ');
+}
 
 export function printable(face: Face, toName: string): Printable {
   const { design, occasion, artwork, message, value, from, signatureCount } = face;
-  return { design, occasion, artwork, message, value, toName, fromName: namesOf([from], signatureCount + 1, 1) };
+  const name = from.displayName;
+  const fromName = signatureCount > 0 ? t('withSigners', { name, count: signatureCount }) : name;
+  return { design, occasion, artwork, message, value, toName, fromName };
 }
 
 const builtInIds = Object.keys(builtInDesigns) as BuiltInDesignId[];

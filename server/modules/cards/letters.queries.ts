@@ -19,6 +19,7 @@ const selectLetters = (ctx: Context, caller: Caller) =>
       'letters.shownAt',
       sql<Letter['status']>`letters.status`.as('status'),
       sql<string[]>`letters.recipient_ids[1:${sql.lit(namedPeople)}]`.as('namedIds'),
+      sql<number>`jsonb_array_length(letters.chosen -> 'toIds')`.as('pickedCount'),
       sql<number>`cardinality(letters.recipient_ids)`.as('recipientCount'),
       sql<number>`(select count(*) from card_signers where letter_id = letters.id)`.as('invitedCount'),
       sql<string | null>`(select read_at from cards where id = letters.id)`.as('readAt'),

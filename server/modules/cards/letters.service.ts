@@ -130,7 +130,7 @@ export function cancelLetter(ctx: Context, sender: Caller, id: string): Promise<
     await ctx.db
       .updateTable('cardLetters')
       .set({ status: 'cancelled', message: '', searchText: '', artwork: null })
-      .set({ chosen: '{}', toGroups: '[]', recipientIds: [], missedIds: [] })
+      .set({ chosen: sql`default`, toGroups: sql`default`, recipientIds: [], missedIds: [] })
       .where('id', '=', id)
       .execute();
     await detachMedia(ctx, artworkKind, [id]);

@@ -1,7 +1,7 @@
 import type { ColumnType, Generated, Selectable } from 'kysely';
 import type { Artwork, Occasion } from '@contract/modules/cards/designs';
 import type { GroupName, Letter, WallState } from '@contract/modules/cards/schemas';
-import type { Json } from '@server/platform/database/tables';
+import type { Json, JsonWithDefault } from '@server/platform/database/tables';
 
 interface LettersTable {
   id: Generated<string>;
@@ -15,8 +15,8 @@ interface LettersTable {
   message: string;
   searchText: string;
   value: string | null;
-  chosen: Json<{ toIds: string[]; signerIds: string[]; signerGroups: GroupName[] }>;
-  toGroups: Json<GroupName[]>;
+  chosen: JsonWithDefault<{ toIds: string[]; signerIds: string[]; signerGroups: GroupName[] }>;
+  toGroups: JsonWithDefault<GroupName[]>;
   recipientIds: string[];
   missedIds: Generated<string[]>;
   handedOut: Generated<number>;

@@ -9,8 +9,8 @@ import { transact, type Context } from '@server/core/context';
 import { audienceIds } from '@server/core/people/people.queries';
 import { timestamp } from '@server/platform/clock';
 import { paginate } from '@server/platform/database/paginate';
-import { readCardOptions, selectOnWall } from './access';
-import { faceColumns, loadPeople, namedPeople } from './faces.queries';
+import { readCardOptions, selectCompanyLetters, selectOnWall } from './access';
+import { authorIds, faceColumns, loadPeople, namedPeople } from './faces.queries';
 import { getLetter } from './letters.queries';
 import { lockLetter, requireSender } from './letters.service';
 import type { LetterRow } from './tables';
@@ -79,11 +79,21 @@ export async function applaud(ctx: Context, caller: Caller, letterId: string, ap
 
 /** Shows or hides a locked letter after its recipients' consent has changed. */
 export async function refreshWall(ctx: Context, companyId: string, letterId: string): Promise<void> {
-  await sql`
-    update card_letters as letters
-    set shown_at = case when exists (select ${agreed}) then coalesce(shown_at, ${timestamp(ctx.clock)}) end
-    where id = ${letterId}`.execute(ctx.db);
-  announceChange(ctx, await audienceIds(ctx, companyId, 'cards', []), 'cards');
+  const { shownAt, recipientIds } = await selectCompanyLetters(ctx, companyId)
+    .select(['shownAt', 'recipientIds'])
+    .where('id', '=', letterId)
+    .executeTakeFirstOrThrow();
+  const after = await ctx.db
+    .updateTable('cardLetters as letters')
+    .set({ shownAt: sql`case when exists (select ${agreed}) then coalesce(shown_at, ${timestamp(ctx.clock)}) end` })
+    .where('id', '=', letterId)
+    .returning(['shownAt', 'status'])
+    .executeTakeFirstOrThrow();
+  const concerned =
+    shownAt || after.shownAt
+      ? await audienceIds(ctx, companyId, 'cards', [])
+      : [...(await authorIds(ctx, letterId)), ...(after.status === 'delivered' ? recipientIds : [])];
+  announceChange(ctx, concerned, 'cards');
 }
 
 /** Ending an offer ends every consent with it, so a new offer has to be agreed to anew. */

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, type View } from 'react-native';
 import { Button, Column, Row, Text } from '@/components/ui';
 import { textActionsFor } from '@/lib/parts/use-parts';
 import { useWorkspace } from '@/lib/session/use-workspace';
@@ -7,7 +7,8 @@ import type { Printable } from '../wording';
 import { CardFace } from './CardFace';
 import { OpeningEnvelope } from './Envelope';
 
-export const fullCardWidth = { width: '100%', maxWidth: 420, alignSelf: 'center' } as const;
+// Above what follows, since the envelope slides out over it.
+const frame = { width: '100%', maxWidth: 420, alignSelf: 'center', zIndex: 1 } as const;
 
 interface Props {
   card: Printable;
@@ -23,12 +24,11 @@ export function CardDisplay({ card, authorId, isSealed = false, ref }: Props) {
   // The lettering on a card cannot follow the system's text size.
   const hasLargeText = useWindowDimensions().fontScale > 1.1;
   return (
-    <Column gap="xs" style={fullCardWidth}>
-      <View style={{ zIndex: 1 }}>
-        <OpeningEnvelope look={card} isSealed={isSealed}>
-          <CardFace card={card} ref={ref} />
-        </OpeningEnvelope>
-      </View>
+    <Column gap="xs" style={frame}>
+      <OpeningEnvelope look={card} isSealed={isSealed}>
+        <CardFace card={card} ref={ref} />
+      </OpeningEnvelope>
+
       {hasLargeText && (
         <Text variant="message" centered aria-hidden>
           {card.message}

@@ -21,7 +21,7 @@ interface Props {
 /** A whole card at any size, from a thumbnail up. */
 export function CardFace({ card, ref, localUri, style }: Props) {
   useT();
-  const [hasFonts, fontError] = useFonts(fontAssets);
+  const [hasFonts] = useFonts(fontAssets);
   const { design, artwork } = card;
   const { headline, message, byline, value } = wordsOf(card);
   const lettering = useMemo(
@@ -38,20 +38,19 @@ export function CardFace({ card, ref, localUri, style }: Props) {
     >
       <View ref={ref} collapsable={false} style={StyleSheet.absoluteFill}>
         <Picture look={card} localUri={localUri} />
-        {(hasFonts || fontError) && (
-          <Svg
-            width="100%"
-            height="100%"
-            viewBox={`0 0 ${cardSize.width} ${cardSize.height}`}
-            style={StyleSheet.absoluteFill}
-          >
-            {lettering.map(({ text, fontFamily, ...place }, index) => (
-              <Text key={index} {...place} fontFamily={`${fontFamily}, sans-serif`} textAnchor="middle">
-                {text}
-              </Text>
-            ))}
-          </Svg>
-        )}
+        <Svg
+          key={String(hasFonts)}
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${cardSize.width} ${cardSize.height}`}
+          style={StyleSheet.absoluteFill}
+        >
+          {lettering.map(({ text, fontFamily, ...place }, index) => (
+            <Text key={index} {...place} fontFamily={`${fontFamily}, sans-serif`} textAnchor="middle">
+              {text}
+            </Text>
+          ))}
+        </Svg>
       </View>
     </CardFrame>
   );

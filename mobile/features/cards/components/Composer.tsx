@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { because } from '@contract/kit/validation';
 import type { Design } from '@contract/modules/cards/designs';
 import { cardLimits } from '@contract/modules/cards/limits';
@@ -35,8 +36,8 @@ interface Props {
 }
 
 /** The server takes a past time as now, for cards that waited offline. Whoever types one has made a mistake. */
-const draftSchema = letterInputSchema.refine(
-  ({ deliverAt }) => deliverAt === null || new Date(deliverAt) > new Date(),
+const scheduledSchema = letterInputSchema.refine(
+  ({ deliverAt }) => deliverAt !== null && new Date(deliverAt) > new Date(),
   because(refuseCard('card-needs-time'), ['deliverAt']),
 );
 
@@ -49,7 +50,8 @@ export function Composer({ title, catalogue: { items, values }, initial, isEdit,
   const options = useCardOptions();
   const designOf = (id: string) => items.find((design) => design.id === id) ?? items[0]!;
 
-  const form = useZodForm(draftSchema, initial, async (input) => {
+  const [isLater, setLater] = useState(initial.deliverAt !== null);
+  const form = useZodForm(isLater ? scheduledSchema : letterInputSchema, initial, async (input) => {
     const design = designOf(input.design);
     await save({ ...input, design: design.id }, design);
     allowLeaving();
@@ -93,7 +95,6 @@ export function Composer({ title, catalogue: { items, values }, initial, isEdit,
     form.submit();
   }
 
-  const isLater = draft.deliverAt !== null;
   const label = isEdit && isLater ? commonT('save') : t(isLater ? 'scheduleCard' : 'sendCard');
   const icon = isLater ? 'checkmark' : 'paper-plane';
 
@@ -152,7 +153,16 @@ export function Composer({ title, catalogue: { items, values }, initial, isEdit,
           onChange={(value) => change({ value: value || null })}
         />
       )}
-      <DeliveryOptions draft={draft} invited={invited} errorOf={errorOf} onChange={change} />
+      <FormProvider {...form}>
+        <DeliveryOptions
+          draft={draft}
+          invited={invited}
+          isLater={isLater}
+          onLaterChange={setLater}
+          errorOf={errorOf}
+          onChange={change}
+        />
+      </FormProvider>
       <Notice tone="danger" text={form.failure} />
       <Button label={label} icon={icon} busy={form.isSubmitting} onPress={submit} />
     </ScrollScreen>

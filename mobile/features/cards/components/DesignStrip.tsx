@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import type { Design } from '@contract/modules/cards/designs';
 import { Column, Tappable, Text } from '@/components/ui';
@@ -13,12 +14,20 @@ interface Props {
 }
 
 const ring = 3;
+const swatchWidth = 88;
 
 export function DesignStrip({ designs, value, onChange }: Props) {
   const t = useT();
   const { tones } = useTheme();
+  const strip = useRef<ScrollView>(null);
+  const showChosen = () => {
+    const before = Math.max(0, designs.findIndex(({ id }) => id === value) - 1);
+    strip.current?.scrollTo({ x: before * (swatchWidth + 4 * ring), animated: false });
+  };
   return (
     <ScrollView
+      ref={strip}
+      onLayout={showChosen}
       horizontal
       role="radiogroup"
       aria-label={t('design')}
@@ -40,7 +49,7 @@ export function DesignStrip({ designs, value, onChange }: Props) {
             shrinks
           >
             <Column style={{ padding: ring, borderWidth: ring, borderRadius: radius.tile + 2 * ring, borderColor }}>
-              <DesignSwatch look={{ design: design.id, artwork: design.artwork }} width={88} />
+              <DesignSwatch look={{ design: design.id, artwork: design.artwork }} width={swatchWidth} />
             </Column>
             <Text variant="caption" ink={isChosen ? 'text' : 'secondary'} bold={isChosen} centered>
               {occasion}

@@ -49,8 +49,8 @@ export function OpeningEnvelope({ look, isSealed, children }: { look: Look; isSe
         style={[
           styles.layer,
           {
-            opacity: along([0.62, 0.84], [1, 0]),
-            transform: [{ translateY: along([0.3, 0.9], lower([0.14, 0.6])) }, { scale: 0.66 }],
+            opacity: along([0.6, 0.76], [1, 0]),
+            transform: [{ translateY: along([0.3, 0.9], lower([0.12, 0.5])) }, { scale: 0.66 }],
           },
         ]}
       >
@@ -62,7 +62,7 @@ export function OpeningEnvelope({ look, isSealed, children }: { look: Look; isSe
 
   const cardMotion = {
     opacity: along([0.06, 0.07], [0, 1]),
-    transform: [{ translateY: along([0.3, 0.65, 1], lower([0.15, -0.12, 0])) }, { scale: along([0.62, 1], [0.61, 1]) }],
+    transform: [{ translateY: along([0.3, 0.65, 1], lower([0.13, -0.17, 0])) }, { scale: along([0.62, 1], [0.61, 1]) }],
   };
   return (
     <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>

@@ -223,4 +223,6 @@ export default {
     'Alle Admins haben diese Karte geschrieben oder unterschrieben, niemand könnte die Meldung prüfen. Du kannst sie entfernen',
   'refusal.card-last-design': 'Mindestens ein Motiv muss eingeschaltet bleiben',
   'refusal.card-too-many-designs': 'Ein Unternehmen kann höchstens {{max}} eigene Motive haben',
+  withSigners_one: '{{name}} und {{count}} weiteren Person',
+  withSigners_other: '{{name}} und {{count}} weiteren',
 } satisfies Translation<typeof en>;

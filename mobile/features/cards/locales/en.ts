@@ -201,4 +201,6 @@ export default {
   'phrase.farewell.1': 'Thank you for everything. We will miss you.',
   'phrase.farewell.2': 'Good luck on your new path!',
   'phrase.farewell.3': 'It was a joy to work with you. Come and visit!',
+  withSigners_one: '{{name}} and {{count}} other',
+  withSigners_other: '{{name}} and {{count}} others',
 };

@@ -223,4 +223,6 @@ export default {
     'Tous les admins ont écrit ou signé cette carte, personne ne pourrait examiner le signalement. Vous pouvez la supprimer',
   'refusal.card-last-design': 'Au moins un motif doit rester actif',
   'refusal.card-too-many-designs': 'Une entreprise peut avoir au plus {{max}} motifs à elle',
+  withSigners_one: '{{name}} et {{count}} autre',
+  withSigners_other: '{{name}} et {{count}} autres',
 } satisfies Translation<typeof en>;

@@ -223,4 +223,6 @@ export default {
     'Tutti gli admin hanno scritto o firmato il biglietto, nessuno potrebbe esaminare la segnalazione. Puoi rimuoverlo',
   'refusal.card-last-design': 'Almeno un motivo deve restare attivo',
   'refusal.card-too-many-designs': 'Un’azienda può avere al massimo {{max}} motivi propri',
+  withSigners_one: '{{name}} e un’altra persona',
+  withSigners_other: '{{name}} e altri {{count}}',
 } satisfies Translation<typeof en>;

@@ -223,4 +223,6 @@ export default {
     'Todos os admins escreveram ou assinaram este cartão, ninguém poderia analisar a denúncia. Pode removê-lo',
   'refusal.card-last-design': 'Pelo menos um modelo tem de ficar ativo',
   'refusal.card-too-many-designs': 'Uma empresa pode ter no máximo {{max}} modelos próprios',
+  withSigners_one: '{{name}} e mais {{count}}',
+  withSigners_other: '{{name}} e mais {{count}}',
 } satisfies Translation<typeof en>;
