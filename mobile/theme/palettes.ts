@@ -7,9 +7,11 @@ export const defaultAccent = '#5865F2';
 export const fixedColors = {
   onAccent: '#FFFFFF',
   onAccentSoft: white(0.4),
+  onAccentShade: 'rgba(0,0,0,0.2)',
   /** Read ticks, which must stand out on the accent. */
   readTick: '#7DF9E1',
   badge: '#DC2626',
+  quietBadge: '#5B667A',
   scrim: 'rgba(2,2,12,0.66)',
   photoBackdrop: '#000000',
   signIn: ['#09013F', '#00011A'],

@@ -21,6 +21,8 @@ interface Options {
   chosen?: Person[];
   /** Such as oneself, or those who are members already. */
   excludeIds?: string[];
+  /** Such as a group's members. */
+  onlyIds?: string[];
   confirmLabel?: string;
 }
 
@@ -42,6 +44,7 @@ function PeoplePicker({
   single,
   chosen = [],
   excludeIds = [],
+  onlyIds,
   confirmLabel,
   onClose,
 }: Options & { onClose(people?: Person[]): void }) {
@@ -78,7 +81,10 @@ function PeoplePicker({
     <Sheet tall title={title} onClose={() => onClose()} footer={footer}>
       <SearchPill value={typed} onChange={setTyped} label={t('searchPeople')} />
       <DataList
-        list={{ ...colleagues, data: colleagues.data?.filter(({ id }) => !excludeIds.includes(id)) }}
+        list={{
+          ...colleagues,
+          data: colleagues.data?.filter(({ id }) => !excludeIds.includes(id) && (onlyIds?.includes(id) ?? true)),
+        }}
         empty={{ icon: 'people-outline', title: t('nobodyFound'), caption: t('checkSpelling') }}
         renderItem={(person) => {
           const row = { leading: <Avatar of={person} />, title: person.displayName, subtitle: jobOf(person) };

@@ -1,0 +1,137 @@
+import type { ReactNode } from 'react';
+import { PixelRatio, Pressable, View } from 'react-native';
+import type { Message } from '@contract/modules/chat/message';
+import { Icon, Row, Tappable, Text } from '@/components/ui';
+import { formatTime } from '@/lib/i18n/format';
+import { space, themedStyles } from '@/theme';
+import { useT } from '../../locales';
+import { menuGestures } from '../menu-gestures';
+import { Ticks, type SendState } from '../Ticks';
+import { MessageText } from './MessageText';
+import { usePhotoSize } from './Photos';
+import { QuoteBlock, type Quoted } from './QuoteBlock';
+import { useTimeline } from './timeline-context';
+
+type Content = Pick<Message, 'kind' | 'createdAt'> &
+  Partial<Pick<Message, 'text' | 'mentionIds' | 'replyToSeq' | 'editedAt' | 'deleted' | 'width' | 'height'>>;
+
+interface Props {
+  content: Content;
+  quoted: Quoted | undefined;
+  /** Set for one's own messages. */
+  state: SendState | undefined;
+  /** Spoken with the time, and shown at the top of a run in a group. */
+  senderName: string;
+  joinsPrevious: boolean;
+  joinsNext: boolean;
+  onMenu(): void;
+  /** The photo or the player. */
+  children?: ReactNode;
+}
+
+const corner = 20;
+const joinedCorner = 4;
+
+/** The time and ticks. They are also the way to the menu for a keyboard or a screen reader. */
+function Stamp({ content, state, senderName, onMenu }: Pick<Props, 'content' | 'state' | 'senderName' | 'onMenu'>) {
+  const t = useT();
+  const styles = useStyles();
+  const time = [content.editedAt && t('edited'), formatTime(content.createdAt)].filter(Boolean).join(' ');
+  const tick = content.deleted ? undefined : state;
+  const label = [senderName, time, tick && t(`tick.${tick}`), t('messageOptions')].filter(Boolean).join(', ');
+  return (
+    <Tappable aria-label={label} onPress={onMenu} onLongPress={onMenu} style={styles.stamp}>
+      <Text variant="chip" ink={state ? 'onAccent' : 'secondary'} style={styles.time}>
+        {time}
+      </Text>
+      {tick && <Ticks state={tick} onAccent />}
+    </Tappable>
+  );
+}
+
+export function Bubble(props: Props) {
+  const { content, quoted, state, senderName, joinsPrevious, joinsNext, onMenu, children } = props;
+  const t = useT();
+  const styles = useStyles();
+  const { isGroup, jumpTo } = useTimeline();
+  const photoWidth = usePhotoSize(content).width;
+  const { text, replyToSeq, deleted } = content;
+  const isOwn = state !== undefined;
+  const isPhoto = content.kind === 'image' && !deleted;
+  const sharesLastLine = Boolean(text) && !content.editedAt;
+
+  const [top, bottom] = [joinsPrevious, joinsNext].map((joins) => (joins ? joinedCorner : corner));
+  const corners = isOwn
+    ? { borderTopRightRadius: top, borderBottomRightRadius: bottom }
+    : { borderTopLeftRadius: top, borderBottomLeftRadius: bottom };
+  const spacer = sharesLastLine && (
+    <View style={{ width: 38 * PixelRatio.getFontScale() + (isOwn ? 18 : 0), height: 1 }} />
+  );
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      {...menuGestures(onMenu, t('messageOptions'))}
+      style={[styles.bubble, isOwn && styles.own, corners, isPhoto && { width: photoWidth + 2 * space.xs }]}
+    >
+      {isGroup && !isOwn && !joinsPrevious && (
+        <Text
+          variant="caption"
+          ink="accent"
+          bold
+          numberOfLines={1}
+          style={[styles.sender, isPhoto && styles.abovePhoto]}
+        >
+          {senderName}
+        </Text>
+      )}
+      {replyToSeq !== undefined && (
+        <Tappable onPress={() => quoted && jumpTo(replyToSeq)} onLongPress={onMenu} style={styles.quote}>
+          <QuoteBlock quoted={quoted} onAccent={isOwn} />
+        </Tappable>
+      )}
+      {children && <View style={isPhoto ? styles.photo : styles.player}>{children}</View>}
+      {deleted && (
+        <Row gap="xs">
+          <Icon name="ban-outline" size={15} ink={isOwn ? 'onAccent' : 'secondary'} />
+          <Text ink={isOwn ? 'onAccent' : 'secondary'} style={styles.deleted}>
+            {t('deletedMessage')}
+          </Text>
+        </Row>
+      )}
+      {text ? (
+        <MessageText text={text} mentionIds={content.mentionIds} isOwn={isOwn} spacer={spacer} onLongPress={onMenu} />
+      ) : null}
+      <View style={sharesLastLine ? styles.onLastLine : styles.ownLine}>
+        <Stamp content={content} state={state} senderName={senderName} onMenu={onMenu} />
+      </View>
+    </Pressable>
+  );
+}
+
+const [padX, padY] = [14, 9];
+
+const useStyles = themedStyles(({ colors }) => ({
+  bubble: {
+    flexShrink: 1,
+    maxWidth: '85%',
+    paddingHorizontal: padX,
+    paddingVertical: padY,
+    borderRadius: corner,
+    backgroundColor: colors.bubble,
+    cursor: 'auto',
+    userSelect: 'none',
+  },
+  own: { backgroundColor: colors.accent },
+  sender: { marginTop: -2, marginBottom: 1 },
+  abovePhoto: { marginBottom: padY },
+  quote: { marginHorizontal: -space.sm, marginTop: -2, marginBottom: 6, minWidth: 140 },
+  photo: { marginHorizontal: space.xs - padX, marginTop: space.xs - padY, marginBottom: space.xs },
+  player: { marginLeft: -6 },
+  deleted: { flexShrink: 1, fontStyle: 'italic' },
+  onLastLine: { position: 'absolute', right: space.md, bottom: 6 },
+  ownLine: { alignSelf: 'flex-end', marginRight: space.md - padX, marginBottom: 6 - padY },
+  stamp: { flexDirection: 'row', alignItems: 'center', gap: 3, minHeight: 16 },
+  time: { fontWeight: '400' },
+}));

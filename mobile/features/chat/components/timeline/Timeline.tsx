@@ -1,0 +1,173 @@
+import { FlashList, type FlashListRef, type ListRenderItem, type ViewToken } from '@shopify/flash-list';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { Chat } from '@contract/modules/chat/chat';
+import { OfflineError } from '@/api/errors';
+import { EmptyState, ErrorState, IconButton, Tappable } from '@/components/ui';
+import { errorText } from '@/lib/i18n/error-text';
+import { useCommonT } from '@/lib/i18n/locales';
+import { useWorkspace } from '@/lib/session/use-workspace';
+import { space, useTheme } from '@/theme';
+import { useQueued } from '../../hooks/use-chats';
+import { useHistory, type Opening } from '../../hooks/use-history';
+import { useStickToEnd } from '../../hooks/use-stick-to-end';
+import { useT } from '../../locales';
+import { chatStoreOf } from '../../logic/chat-store';
+import type { QueuedMessage } from '../../logic/outgoing';
+import { Pill } from './Dividers';
+import { MessageRow, QueuedRow } from './Rows';
+
+/** A stored message's `seq`, or one that waits. */
+type Item = number | QueuedMessage;
+
+export interface UnreadMark {
+  seq: number;
+  count: number;
+}
+
+export interface TimelineHandle {
+  goToEnd(): void;
+}
+
+interface Props {
+  chat: Chat;
+  opening: Opening;
+  unread: UnreadMark | undefined;
+  paddingTop: number;
+  ref: Ref<TimelineHandle>;
+}
+
+const litMs = 2_500;
+const keyOf = (item: Item) => (typeof item === 'number' ? String(item) : item.id);
+const keepsPlace = { startRenderingFromBottom: true };
+const anyPartVisible = { minimumViewTime: 0 };
+
+function Spinner() {
+  return <ActivityIndicator aria-label={useCommonT()('loading')} color={useTheme().colors.secondary} />;
+}
+
+/** Above the oldest row. Its height never changes, so the rows stay where they are. */
+function Top({ hasOlder, error, onRetry }: { hasOlder: boolean; error: unknown; onRetry(): void }) {
+  const t = useT();
+  const problem = error instanceof OfflineError ? t('olderNeedConnection') : errorText(error);
+  return (
+    <View style={styles.top}>
+      {hasOlder &&
+        (error ? (
+          <Tappable onPress={onRetry}>
+            <Pill text={problem} />
+          </Tappable>
+        ) : (
+          <Spinner />
+        ))}
+    </View>
+  );
+}
+
+export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
+  const t = useT();
+  const store = chatStoreOf(useWorkspace());
+  const list = useRef<FlashListRef<Item>>(null);
+  const { fromSeq, error, retry, showNear } = useHistory(chat, opening);
+  const { isAtEnd, goToEnd, handlers } = useStickToEnd(list, opening.seq === undefined);
+  const queued = useQueued(chat.id);
+  const [litSeq, setLitSeq] = useState(opening.isHit ? opening.seq : undefined);
+  const [lastSeqAtEnd, setLastSeqAtEnd] = useState(chat.lastSeq);
+  if (isAtEnd && lastSeqAtEnd !== chat.lastSeq) setLastSeqAtEnd(chat.lastSeq);
+
+  useImperativeHandle(ref, () => ({ goToEnd }));
+
+  const isShown = fromSeq !== undefined;
+  useEffect(() => {
+    const timer = isShown ? setTimeout(() => setLitSeq(undefined), litMs) : undefined;
+    return () => clearTimeout(timer);
+  }, [isShown]);
+
+  const items = useMemo(() => {
+    const length = fromSeq === undefined ? 0 : chat.lastSeq - fromSeq + 1;
+    return [...Array.from({ length }, (_, index) => fromSeq! + index), ...queued];
+  }, [fromSeq, chat.lastSeq, queued]);
+
+  const firstQueuedId = queued[0]?.id;
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({ item }) =>
+      typeof item === 'number' ? (
+        <MessageRow seq={item} unreadCount={item === unread?.seq ? unread.count : 0} isLit={item === litSeq} />
+      ) : (
+        <QueuedRow item={item} isFirst={item.id === firstQueuedId} />
+      ),
+    [unread, litSeq, firstQueuedId],
+  );
+  const typeOf = useCallback(
+    (item: Item) =>
+      typeof item === 'number' ? (store.threadOf(chat.id)?.messages.get(item)?.kind ?? 'text') : 'queued',
+    [store, chat.id],
+  );
+  const loadAround = useCallback(
+    ({ viewableItems: [first] }: { viewableItems: ViewToken<Item>[] }) => {
+      if (typeof first?.item === 'number') showNear(first.item);
+    },
+    [showNear],
+  );
+
+  if (items.length === 0 || (!isShown && !error))
+    return (
+      <View style={[styles.blank, { paddingTop }]}>
+        {isShown ? (
+          <EmptyState
+            icon="chatbubble-ellipses-outline"
+            title={t('noMessages')}
+            caption={chat.readOnlyReason ? undefined : t('sayHello')}
+          />
+        ) : error ? (
+          <ErrorState error={error} onRetry={retry} />
+        ) : (
+          <Spinner />
+        )}
+      </View>
+    );
+
+  const openingIndex = opening.seq === undefined ? -1 : items.indexOf(opening.seq);
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        ref={list}
+        testID="messages"
+        data={items}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={renderItem}
+        initialScrollIndex={openingIndex < 0 ? undefined : openingIndex}
+        onLoad={() =>
+          openingIndex < 0 ? goToEnd() : list.current?.scrollToIndex({ index: openingIndex, viewPosition: 0.35 })
+        }
+        maintainVisibleContentPosition={keepsPlace}
+        onViewableItemsChanged={loadAround}
+        viewabilityConfig={anyPartVisible}
+        ListHeaderComponent={<Top hasOlder={fromSeq !== chat.startSeq + 1} error={error} onRetry={retry} />}
+        contentContainerStyle={{ paddingTop: paddingTop - space.xl, paddingBottom: space.sm }}
+        keyboardShouldPersistTaps="handled"
+        {...handlers}
+      />
+      {!isAtEnd && (
+        <View style={styles.jump}>
+          <IconButton
+            kind="glass"
+            size={44}
+            icon="chevron-down"
+            label={t('jumpToNewest')}
+            badge={chat.lastSeq - lastSeqAtEnd}
+            onPress={goToEnd}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  blank: { flex: 1, justifyContent: 'center', padding: space.xl },
+  top: { height: 56, justifyContent: 'flex-end' },
+  jump: { position: 'absolute', right: space.md, bottom: space.md },
+});
