@@ -1,0 +1,3 @@
+import { lazyComponent } from '@/components/lazy-component';
+
+export default lazyComponent(async () => (await import('@/features/planner/screens')).NewBookingScreen);

@@ -1,0 +1,32 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { z } from 'zod';
+import { resourceSchema } from '@contract/modules/planner/schemas';
+import { ScrollScreen } from '@/components/layout';
+import { BookingForm } from '../components/BookingForm';
+import { usePlannerClock } from '../hooks/use-planner-clock';
+import { useT } from '../locales';
+import { hourMs } from '../logic/calendar';
+
+/** The link can name a `date`, and a resource by its fields. */
+export function NewBookingScreen() {
+  const t = useT();
+  const clock = usePlannerClock();
+  const params = useLocalSearchParams();
+  const resource = resourceSchema.safeParse(params).data;
+  const [start] = useState(() => {
+    const date = z.iso.date().catch(clock.today()).parse(params.date);
+    return date === clock.today() ? Math.ceil(Date.now() / hourMs) * hourMs : Date.parse(clock.at(date, '09:00'));
+  });
+  return (
+    <ScrollScreen title={t('newBooking')}>
+      <BookingForm
+        title=""
+        start={new Date(start).toISOString()}
+        end={new Date(start + hourMs).toISOString()}
+        resources={resource ? [resource] : []}
+        invitees={[]}
+      />
+    </ScrollScreen>
+  );
+}
