@@ -65,7 +65,7 @@ const newEvent = () => ({
 
 const median = (values: number[]) => values.toSorted((a, b) => a - b)[values.length >> 1]!;
 
-async function measure(open: Candidate, eventsInFlight: number): Promise<{ perSecond: number; delayMs: number }> {
+async function measure(open: Candidate, eventsInFlight: number) {
   const delays: number[] = [];
   let isRunning = true;
   const sender = await open(() => {});
@@ -75,33 +75,38 @@ async function measure(open: Candidate, eventsInFlight: number): Promise<{ perSe
     sender.send(newEvent());
   });
   await sleep(300);
+  const before = process.cpuUsage();
   for (let index = 0; index < eventsInFlight; index++) sender.send(newEvent());
   await sleep(roundMs);
   isRunning = false;
+  const { user, system } = process.cpuUsage(before);
   await sender.close();
   await receiver.close();
-  return { perSecond: (delays.length * 1000) / roundMs, delayMs: median(delays) };
+  return { perSecond: (delays.length * 1000) / roundMs, delayMs: median(delays), cpu: (user + system) / delays.length };
 }
+
+type Result = Awaited<ReturnType<typeof measure>>;
 
 try {
   await once(redis.stdout, 'data');
   const results = Object.entries(candidates).map(([name, open]) => ({
     name,
     open,
-    rates: [] as number[],
-    delays: [] as number[],
+    busy: [] as Result[],
+    calm: [] as Result[],
   }));
   for (let round = 0; round < rounds; round++) {
-    for (const { open, rates, delays } of results) {
-      rates.push((await measure(open, inFlight)).perSecond);
-      delays.push((await measure(open, 1)).delayMs);
+    for (const { open, busy, calm } of results) {
+      busy.push(await measure(open, inFlight));
+      calm.push(await measure(open, 1));
     }
   }
   console.table(
-    results.map(({ name, rates, delays }) => ({
+    results.map(({ name, busy, calm }) => ({
       name,
-      'events/s': Math.round(median(rates)),
-      'ms for one event': Number(median(delays).toFixed(2)),
+      'events/s': Math.round(median(busy.map(({ perSecond }) => perSecond))),
+      'nodes’ CPU µs each': Math.round(median(busy.map(({ cpu }) => cpu))),
+      'ms for one event': Number(median(calm.map(({ delayMs }) => delayMs)).toFixed(2)),
     })),
   );
 } finally {
