@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 import everyday from '../../vitest.config.ts';
 
@@ -8,7 +9,7 @@ export default defineConfig({
     ...everyday.test,
     projects: undefined,
     include: ['test/release/**/*.test.ts'],
-    globalSetup: 'test/global-setup.ts',
+    globalSetup: fileURLToPath(new URL('../global-setup.ts', import.meta.url)),
     fileParallelism: false,
     testTimeout: 30 * 60_000,
   },

@@ -135,6 +135,19 @@ test('when a node dies, the other’s clients are made to catch up', async () =>
   await expectTwoTicks('back again');
 });
 
+test('a frozen node counts as gone, and rejoins when it wakes', async () => {
+  const { sender, recipient } = await chatAcrossNodes();
+  const [senderCut, recipientCut] = [sender, recipient].map((socket) => nextEvent(socket, 'disconnect'));
+  process.kill(first.pid, 'SIGSTOP');
+  onTestFinished(() => void process.kill(first.pid, 'SIGCONT'));
+  expect(await recipientCut).toBe('transport close');
+
+  process.kill(first.pid, 'SIGCONT');
+  expect(await senderCut).toBe('transport close');
+  await expect.poll(async () => (await admin.request(healthRoutes.ready)).status).toBe(200);
+  await expectTwoTicks('awake');
+});
+
 test('without the database nodes turn clients away, and then recover by themselves', async () => {
   const database = new URL(storage.DATABASE_URL).pathname.slice(1);
   const asOperator = (statement) => runSql(`${inject('storage').postgresUrl}postgres`, statement);
