@@ -12,7 +12,7 @@ import { authorIds } from './faces.queries';
 import { listUnreachable } from './letters.queries';
 
 /** Copies in one transaction. The embedded database has one connection, and chat must get its turn between. */
-const sliceSize = 100;
+const sliceSize = 40;
 
 /** Closes a letter whose time has come to edits and signatures, and settles who gets it. */
 async function seal(ctx: Context, companyId: string, letterId: string): Promise<void> {
