@@ -9,7 +9,7 @@ export default defineConfig(
     'test-results',
     'mobile/.expo',
     'mobile/expo-env.d.ts',
-    'mobile/.rnstorybook/storybook.requires.ts',
+    'mobile/stories/storybook.requires.ts',
   ]),
   { files: ['mobile/**'], extends: [expo] },
   {

@@ -1,0 +1,3 @@
+import type { StorybookConfig } from '@storybook/react-native';
+
+export default { stories: ['../components/**/*.stories.tsx'] } satisfies StorybookConfig;
