@@ -9,4 +9,6 @@ export default {
   goHome: 'Zum Start',
   company: 'Firma',
   content: 'Inhalte',
+  crashTitle: 'Etwas ist schiefgelaufen',
+  crashCaption: 'Nachrichten, die aufs Senden warten, bleiben erhalten.',
 } satisfies Translation<typeof en>;

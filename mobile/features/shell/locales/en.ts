@@ -6,4 +6,6 @@ export default {
   goHome: 'Go to Home',
   company: 'Company',
   content: 'Content',
+  crashTitle: 'Something went wrong',
+  crashCaption: 'Messages that are waiting to be sent are safe.',
 };

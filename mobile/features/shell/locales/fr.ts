@@ -9,4 +9,6 @@ export default {
   goHome: 'Aller à l’accueil',
   company: 'Entreprise',
   content: 'Contenus',
+  crashTitle: 'Une erreur est survenue',
+  crashCaption: 'Les messages en attente d’envoi sont conservés.',
 } satisfies Translation<typeof en>;

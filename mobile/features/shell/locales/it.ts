@@ -9,4 +9,6 @@ export default {
   goHome: 'Vai alla Home',
   company: 'Azienda',
   content: 'Contenuti',
+  crashTitle: 'Qualcosa è andato storto',
+  crashCaption: 'I messaggi in attesa di invio sono al sicuro.',
 } satisfies Translation<typeof en>;

@@ -9,4 +9,6 @@ export default {
   goHome: 'Ir para o início',
   company: 'Empresa',
   content: 'Conteúdos',
+  crashTitle: 'Algo correu mal',
+  crashCaption: 'As mensagens por enviar estão guardadas.',
 } satisfies Translation<typeof en>;

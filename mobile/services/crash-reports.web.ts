@@ -1,0 +1,4 @@
+/** The web app contacts no host but its own. */
+export async function startCrashReports(): Promise<void> {}
+
+export function reportCrash(): void {}
