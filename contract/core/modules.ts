@@ -100,7 +100,7 @@ export const moduleRoutes = defineRoutes(null, {
     path: '/admin/users/:id/modules',
     summary: 'Which modules a person gets, and why',
     access: 'admin',
-    response: z.object({ isAdmin: z.boolean(), language: z.string(), items: z.array(moduleAccessSchema) }),
+    response: z.object({ isAdmin: z.boolean(), items: z.array(moduleAccessSchema) }),
   },
 });
 

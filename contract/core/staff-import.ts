@@ -17,7 +17,12 @@ export const refuseImport = defineRefusals({
   'import-duplicate': [400, 'The same username is also in row {{row}}'],
   'import-extra-cells': [400, 'The row has more cells than the header. Is a separator inside a cell?'],
   'import-unknown-language': [400, 'This language is not known. Write it like "de" or "German"'],
-  'import-leading-zeros': [400, 'The account {{username}} differs only in leading zeros. Format the column as text'],
+  'import-same-number': [
+    400,
+    'The account {{username}} has the same number, written another way. Format the column as text',
+  ],
+  'import-garbled': [400, 'Some letters are garbled. Save the list as .xlsx or "CSV UTF-8"'],
+  'import-formula-error': [400, 'The cell holds a formula’s error in place of a value'],
   'import-too-many-rows': [413, 'The file has more than {{max}} people. Split it'],
   'import-too-many-groups': [413, 'The file names more than {{max}} groups'],
   'import-too-big': [413, 'The file holds too much once unpacked. Copy the list into a new workbook'],

@@ -49,7 +49,7 @@ export async function impactOfChange(
 const getPerson = async (ctx: Context, companyId: string, userId: string) =>
   found(
     await selectPeople(ctx, companyId)
-      .select(['modules', 'groupIds', 'status', 'isAdmin', 'language'])
+      .select(['modules', 'groupIds', 'status', 'isAdmin'])
       .where('id', '=', userId)
       .executeTakeFirst(),
   );

@@ -1,3 +1,4 @@
+import iconv from 'iconv-lite';
 import JSZip from 'jszip';
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@contract/core/accounts';
@@ -42,6 +43,9 @@ const german =
 
 test.each([
   ['Windows CSV', () => Buffer.from(german, 'latin1')],
+  ['Macintosh CSV', () => iconv.encode(german.replaceAll('\n', ''), 'macintosh')],
+  ['MS-DOS CSV', () => iconv.encode(german, 'cp850')],
+  ['a formatted staff number', () => german.replace('1042', '1’042.00')],
   ['UTF-8 CSV', () => `\ufeffsep=;\n${german}`],
   ['Unicode text', () => Buffer.from(`\ufeff${german.replace(/;(?! )/g, '\t')}`, 'utf16le')],
   [
@@ -86,7 +90,7 @@ test.each([
 test('problems are named by row, and nothing is written unless they are left out', async () => {
   const { admin } = await server.company();
   const file =
-    'username;name;Telefon;Sprache;Lohn\nanna;Anna\n\nbeat;Beat;4.17912E+10\nurs;Urs\nURS;Ursula\nno name;X\neva;\nida;Ida;;Klingonic\nmax;Max;;;1;2';
+    'username;name;Telefon;Sprache;Lohn\nanna;Anna\n\nbeat;Beat;4.17912E+10\nurs;Urs\nURS;Ursula\nno name;X\neva;\nida;Ida;;Klingonic\nmax;Max;;;1;2\nmia;MÃ¼ller\nleo;#NV\nben;Ben;-;–';
   const refused = await run(admin, file);
   expect(refused).toMatchObject({ written: false, created: [], ignoredColumns: ['Lohn'] });
   expect(refused.problems.map(({ row, code }) => `${row} ${code}`)).toEqual([
@@ -97,10 +101,12 @@ test('problems are named by row, and nothing is written unless they are left out
     '8 required',
     '9 import-unknown-language',
     '10 import-extra-cells',
+    '11 import-garbled',
+    '12 import-formula-error',
   ]);
   expect(await usernames(admin)).toEqual(['admin']);
   await run(admin, file, { skipProblems: true });
-  expect(await usernames(admin)).toEqual(['admin', 'anna']);
+  expect(await usernames(admin)).toEqual(['admin', 'anna', 'ben']);
 });
 
 test('importing again updates, keeps passwords and blank cells, and touches only the groups that it names', async () => {
@@ -123,7 +129,7 @@ test('importing again updates, keeps passwords and blank cells, and touches only
   expect(user).toMatchObject({ displayName: 'Anna Keller', role: 'Nurse', location: 'Bern' });
   expect(groups.map(({ name }) => name)).toEqual(['Choir', 'night']);
   expect((await preview(admin, 'username;name\n7;Anna Keller')).problems).toMatchObject([
-    { code: 'import-leading-zeros' },
+    { code: 'import-same-number' },
   ]);
 });
 

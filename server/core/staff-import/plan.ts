@@ -14,14 +14,15 @@ export type NamedGroups = Map<string, { id?: string; name: string }>;
 
 export type Plan = Pick<ImportResult, 'created' | 'updated'>;
 
-const withoutZeros = (username: string) => username.replace(/^0+(?=\d+$)/, '');
+const asNumber = (username: string) =>
+  /^\d+(\.\d{3})*$/.test(username) ? username.replace(/^0+\B|\./g, '') : username;
 
 /** What is wrong with rows only in view of the accounts that exist. */
 export async function problemsWithAccounts(ctx: Context, companyId: string, list: StaffList): Promise<ImportProblem[]> {
   const usernames = (await selectPeople(ctx, companyId).select('username').execute()).map(({ username }) => username);
   const known = new Set(usernames);
-  // A spreadsheet turns the staff number 0042 into 42, which would give the person a second account.
-  const byNumber = new Map(usernames.map((username) => [withoutZeros(username), username]));
+  // A spreadsheet turns the staff number 0042 into 42, or 1042 into 1.042, which would give the person a second account.
+  const byNumber = new Map(usernames.map((username) => [asNumber(username), username]));
 
   return list.entries.flatMap(({ row, username, details: { displayName }, groups = [] }) => {
     if (groups.length > limits.groupsPerAudience)
@@ -30,8 +31,8 @@ export async function problemsWithAccounts(ctx: Context, companyId: string, list
     if (displayName && displayName.length > limits.nameLength)
       return { ...refuse('text-too-long', { max: limits.nameLength }).body, ...problem };
     if (known.has(username)) return [];
-    const twin = byNumber.get(withoutZeros(username));
-    if (twin) return { ...refuseImport('import-leading-zeros', { username: twin }).body, row, value: username };
+    const twin = byNumber.get(asNumber(username));
+    if (twin) return { ...refuseImport('import-same-number', { username: twin }).body, row, value: username };
     return displayName ? [] : { ...refuse('required').body, ...problem };
   });
 }

@@ -35,8 +35,19 @@ export interface CompanyFacts {
 
 const shownLength = 80;
 
+// What reading text in the wrong encoding leaves behind, as in "MÅller", "Zo‚" or "MÃ¼ller".
+const garbled = /[\ufffd\p{Surrogate}]|[^\P{Cc}\s]|\p{Ll}[ÅÇÑŸŽ‚]|\p{L}[ÅÇÑŸŽ„]\p{Ll}|Ã[\u00a1-\u00bf]/u;
+const formulaError = /^#(N\/A|NV|N\/D|\p{Lu}[\p{Lu}/0]+[!?])$/u;
+
+/** A staff number that a spreadsheet has formatted, such as 1'042 or 1042.00, is still 1042. */
+function plainNumber(cell: string): string {
+  const digits = cell.normalize('NFKC');
+  return /^(\d+|\d{1,3}(['’ ]\d{3})+)([.,]00?)?$/.test(digits) ? digits.replace(/[.,]0+$|\D/g, '') : cell;
+}
+
 function check<Value>(schema: z.ZodType<Value>, cell: string): Value {
-  if (cell.includes('\0') || /\p{Surrogate}/u.test(cell)) throw refuse('broken-text');
+  if (garbled.test(cell)) throw refuseImport('import-garbled');
+  if (formulaError.test(cell)) throw refuseImport('import-formula-error');
   const result = schema.safeParse(cell.replace(/\s+/g, ' '), { reportInput: true });
   if (!result.success) throw refusalOfIssue(result.error.issues[0] as z.core.$ZodRawIssue);
   return result.data;
@@ -70,7 +81,7 @@ function readRow(
   const readText = (column: Column) => read(column, (cell) => check(userChangesSchema.shape.role, cell));
 
   if (cells.slice(header.length).some(Boolean)) problems.push({ ...refuseImport('import-extra-cells').body, row });
-  const username = read('username', (cell) => check(newLoginNameSchema, cell), { required: true }) ?? '';
+  const username = read('username', (cell) => check(newLoginNameSchema, plainNumber(cell)), { required: true }) ?? '';
   const wholeName = readText('displayName');
   const nameParts = (['firstName', 'lastName'] as const).filter((part) => part in table.positions).map(readText);
   const details = {

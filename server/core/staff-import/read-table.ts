@@ -1,7 +1,8 @@
 import { CsvError, parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
 import readWorkbook from 'read-excel-file/node';
 import { refuseImport } from '@contract/core/staff-import';
-import { decodeText } from '@contract/rules/decode-text';
+import { decodeText, detectEncoding } from '@contract/rules/decode-text';
 import { positionsIn, type Positions } from './columns';
 
 /** How far down the header may stand, below titles and empty rows. */
@@ -18,9 +19,11 @@ export interface Table {
 const tidy = (cell: unknown): string =>
   String(cell ?? '')
     .normalize('NFC')
-    .replace(/[\u200b\u200e\u200f\u202a-\u202e\ufeff\u00ad]/g, '')
+    .replace(/[\u200b\u200e\u200f\u202a-\u202e\ufeff\u00ad]|\0+$/g, '')
     .replace(/[^\S\n]+/g, ' ')
     .trim()
+    // A dash stands for "nothing".
+    .replace(/^[-–—]+$/, '')
     // The two ways in which exports keep a spreadsheet from reading a cell as a number.
     .replace(/^="(.*)"$|^'(?=[+\d])/, '$1');
 
@@ -66,12 +69,18 @@ function readCsv(text: string): Table | undefined {
   }
 }
 
+/** Excel also offers "CSV (Macintosh)" and "CSV (MS-DOS)". */
+function decodeCsv(bytes: Buffer): string {
+  const encoding = detectEncoding(bytes, ['mac-roman', 'cp850']);
+  return encoding && iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : decodeText(bytes);
+}
+
 /** The content decides how a file is read, whatever its name says. */
 export async function readTable(bytes: Buffer): Promise<Table> {
   const signature = bytes.toString('hex', 0, 4);
   // An .xls file, or a workbook with a password.
   if (signature === 'd0cf11e0') throw refuseImport('import-unreadable');
-  const table = signature === '504b0304' ? await readExcel(bytes) : readCsv(decodeText(bytes));
+  const table = signature === '504b0304' ? await readExcel(bytes) : readCsv(decodeCsv(bytes));
   if (!table) throw refuseImport('import-no-header');
   return table;
 }

@@ -111,4 +111,8 @@ export default {
   'verb.design-on': 'Design eingeschaltet',
   'verb.design-off': 'Design ausgeschaltet',
   'verb.values-changed': 'Werte geändert',
+  'area.survey': 'Umfrage',
+  'area.form': 'Formular',
+  'area.resource': 'Ressource',
+  'verb.closed': 'Geschlossen',
 } satisfies Translation<typeof en>;

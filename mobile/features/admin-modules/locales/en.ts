@@ -108,4 +108,8 @@ export default {
   'verb.design-on': 'Design switched on',
   'verb.design-off': 'Design switched off',
   'verb.values-changed': 'Values changed',
+  'area.survey': 'Survey',
+  'area.form': 'Form',
+  'area.resource': 'Resource',
+  'verb.closed': 'Closed',
 };

@@ -111,4 +111,8 @@ export default {
   'verb.design-on': 'Motif activé',
   'verb.design-off': 'Motif désactivé',
   'verb.values-changed': 'Valeurs modifiées',
+  'area.survey': 'Sondage',
+  'area.form': 'Formulaire',
+  'area.resource': 'Ressource',
+  'verb.closed': 'Clôture',
 } satisfies Translation<typeof en>;

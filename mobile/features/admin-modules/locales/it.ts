@@ -111,4 +111,8 @@ export default {
   'verb.design-on': 'Motivo attivato',
   'verb.design-off': 'Motivo disattivato',
   'verb.values-changed': 'Valori modificati',
+  'area.survey': 'Sondaggio',
+  'area.form': 'Modulo',
+  'area.resource': 'Risorsa',
+  'verb.closed': 'Chiusura',
 } satisfies Translation<typeof en>;

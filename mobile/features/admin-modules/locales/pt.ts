@@ -111,4 +111,8 @@ export default {
   'verb.design-on': 'Modelo ativado',
   'verb.design-off': 'Modelo desativado',
   'verb.values-changed': 'Valores alterados',
+  'area.survey': 'Inquérito',
+  'area.form': 'Formulário',
+  'area.resource': 'Recurso',
+  'verb.closed': 'Encerramento',
 } satisfies Translation<typeof en>;

@@ -30,6 +30,9 @@ import { useT } from '../locales';
 
 const standardAccent = buildTheme('dark').colors.accent.toUpperCase();
 
+// The avatar colours make good accents, but for those too close to the standard or to each other.
+const lookAlikes = [2, 5, 6];
+
 function Sample({ scheme, accent }: { scheme: Scheme; accent: string }) {
   const t = useT();
   const theme = useMemo(() => buildTheme(scheme, accent), [scheme, accent]);
@@ -64,18 +67,20 @@ function Accent() {
   return (
     <Section title={t('field.accentColor')}>
       <Row wrap gap="sm" role="radiogroup" aria-label={t('field.accentColor')}>
-        {[standardAccent, ...useTheme().colors.avatars].map((preset) => (
-          <Tappable
-            key={preset}
-            role="radio"
-            aria-label={preset === standardAccent ? t('standard') : preset}
-            aria-checked={preset === color}
-            onPress={() => setTyped(preset)}
-            style={[styles.swatch, { backgroundColor: preset }]}
-          >
-            {preset === color && <Icon name="checkmark" ink="onAccent" />}
-          </Tappable>
-        ))}
+        {[standardAccent, ...useTheme().colors.avatars.filter((_, index) => !lookAlikes.includes(index))].map(
+          (preset) => (
+            <Tappable
+              key={preset}
+              role="radio"
+              aria-label={preset === standardAccent ? t('standard') : preset}
+              aria-checked={preset === color}
+              onPress={() => setTyped(preset)}
+              style={[styles.swatch, { backgroundColor: preset }]}
+            >
+              {preset === color && <Icon name="checkmark" ink="onAccent" />}
+            </Tappable>
+          ),
+        )}
       </Row>
       <Column gap="lg" style={{ marginTop: space.sm }}>
         <TextField

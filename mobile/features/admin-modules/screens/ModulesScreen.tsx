@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Loaded, ScrollScreen } from '@/components/layout';
 import { useAudienceText } from '@/components/people/AudienceField';
 import { pickPeople } from '@/components/people/PeoplePicker';
-import { Button, ListRow, Row, RowGroup, StatusChip, Switch } from '@/components/ui';
+import { Button, Icon, ListRow, Row, RowGroup, StatusChip, Switch } from '@/components/ui';
 import { commonT } from '@/lib/i18n/locales';
 import { useModuleChange } from '../hooks/use-module-change';
 import { useModules, type ShownModule } from '../hooks/use-modules';
@@ -21,6 +21,7 @@ function ModuleRow({ module }: { module: ShownModule }) {
       tone={enabled ? declaration.tone : 'neutral'}
       title={title}
       subtitle={declaration.description()}
+      trailing={<Icon name="chevron-forward" size={16} ink="secondary" />}
       onPress={() => router.push(`/admin/modules/${id}`)}
       accessory={<Switch label={title} value={enabled} onChange={(value) => change(module, { enabled: value })} />}
     >

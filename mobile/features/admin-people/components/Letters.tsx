@@ -14,7 +14,7 @@ import { lettersPage, type Login } from '../logic/letters';
 // A print dialog becomes very slow with more pages.
 const lettersPerPrint = 200;
 
-const confirmUnprinted = () =>
+export const confirmUnprinted = () =>
   confirm({
     icon: 'print-outline',
     title: t('leaveLettersTitle'),

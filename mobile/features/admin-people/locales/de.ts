@@ -32,7 +32,6 @@ export default {
     'Dieser Brief ist nur für dich: Gib ihn nicht weiter. Das Startpasswort gilt {{days}} Tage. Frag danach nach einem neuen Brief.',
   leaveLettersTitle: 'Ohne Drucken verlassen?',
   leaveLettersMessage: 'Die Passwörter lassen sich nicht nochmals anzeigen. Du müsstest neue ausstellen.',
-  leaveImportTitle: 'Während des Imports verlassen?',
   leave: 'Verlassen',
   printLetters_one: 'Zugangsbrief drucken',
   printLetters_other: '{{count}} Zugangsbriefe drucken',
@@ -159,11 +158,13 @@ export default {
   'refusal.import-duplicate': 'Derselbe Benutzername steht auch in Zeile {{row}}',
   'refusal.import-extra-cells': 'Die Zeile hat mehr Zellen als die Kopfzeile. Steht ein Trennzeichen in einer Zelle?',
   'refusal.import-unknown-language': 'Diese Sprache ist nicht bekannt. Schreib etwa «de» oder «Deutsch»',
-  'refusal.import-leading-zeros':
-    'Das Konto {{username}} unterscheidet sich nur durch führende Nullen. Formatiere die Spalte als Text',
   'refusal.import-too-many-rows': 'Die Datei hat mehr als {{max}} Personen. Teile sie auf',
   'refusal.import-too-many-groups': 'Die Datei nennt mehr als {{max}} Gruppen',
   'refusal.import-too-big': 'Entpackt ist die Datei zu gross. Kopiere die Liste in eine neue Arbeitsmappe',
   'refusal.import-interrupted':
     'Der Import hat hier angehalten. Drucke die Briefe und importiere die Datei dann nochmals',
+  'refusal.import-same-number':
+    'Das Konto {{username}} hat dieselbe Nummer, anders geschrieben. Formatiere die Spalte als Text',
+  'refusal.import-garbled': 'Einige Buchstaben sind entstellt. Speichere die Liste als .xlsx oder «CSV UTF-8»',
+  'refusal.import-formula-error': 'Die Zelle enthält einen Formelfehler statt eines Werts',
 } satisfies Translation<typeof en>;

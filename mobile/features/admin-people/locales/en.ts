@@ -33,7 +33,6 @@ export default {
     'This letter is for you alone: do not pass it on. The first password is valid for {{days}} days. After that, ask for a new letter.',
   leaveLettersTitle: 'Leave without printing?',
   leaveLettersMessage: 'The passwords cannot be shown again. You would have to issue new ones.',
-  leaveImportTitle: 'Leave while the import runs?',
   leave: 'Leave',
   printLetters_one: 'Print access letter',
   printLetters_other: 'Print {{count}} access letters',

@@ -31,7 +31,6 @@ export default {
     'Cette lettre est personnelle : ne la transmettez pas. Le mot de passe initial est valable {{days}} jours. Ensuite, demandez une nouvelle lettre.',
   leaveLettersTitle: 'Quitter sans imprimer ?',
   leaveLettersMessage: 'Les mots de passe ne peuvent pas être réaffichés. Il faudrait en émettre de nouveaux.',
-  leaveImportTitle: 'Quitter pendant l’import ?',
   leave: 'Quitter',
   printLetters_one: 'Imprimer la lettre d’accès',
   printLetters_other: 'Imprimer {{count}} lettres d’accès',
@@ -158,10 +157,12 @@ export default {
   'refusal.import-extra-cells':
     'La ligne a plus de cellules que l’en-tête. Un séparateur se trouve-t-il dans une cellule ?',
   'refusal.import-unknown-language': 'Cette langue n’est pas connue. Écrivez par exemple « fr » ou « français »',
-  'refusal.import-leading-zeros':
-    'Le compte {{username}} ne diffère que par les zéros initiaux. Mettez la colonne au format texte',
   'refusal.import-too-many-rows': 'Le fichier compte plus de {{max}} personnes. Divisez-le',
   'refusal.import-too-many-groups': 'Le fichier nomme plus de {{max}} groupes',
   'refusal.import-too-big': 'Une fois décompressé, le fichier est trop grand. Copiez la liste dans un nouveau classeur',
   'refusal.import-interrupted': 'L’import s’est arrêté ici. Imprimez les lettres, puis réimportez le fichier',
+  'refusal.import-same-number':
+    'Le compte {{username}} a le même numéro, écrit autrement. Mettez la colonne au format texte',
+  'refusal.import-garbled': 'Certaines lettres sont altérées. Enregistrez la liste en .xlsx ou « CSV UTF-8 »',
+  'refusal.import-formula-error': 'La cellule contient une erreur de formule au lieu d’une valeur',
 } satisfies Translation<typeof en>;

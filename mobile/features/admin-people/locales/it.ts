@@ -32,7 +32,6 @@ export default {
     'Questa lettera è solo per te: non darla ad altri. La password iniziale vale {{days}} giorni. Dopo, chiedi una nuova lettera.',
   leaveLettersTitle: 'Uscire senza stampare?',
   leaveLettersMessage: 'Le password non si possono mostrare di nuovo. Dovresti emetterne di nuove.',
-  leaveImportTitle: 'Uscire durante l’importazione?',
   leave: 'Esci',
   printLetters_one: 'Stampa la lettera di accesso',
   printLetters_other: 'Stampa {{count}} lettere di accesso',
@@ -156,11 +155,13 @@ export default {
   'refusal.import-duplicate': 'Lo stesso nome utente è anche nella riga {{row}}',
   'refusal.import-extra-cells': 'La riga ha più celle dell’intestazione. C’è un separatore in una cella?',
   'refusal.import-unknown-language': 'Questa lingua non è nota. Scrivi ad esempio «it» o «italiano»',
-  'refusal.import-leading-zeros':
-    'L’account {{username}} differisce solo per gli zeri iniziali. Formatta la colonna come testo',
   'refusal.import-too-many-rows': 'Il file ha più di {{max}} persone. Dividilo',
   'refusal.import-too-many-groups': 'Il file indica più di {{max}} gruppi',
   'refusal.import-too-big':
     'Una volta decompresso, il file è troppo grande. Copia l’elenco in una nuova cartella di lavoro',
   'refusal.import-interrupted': 'L’importazione si è fermata qui. Stampa le lettere, poi importa di nuovo il file',
+  'refusal.import-same-number':
+    'L’account {{username}} ha lo stesso numero, scritto in altro modo. Formatta la colonna come testo',
+  'refusal.import-garbled': 'Alcune lettere sono alterate. Salva l’elenco come .xlsx o «CSV UTF-8»',
+  'refusal.import-formula-error': 'La cella contiene l’errore di una formula invece di un valore',
 } satisfies Translation<typeof en>;

@@ -31,7 +31,6 @@ export default {
     'Esta carta é só para si: não a passe a ninguém. A palavra-passe inicial é válida por {{days}} dias. Depois, peça uma nova carta.',
   leaveLettersTitle: 'Sair sem imprimir?',
   leaveLettersMessage: 'As palavras-passe não podem ser mostradas de novo. Teria de emitir novas.',
-  leaveImportTitle: 'Sair durante a importação?',
   leave: 'Sair',
   printLetters_one: 'Imprimir carta de acesso',
   printLetters_other: 'Imprimir {{count}} cartas de acesso',
@@ -157,9 +156,12 @@ export default {
   'refusal.import-duplicate': 'O mesmo utilizador está também na linha {{row}}',
   'refusal.import-extra-cells': 'A linha tem mais células do que o cabeçalho. Há um separador numa célula?',
   'refusal.import-unknown-language': 'Este idioma não é conhecido. Escreva, por exemplo, «pt» ou «português»',
-  'refusal.import-leading-zeros': 'A conta {{username}} só difere nos zeros iniciais. Formate a coluna como texto',
   'refusal.import-too-many-rows': 'O ficheiro tem mais de {{max}} pessoas. Divida-o',
   'refusal.import-too-many-groups': 'O ficheiro indica mais de {{max}} grupos',
   'refusal.import-too-big': 'Descomprimido, o ficheiro é demasiado grande. Copie a lista para um novo livro',
   'refusal.import-interrupted': 'A importação parou aqui. Imprima as cartas e importe o ficheiro de novo',
+  'refusal.import-same-number':
+    'A conta {{username}} tem o mesmo número, escrito de outra forma. Formate a coluna como texto',
+  'refusal.import-garbled': 'Algumas letras estão corrompidas. Guarde a lista como .xlsx ou «CSV UTF-8»',
+  'refusal.import-formula-error': 'A célula contém um erro de fórmula em vez de um valor',
 } satisfies Translation<typeof en>;

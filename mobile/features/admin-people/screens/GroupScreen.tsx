@@ -97,7 +97,7 @@ export function GroupScreen() {
       actions={
         group && (
           <>
-            <IconButton kind="glass" icon="pencil-outline" label={t('renameGroup')} onPress={rename} />
+            <IconButton kind="glass" icon="create-outline" label={t('renameGroup')} onPress={rename} />
             <IconButton
               kind="glass"
               icon="trash-outline"

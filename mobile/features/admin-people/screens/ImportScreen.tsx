@@ -6,7 +6,6 @@ import { goBack, ListScreen, ScrollScreen, useLeaveGuard } from '@/components/la
 import {
   Button,
   Card,
-  confirm,
   EmptyState,
   ListRow,
   Notice,
@@ -21,7 +20,7 @@ import { errorText } from '@/lib/i18n/error-text';
 import { formatNumber } from '@/lib/i18n/format';
 import { commonT } from '@/lib/i18n/locales';
 import { PreviewRow, ProblemRow, type PreviewItem } from '../components/ImportRows';
-import { Letters } from '../components/Letters';
+import { confirmUnprinted, Letters } from '../components/Letters';
 import { useImport } from '../hooks/use-import';
 import { t, useT } from '../locales';
 
@@ -35,15 +34,6 @@ const summaryOf = ({ created, updated, unchanged }: ImportResult) =>
     created: formatNumber(created.length),
     updated: formatNumber(updated.length),
     unchanged: formatNumber(unchanged),
-  });
-
-const confirmLeaving = () =>
-  confirm({
-    icon: 'cloud-upload-outline',
-    title: t('leaveImportTitle'),
-    message: t('leaveLettersMessage'),
-    confirmLabel: t('leave'),
-    danger: true,
   });
 
 function Start({ preview, choose }: Import) {
@@ -133,7 +123,7 @@ function Review({ plan, preview, run, choose }: Import & { plan: ImportResult })
 
 function Running({ fraction }: Import) {
   const t = useT();
-  useLeaveGuard(true, confirmLeaving);
+  useLeaveGuard(true, confirmUnprinted);
   return (
     <ScrollScreen title={t('importList')}>
       <Card>

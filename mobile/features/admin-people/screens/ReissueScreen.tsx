@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { userAdminRoutes, type IssuedLogin } from '@contract/core/people';
 import { limits } from '@contract/limits';
 import { isInAudience } from '@contract/rules/audience';
-import { Loaded, ScrollScreen } from '@/components/layout';
+import { Loaded, ScrollScreen, useLeaveGuard } from '@/components/layout';
 import { AudienceField } from '@/components/people/AudienceField';
 import { Button, Card, confirm, EmptyState, Notice, ProgressBar, Text } from '@/components/ui';
 import { useRouteQuery } from '@/lib/hooks/use-route';
 import { errorText } from '@/lib/i18n/error-text';
 import { useWorkspace } from '@/lib/session/use-workspace';
-import { Letters } from '../components/Letters';
+import { confirmUnprinted, Letters } from '../components/Letters';
 import { useT } from '../locales';
 
 const namesShown = 30;
@@ -34,6 +34,8 @@ export function ReissueScreen() {
     },
     onSettled: () => void waiting.refetch(),
   });
+
+  useLeaveGuard(reissue.isPending, confirmUnprinted);
 
   async function ask() {
     const question = {
