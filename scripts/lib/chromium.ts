@@ -9,9 +9,16 @@ export function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
 }
 
+// Chromium would draw a hidden address-bar popup for every window, which takes a second each. This switch
+// replaces Playwright's own, so the second line repeats what matters of that.
+const disabledFeatures = [
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,WebUIReloadButton,PreloadTopChromeWebUI',
+  'DestroyProfileOnBrowserClose,HttpsUpgrades,LensOverlay,MediaRouter,PaintHolding,OptimizationHints,NetworkTimeServiceQuerying',
+];
+
 export const chromiumOptions = {
   executablePath: findChromium(),
-  args: ['--disable-quic', '--use-fake-device-for-media-stream'],
+  args: ['--disable-quic', `--disable-features=${disabledFeatures.join()}`, '--use-fake-device-for-media-stream'],
 };
 
 export const phoneScreen = {
