@@ -123,6 +123,15 @@ test('a 300-page PDF of nearly 10 MB draws only the pages reached, and a scan sh
   await expect.poll(sharpness).toBeGreaterThan(before);
   await expect(reached).toBeInViewport();
 
+  // Keeping it moves the file, and the pages that are not read yet must still come.
+  await tap(page, 'More');
+  await tap(page, 'Keep offline');
+  await expect(seen(page, 'Available offline')).toBeVisible();
+  await tap(page, /^Page \d+ of 300/);
+  await fill(page, 'Page (1–300)', '120');
+  await tap(page, 'Go');
+  await expect(pdfPage(page, 'Chapter 120 begins')).toBeInViewport();
+
   await page.goto(`/documents/${scan.id}`);
   const brightness = await pdfPage(page, '1 / 1').evaluate((canvas) =>
     [0.05, 0.5].map((at) => canvas.getContext('2d').getImageData(canvas.width * at, canvas.height * at, 1, 1).data[0]),

@@ -7,4 +7,4 @@ export function openScreen({ me }: Workspace, path: string, how: 'push' | 'dismi
 }
 
 export const pathOfHit = ({ id, place }: { id: string; place?: Record<string, string | number> }): string =>
-  `/${id}${place?.page ? `?page=${place.page}` : ''}`;
+  `/${id}${place?.page ? `?page=${place.page}&q=${encodeURIComponent(place.q ?? '')}` : ''}`;

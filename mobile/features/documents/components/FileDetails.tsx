@@ -5,8 +5,6 @@ import { documentOptionsSchema } from '@contract/modules/documents/options';
 import { Button, Card, Column, Text, TextField } from '@/components/ui';
 import { formatBytes, formatDateTime } from '@/lib/i18n/format';
 import { useModuleOptions } from '@/lib/session/use-workspace';
-import { showError } from '@/lib/toast';
-import { shareFile } from '@/services/files/share-file';
 import { space } from '@/theme';
 import { useT } from '../locales';
 import type { ViewerFailure } from '../viewers/viewer-props';
@@ -14,6 +12,7 @@ import { FileIcon } from './FileIcon';
 
 export interface PreviewFile {
   uri: string;
+  mediaKey: string;
   name: string;
   mimeType: string;
   sizeBytes: number;
@@ -25,10 +24,11 @@ interface Props {
   failure?: ViewerFailure;
   triedPassword: boolean;
   onPassword(password: string): void;
+  onShare(): void;
 }
 
 /** In place of a preview: what the file is, why it does not show, and the way on. */
-export function FileDetails({ file, failure, triedPassword, onPassword }: Props) {
+export function FileDetails({ file, failure, triedPassword, onPassword, onShare }: Props) {
   const t = useT();
   const { allowSharing } = useModuleOptions('documents', documentOptionsSchema);
   const [password, setPassword] = useState('');
@@ -72,9 +72,7 @@ export function FileDetails({ file, failure, triedPassword, onPassword }: Props)
               <Button label={t('open')} disabled={!password} onPress={() => onPassword(password)} />
             </>
           )}
-          {allowSharing && !isLocked && (
-            <Button icon="share-outline" label={t('openElsewhere')} onPress={() => shareFile(file).catch(showError)} />
-          )}
+          {allowSharing && !isLocked && <Button icon="share-outline" label={t('openElsewhere')} onPress={onShare} />}
         </Column>
       </Card>
     </KeyboardAwareScrollView>

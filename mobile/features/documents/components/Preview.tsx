@@ -7,8 +7,11 @@ import { lazyComponent } from '@/components/lazy-component';
 import { Zoomable } from '@/components/media/Zoomable';
 import { Column } from '@/components/ui';
 import { useCommonT } from '@/lib/i18n/locales';
+import { useWorkspace } from '@/lib/session/use-workspace';
 import { showError } from '@/lib/toast';
+import { shareFile } from '@/services/files/share-file';
 import { useTheme } from '@/theme';
+import { mediaRefOf } from '../logic/library';
 import { readRange } from '../viewers/read-range';
 import type { Reading, ViewerFailure, ViewerProps } from '../viewers/viewer-props';
 import { FileDetails, type PreviewFile } from './FileDetails';
@@ -21,8 +24,15 @@ const TextViewer = lazyComponent(async () => (await import('../viewers/TextViewe
 /** On phones a viewer is a web view, which scrolls and zooms its own content. */
 const webView: ViewerProps['dom'] = { scrollEnabled: false, bounces: false, style: { backgroundColor: 'transparent' } };
 
+interface Props {
+  file: PreviewFile;
+  /** For a PDF that a search found: where it opens, and the words to mark. */
+  startPage?: number;
+  query?: string;
+}
+
 /** A file on the device, filling its parent. Give it a `key`, so that another file starts anew. */
-export function Preview({ file, startPage = 1 }: { file: PreviewFile; startPage?: number }) {
+export function Preview({ file, startPage = 1, query = '' }: Props) {
   const common = useCommonT();
   const { colors, tones } = useTheme();
   const [reading, setReading] = useState<Reading>();
@@ -30,14 +40,29 @@ export function Preview({ file, startPage = 1 }: { file: PreviewFile; startPage?
   const [password, setPassword] = useState<string>();
   const [zoom, setZoom] = useState(1);
   const [target, setTarget] = useState({ targetPage: startPage, jump: 0 });
+  const { media } = useWorkspace();
+  // Keeping a file offline, or no longer, moves it while it is being read.
+  const locate = async () => (await media.find(mediaRefOf(file))) ?? file.uri;
   const format = readableFormatOf(file.mimeType);
 
   if (!format || failure) {
+    const share = () =>
+      locate()
+        .then((uri) => shareFile({ ...file, uri }))
+        .catch(showError);
     const unlock = (typed: string) => {
       setPassword(typed);
       setFailure(undefined);
     };
-    return <FileDetails file={file} failure={failure} triedPassword={password !== undefined} onPassword={unlock} />;
+    return (
+      <FileDetails
+        file={file}
+        failure={failure}
+        triedPassword={password !== undefined}
+        onPassword={unlock}
+        onShare={share}
+      />
+    );
   }
 
   if (format === 'image')
@@ -60,7 +85,7 @@ export function Preview({ file, startPage = 1 }: { file: PreviewFile; startPage?
     zoom,
     textColor: colors.text,
     linkColor: tones.accent.text,
-    read: (start, end) => readRange(file.uri, start, end),
+    read: async (start, end) => readRange(await locate(), start, end),
     onReading: async (now) => setReading(now),
     onFailed: async (cause) => setFailure(cause),
     dom: webView,
@@ -76,6 +101,7 @@ export function Preview({ file, startPage = 1 }: { file: PreviewFile; startPage?
           <PdfViewer
             {...viewer}
             {...target}
+            marker={{ query, color: tones.gold.border }}
             password={password}
             paperColor={colors.onAccent}
             edgeColor={colors.divider}

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { limits } from '@contract/limits';
 import { documentRoutes, type StoredDocument } from '@contract/modules/documents/documents';
+import { documentLimits } from '@contract/modules/documents/limits';
 import { mayPass } from '@/api/errors';
 import type { MediaRef } from '@/services/media-cache';
 import type { Workspace } from '@/services/workspace/workspace';
@@ -12,6 +13,8 @@ export interface LibraryEntry {
   /** The version whose file is on this device, which can be an older one. */
   held?: StoredDocument;
   isInKeptFolder?: boolean;
+  /** Whether the held file lies where the cache's trimming does not reach. */
+  isHeldForGood?: boolean;
 }
 
 /** As stored on the device. Later releases must still read it. */
@@ -29,6 +32,7 @@ export interface OpenedFile {
 }
 
 const owner = 'documents';
+const filesPerSave = 25;
 const emptyLibrary: LibraryState = { entries: {}, keptIds: [], keptFolderIds: [] };
 
 export const mediaRefOf = ({ mediaKey, mimeType }: { mediaKey: string; mimeType: string }): MediaRef => ({
@@ -57,14 +61,16 @@ export function createLibrary(workspace: Workspace) {
   let refreshing: Promise<unknown> = restored;
   let downloading: Promise<unknown> = restored;
 
-  async function save(changes: Partial<LibraryState>): Promise<void> {
+  async function save(changes: Partial<LibraryState> = {}): Promise<void> {
     if (!isOn()) return;
     state.setState(changes);
     await archive.write('library', state.getState());
   }
 
-  const saveEntry = (entry: LibraryEntry) =>
-    save({ entries: { ...state.getState().entries, [entry.document.id]: entry } });
+  /** In memory only, until the next `save`. */
+  function noteEntry(entry: LibraryEntry): void {
+    if (isOn()) state.setState(({ entries }) => ({ entries: { ...entries, [entry.document.id]: entry } }));
+  }
 
   const filesOf = (entry?: LibraryEntry) => [entry?.document, entry?.held].flatMap((file) => file ?? []);
 
@@ -76,12 +82,18 @@ export function createLibrary(workspace: Workspace) {
   /** The older file goes only once the new one is whole. */
   async function fetchFile(document: StoredDocument, onProgress?: (fraction: number) => void): Promise<string> {
     const known = entryOf(document.id);
-    if (!known || known.document.version < document.version) await saveEntry({ ...known, document });
+    if (!known || known.document.version < document.version) {
+      noteEntry({ ...known, document });
+      await save();
+    }
     const keep = isKept(state.getState(), entryOf(document.id) ?? { document });
     const uri = await media.open(mediaRefOf(document), { keep, onProgress });
 
     const before = entryOf(document.id);
-    if (before && (before.held?.version ?? 0) < document.version) await saveEntry({ ...before, held: document });
+    if (before && (before.held?.version ?? 0) <= document.version) {
+      const wasHeldForGood = before.isHeldForGood && before.held?.mediaKey === document.mediaKey;
+      noteEntry({ ...before, held: document, isHeldForGood: keep || wasHeldForGood });
+    }
     // Also this file itself, if access was lost while it came. An admin who prepares the module just reads it.
     if (isOn()) await removeUnusedFiles({ document, held: before?.held }, entryOf(document.id));
     return uri;
@@ -96,7 +108,10 @@ export function createLibrary(workspace: Workspace) {
   /** Asks the server about every document here. What the person may no longer see leaves the device. */
   async function refreshEntries(): Promise<void> {
     const { entries: asked, keptIds, keptFolderIds: folderIds } = state.getState();
-    const body = { documentIds: [...Object.keys(asked), ...keptIds], folderIds };
+    // Past the limit, those go unnamed that their kept folder brings anyway.
+    const singles = Object.keys(asked).filter((id) => !asked[id]!.isInKeptFolder);
+    const documentIds = [...new Set([...keptIds, ...singles, ...Object.keys(asked)])];
+    const body = { documentIds: documentIds.slice(0, documentLimits.copiesPerDevice), folderIds };
     const fresh = new Map<string, LibraryEntry>();
     let cursor: string | undefined;
     do {
@@ -118,22 +133,28 @@ export function createLibrary(workspace: Workspace) {
       if (!known || known.document.version <= entry.document.version) entries[id] = { ...known, ...entry };
     }
     await save({ entries, keptIds: now.keptIds.filter((id) => !lostIds.includes(id)) });
+    for (const id of fresh.keys()) await removeUnusedFiles(now.entries[id], entryOf(id));
   }
 
   /** Fetches what is kept, and lets the cache have what no longer is. One file that fails does not stop the rest. */
   async function followEntries(): Promise<void> {
     let passingFailure: unknown;
+    let fetchCount = 0;
     for (const id of Object.keys(state.getState().entries)) {
       const entry = entryOf(id);
       if (!entry) continue;
       if (isKept(state.getState(), entry)) {
+        if (entry.isHeldForGood && entry.held?.version === entry.document.version) continue;
         await fetchFile(entry.document).catch((error: unknown) => mayPass(error) && (passingFailure = error));
+        if (++fetchCount % filesPerSave === 0) await save();
       } else if (entry.held) {
-        await media.release(mediaRefOf(entry.held));
-        const wasTrimmed = !(await findHeld(id));
-        if (wasTrimmed && entryOf(id) === entry) await saveEntry({ ...entry, held: undefined });
+        if (entry.isHeldForGood) await media.release(mediaRefOf(entry.held));
+        const held = (await findHeld(id))?.document;
+        const now = entryOf(id);
+        if (now?.held === entry.held && (!held || now.isHeldForGood)) noteEntry({ ...now, held, isHeldForGood: false });
       }
     }
+    await save();
     if (passingFailure) throw passingFailure;
   }
 
@@ -166,7 +187,9 @@ export function createLibrary(workspace: Workspace) {
       const held = await findHeld(document.id);
       if (held && (isOffline || held.document.version > document.version)) return held;
       try {
-        return { uri: await fetchFile(document, onProgress), document };
+        const uri = await fetchFile(document, onProgress);
+        await save();
+        return { uri, document };
       } catch (error) {
         if (held && mayPass(error)) return held;
         throw error;

@@ -42,7 +42,7 @@ export function DocumentScreen() {
   const common = useCommonT();
   const workspace = useWorkspace();
   const { allowSharing } = useModuleOptions('documents', documentOptionsSchema);
-  const { id, page } = useLocalSearchParams<{ id: string; page?: string }>();
+  const { id, page, q } = useLocalSearchParams<{ id: string; page?: string; q?: string }>();
   const { record, file, progress } = useOpenedDocument(id);
   const document = record.data;
   const shown = document && file.data;
@@ -95,6 +95,7 @@ export function DocumentScreen() {
             </Column>
             <Preview
               file={{ ...shown.document, name: document.name, uri: shown.uri }}
+              query={q}
               startPage={Math.max(1, parseInt(page ?? '', 10) || 1)}
             />
             <View style={inset}>{version === document.version && <ConfirmBar document={document} />}</View>

@@ -1,6 +1,7 @@
 import type { PDFDocumentProxy, RenderTask } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { useEffect, useRef, useState, type CSSProperties } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { markMatches, type Marker, type TextRun } from './mark-matches';
 
 /** Phones refuse larger canvases, or run out of memory on a few of them. */
 const maxPixels = 8_000_000;
@@ -10,11 +11,12 @@ const restMs = 60;
 interface Props {
   pdf: PDFDocumentProxy;
   number: number;
+  marker: Marker;
   frame: CSSProperties & { width: number };
   onLoaded(page: { ratio: number; text: string }): void;
 }
 
-export function PdfPage({ pdf, number, frame, onLoaded }: Props) {
+export function PdfPage({ pdf, number, frame, marker: { query, color }, onLoaded }: Props) {
   const holder = useRef<HTMLDivElement>(null);
   const [text, setText] = useState('');
   const report = useLatestCallback(onLoaded);
@@ -39,9 +41,10 @@ export function PdfPage({ pdf, number, frame, onLoaded }: Props) {
       await task.promise;
       // Piece by piece, since Safari cannot iterate over a stream as `getTextContent` does.
       const reader = page.streamTextContent().getReader();
-      let content = '';
-      for (let piece = await reader.read(); !piece.done; piece = await reader.read())
-        for (const { str = '', hasEOL } of piece.value.items) content += hasEOL ? `${str}\n` : str;
+      const runs: TextRun[] = [];
+      for (let piece = await reader.read(); !piece.done; piece = await reader.read()) runs.push(...piece.value.items);
+      const content = runs.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join('');
+      markMatches(canvas, viewport, runs, { query, color });
       page.cleanup();
       if (!isWanted) return;
       holder.current?.replaceChildren(canvas);
@@ -56,7 +59,7 @@ export function PdfPage({ pdf, number, frame, onLoaded }: Props) {
       clearTimeout(timer);
       task?.cancel();
     };
-  }, [pdf, number, frame.width, report]);
+  }, [pdf, number, frame.width, query, color, report]);
 
   return <div ref={holder} role="img" aria-label={`${number} / ${pdf.numPages}. ${text}`} style={frame} />;
 }

@@ -1,6 +1,7 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import type { Marker } from './mark-matches';
 import { PdfPage } from './PdfPage';
 import { usePinch, type Point } from './use-pinch';
 import { maxZoom, type ViewerProps } from './viewer-props';
@@ -8,6 +9,7 @@ import { maxZoom, type ViewerProps } from './viewer-props';
 export interface PdfPagesProps extends Pick<ViewerProps, 'label' | 'zoom' | 'onReading'> {
   paperColor: string;
   edgeColor: string;
+  marker: Marker;
   /** The page to show. A new `jump` goes there again. */
   targetPage: number;
   jump: number;
@@ -136,6 +138,7 @@ export function PdfPages({ pdf, firstRatio, ...props }: PdfPagesProps & { pdf: P
           <PdfPage
             key={index}
             pdf={pdf}
+            marker={props.marker}
             number={index + 1}
             onLoaded={(page) => setLoaded((all) => (all[index] ? all : { ...all, [index]: page }))}
             frame={{

@@ -95,7 +95,7 @@ async function toHits(ctx: Context, matches: Match[], q: string): Promise<Hit[]>
       id,
       title: name,
       snippet: found ? snippetOf(found.text, q) : path,
-      place: { mimeType, ...(hasPages && { page: found.page }) },
+      place: { mimeType, ...(hasPages && { page: found.page, q }) },
     };
   });
 }
