@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { moduleRoutes } from '@contract/core/modules';
 import { limits } from '@contract/limits';
+import { chatRoutes } from '@contract/modules/chat/routes';
 import { writePdf, writeWord } from '@server/modules/documents/sample/write-files';
 import {
   addDocument,
@@ -265,4 +266,26 @@ test('the emergency plan opens where it was never opened, and is gone for the ne
   await expect(seen(page, 'Not available')).toBeVisible();
   await page.goto('/settings');
   await expect(seen(page, '0 KB · 0 documents')).toBeVisible();
+});
+
+test('a link in a chat opens for those with access, and tells the others nothing', async ({ company, phone }) => {
+  const { admin, anna, luca } = await company('Anna', 'Luca');
+  await addDocument(admin, '/Ward rota.txt', 'Early shift', {
+    targetGroupIds: [(await addGroup(admin, 'Care', anna)).id],
+  });
+  const chat = await anna.call(chatRoutes.create, { body: { memberIds: [luca.id] } });
+
+  const sender = await phone(anna, '/documents');
+  await tap(sender, 'More for Ward rota.txt');
+  await tap(sender, 'Send in a chat');
+  await tap(sender, /Luca/);
+  await expect(seen(sender, 'Shared with Luca')).toBeVisible();
+  await sender.goto(`/chat/${chat.id}`);
+  await seen(sender, 'Ward rota.txt').click();
+  await expect(seen(sender, 'Early shift')).toBeVisible();
+  await expect(sender.getByRole('button', { name: 'Translate' })).toBeVisible();
+
+  const outsider = await phone(luca, `/chat/${chat.id}`);
+  await expect(seen(outsider, 'Not available')).toBeVisible();
+  expect(await outsider.content()).not.toContain('Ward rota');
 });

@@ -65,11 +65,12 @@ export const handHygiene = (seconds: number): Chapter[] => [
 
 export const wardRota = `Ward 2, standard week
 
-Monday     early: Anna       late: Fatlinda
-Tuesday    early: Anna       late: Marc
-Wednesday  early: Fatlinda   late: Marc
-Thursday   early: Marc       late: Anna
-Friday     early: Fatlinda   late: Anna
+           Early      Late
+Monday     Anna       Fatlinda
+Tuesday    Anna       Marc
+Wednesday  Fatlinda   Marc
+Thursday   Marc       Anna
+Friday     Fatlinda   Anna
 
 Handover is at 13:00 in the ward office.
 `;
