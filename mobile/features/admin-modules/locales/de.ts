@@ -115,4 +115,6 @@ export default {
   'area.form': 'Formular',
   'area.resource': 'Ressource',
   'verb.closed': 'Geschlossen',
+  'verb.restored': 'Wiederhergestellt',
+  'verb.purged': 'Endgültig gelöscht',
 } satisfies Translation<typeof en>;

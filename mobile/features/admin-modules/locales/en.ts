@@ -112,4 +112,6 @@ export default {
   'area.form': 'Form',
   'area.resource': 'Resource',
   'verb.closed': 'Closed',
+  'verb.restored': 'Restored',
+  'verb.purged': 'Deleted for good',
 };

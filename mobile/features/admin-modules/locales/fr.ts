@@ -115,4 +115,6 @@ export default {
   'area.form': 'Formulaire',
   'area.resource': 'Ressource',
   'verb.closed': 'Clôture',
+  'verb.restored': 'Restauré',
+  'verb.purged': 'Supprimé définitivement',
 } satisfies Translation<typeof en>;

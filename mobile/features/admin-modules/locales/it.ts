@@ -115,4 +115,6 @@ export default {
   'area.form': 'Modulo',
   'area.resource': 'Risorsa',
   'verb.closed': 'Chiusura',
+  'verb.restored': 'Ripristinato',
+  'verb.purged': 'Eliminato per sempre',
 } satisfies Translation<typeof en>;

@@ -115,4 +115,6 @@ export default {
   'area.form': 'Formulário',
   'area.resource': 'Recurso',
   'verb.closed': 'Encerramento',
+  'verb.restored': 'Restaurado',
+  'verb.purged': 'Eliminado de vez',
 } satisfies Translation<typeof en>;

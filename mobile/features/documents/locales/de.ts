@@ -135,7 +135,6 @@ export default {
   binMessage: 'Es lässt sich {{days}} Tage lang aus dem Papierkorb wiederherstellen.',
   deleteItem: '{{name}} löschen?',
   movedToBin: 'In den Papierkorb gelegt',
-  keptUntil: 'Bis {{date}}',
   purge: 'Endgültig löschen',
   purgeMessage: 'Alle Versionen werden unwiderruflich gelöscht. Bestätigungen bleiben gespeichert.',
   readingReport: 'Lesebericht',
@@ -184,4 +183,5 @@ export default {
   'refusal.reading-not-required': 'Dieses Dokument ist keine Pflichtlektüre',
   allGroups: 'Alle Gruppen',
   readBy: 'Lesen bis {{date}}',
+  keptUntil: 'Wiederherstellbar bis {{date}}',
 } satisfies Translation<typeof en>;

@@ -134,7 +134,6 @@ export default {
   binMessage: 'It can be restored from the bin for {{days}} days.',
   deleteItem: 'Delete {{name}}?',
   movedToBin: 'Moved to the bin',
-  keptUntil: 'Until {{date}}',
   purge: 'Delete for good',
   purgeMessage: 'All versions are erased, which cannot be undone. Confirmations stay on record.',
   readingReport: 'Reading report',
@@ -171,4 +170,5 @@ export default {
   impactConfirmations_other: '{{count}} reading confirmations outstanding',
   allGroups: 'All groups',
   readBy: 'To read by {{date}}',
+  keptUntil: 'Restorable until {{date}}',
 };

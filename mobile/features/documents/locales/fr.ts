@@ -135,7 +135,6 @@ export default {
   binMessage: 'Il peut être restauré depuis la corbeille pendant {{days}} jours.',
   deleteItem: 'Supprimer {{name}} ?',
   movedToBin: 'Mis à la corbeille',
-  keptUntil: 'Jusqu’au {{date}}',
   purge: 'Supprimer définitivement',
   purgeMessage: 'Toutes les versions sont effacées, sans retour. Les confirmations sont conservées.',
   readingReport: 'Rapport de lecture',
@@ -182,4 +181,5 @@ export default {
   'refusal.reading-not-required': 'Ce document n’est pas une lecture obligatoire',
   allGroups: 'Tous les groupes',
   readBy: 'À lire d’ici au {{date}}',
+  keptUntil: 'Restaurable jusqu’au {{date}}',
 } satisfies Translation<typeof en>;

@@ -135,7 +135,6 @@ export default {
   binMessage: 'Si può ripristinare dal cestino per {{days}} giorni.',
   deleteItem: 'Eliminare {{name}}?',
   movedToBin: 'Spostato nel cestino',
-  keptUntil: 'Fino al {{date}}',
   purge: 'Elimina per sempre',
   purgeMessage: 'Tutte le versioni vengono cancellate senza ritorno. Le conferme restano registrate.',
   readingReport: 'Rapporto di lettura',
@@ -182,4 +181,5 @@ export default {
   'refusal.reading-not-required': 'Questo documento non è una lettura obbligatoria',
   allGroups: 'Tutti i gruppi',
   readBy: 'Da leggere entro il {{date}}',
+  keptUntil: 'Ripristinabile fino al {{date}}',
 } satisfies Translation<typeof en>;

@@ -135,7 +135,6 @@ export default {
   binMessage: 'Pode ser restaurado do lixo durante {{days}} dias.',
   deleteItem: 'Eliminar {{name}}?',
   movedToBin: 'Movido para o lixo',
-  keptUntil: 'Até {{date}}',
   purge: 'Eliminar de vez',
   purgeMessage: 'Todas as versões são apagadas, sem retorno. As confirmações ficam registadas.',
   readingReport: 'Relatório de leitura',
@@ -183,4 +182,5 @@ export default {
   'refusal.reading-not-required': 'Este documento não é de leitura obrigatória',
   allGroups: 'Todos os grupos',
   readBy: 'Ler até {{date}}',
+  keptUntil: 'Restaurável até {{date}}',
 } satisfies Translation<typeof en>;
