@@ -11,10 +11,10 @@ import { paginate } from '@server/platform/database/paginate';
 import { readOnlyReason, rightsIn, selectOwnChats } from './access';
 import { selectMessages, toMessage } from './message-view';
 
-/** The ids of the members of `chats` that meet an SQL condition, the longest-standing first. */
+/** The ids of the members of `chats` that meet an SQL condition, the longest-standing first. JSON parses fastest. */
 export const memberIdsWhere = (condition: string) =>
-  sql<string[]>`array(
-    select user_id from chat_members where chat_id = chats.id and ${sql.raw(condition)} order by joined_at, user_id)`;
+  sql<string[]>`to_json(array(
+    select user_id from chat_members where chat_id = chats.id and ${sql.raw(condition)} order by joined_at, user_id))`;
 
 /** The other person of a direct chat, for `selectOwnChats`. */
 export const counterpartId = sql<string | null>`(array_remove(chats.pair_ids, me.user_id))[1]`;
@@ -34,7 +34,7 @@ const selectChatRows = (ctx: Context, caller: Caller) =>
       'me.muted',
       readOnlyReason,
       counterpartId.as('counterpartId'),
-      sql<string[]>`coalesce(chats.pair_ids, ${memberIdsWhere("state = 'active'")})`.as('memberIds'),
+      sql<string[]>`coalesce(to_json(chats.pair_ids), ${memberIdsWhere("state = 'active'")})`.as('memberIds'),
       memberIdsWhere("chats.type = 'group' and state = 'active' and is_admin").as('adminIds'),
       memberIdsWhere("chats.type = 'direct' and hidden_seq = chats.last_seq").as('hiddenFor'),
       sql<number>`case when me.seen_seq < chats.last_seq

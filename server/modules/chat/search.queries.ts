@@ -29,10 +29,12 @@ const positionSchema = z.tuple([timeSchema, idSchema, seqSchema]);
 async function findHits(ctx: Context, caller: Caller, { q, limit, cursor }: SearchQuery, chatId?: string) {
   const position = cursor && decodeCursor(cursor, positionSchema);
   const isOlder = position ? sql`(m.created_at, m.chat_id, m.seq) < (${sql.join(position)})` : sql`true`;
+  // Without `offset 0`, the planner may match the words of every chat's blocks before it looks whose they are.
   const hitsOfChat = sql<Hit>`(
     select hit.* from (
-      select after_seq, last_seq from chat_search_blocks
-      where chat_id = chats.id and last_seq > me.start_seq and ${matchesWords('words', q)}
+      select after_seq, last_seq
+      from (select * from chat_search_blocks where chat_id = chats.id and last_seq > me.start_seq offset 0) own
+      where ${matchesWords('words', q)}
       union all select chats.indexed_seq, chats.last_seq
       order by 1 desc) block
     cross join lateral (

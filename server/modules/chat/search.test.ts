@@ -17,8 +17,8 @@ test('search finds the same before and after indexing, and follows edits and del
   await Promise.all(Array.from({ length: 300 }, (_, n) => (n % 2 ? annas : lucas).send(chat, `Strasse ${n}`)));
   await lucas.send(chat, 'Neuer Dienstplan, 100% fertig');
 
-  for (const _ of ['before', 'after']) {
-    expect(await searchIn(luca, chat, 'DIENSTPLAN')).toEqual(['Neuer Dienstplan, 100% fertig', old.text]);
+  for (const moment of ['before', 'after']) {
+    expect(await searchIn(luca, chat, 'DIENSTPLAN'), moment).toEqual(['Neuer Dienstplan, 100% fertig', old.text]);
     expect(await searchIn(luca, chat, 'buero frueh')).toEqual([old.text]);
     expect(await searchIn(luca, chat, 'büro straße')).toEqual([]);
     expect(await searchIn(luca, chat, '0%')).toHaveLength(1);
