@@ -14,4 +14,4 @@ export const readAmount = (typed: string): string | undefined =>
   readDecimal(typed.replace(/chf|s?frs?\.?/i, '').replace(/([.,])[-–—]{1,2}\s*$/, (_, mark: string) => `${mark}00`));
 
 export const formatFrancs = (rappen: number): string =>
-  `CHF ${(rappen / 100).toFixed(2).replace(/\B(?=(\d{3})+\.)/g, '’')}`;
+  `CHF\u00a0${(rappen / 100).toFixed(2).replace(/\B(?=(\d{3})+\.)/g, '’')}`;

@@ -60,5 +60,5 @@ test.each(['text', 'number', 'amount', 'date', 'dateRange', 'choice', 'photo'])(
 test('zero, a one-day range and large amounts', () => {
   const day = { start: '2027-02-02', end: '2027-02-02' };
   expect([read('number', '0').a, read('number', '-7,5').a, read('dateRange', day).a]).toEqual([0, -7.5, day]);
-  expect([5, 123456789].map(formatFrancs)).toEqual(['CHF 0.05', 'CHF 1’234’567.89']);
+  expect([5, 123456789].map(formatFrancs)).toEqual(['CHF\u00a00.05', 'CHF\u00a01’234’567.89']);
 });

@@ -8,10 +8,12 @@ import { mapPage, paginate } from '@server/platform/database/paginate';
 import { addSample } from './sample';
 import { companySurveys, visibleSurveys, waitingSurveys } from './surveys.queries';
 import { routes } from './surveys.routes';
+import { closingJob } from './surveys.service';
 
 export const surveys: ServerModule = {
   id: 'surveys',
   routes,
+  jobs: [closingJob],
   addSample,
 
   // The only notification is the invitation, which is of no use once the survey is answered or closed.

@@ -7,6 +7,7 @@ import { recordAction } from '@server/core/audit/audit';
 import type { Caller } from '@server/core/caller';
 import { transact, type Context } from '@server/core/context';
 import { requireGroups } from '@server/core/groups/groups.queries';
+import { defineJob, enqueue } from '@server/core/jobs/job';
 import { notify, withdrawNotifications } from '@server/core/notifications/notify';
 import { audienceIds } from '@server/core/people/people.queries';
 import { withPromptIds } from '@server/core/prompts';
@@ -23,6 +24,16 @@ async function columnsOf(ctx: Context, admin: Caller, draft: SurveyDraft, questi
   return { ...draft, questions: JSON.stringify(questions), searchText };
 }
 
+/** A survey closes by the clock alone. This only lets open apps and their badges follow. */
+export const closingJob = defineJob<{ targetGroupIds: string[] }>({
+  module: 'surveys',
+  kind: 'announce-survey-closing',
+  async run(ctx, companyId, { targetGroupIds }) {
+    const ids = await audienceIds(ctx, companyId, 'surveys', targetGroupIds);
+    for (const topic of ['surveys', 'notifications'] as const) announceChange(ctx, ids, topic);
+  },
+});
+
 /** Tells the survey's audience, and notifies those who were not in it before. */
 async function invite(ctx: Context, admin: Caller, survey: Survey, earlierIds: string[] = []): Promise<void> {
   const ids = await participantIds(ctx, admin, survey);
@@ -34,6 +45,7 @@ async function invite(ctx: Context, admin: Caller, survey: Survey, earlierIds: s
     { module: 'surveys', kind: 'opened', params: { title: survey.title }, recordId: survey.id },
   );
   announceChange(ctx, [...new Set([...ids, ...earlierIds])], 'surveys');
+  await enqueue(ctx, closingJob, admin.companyId, { targetGroupIds: survey.targetGroupIds }, survey.closesAt);
 }
 
 export function createSurvey(

@@ -80,7 +80,10 @@ test('results show once closed and from three responses, with names only where p
   await refusedWith(admin.call(surveyRoutes.results, { params: secret }), 'no-results-yet');
   await refusedWith(textsOf(admin, secret), 'no-results-yet');
 
+  const closing = nextEvent(await anna.connect(), 'data:changed');
   server.advanceClock(days(1));
+  await server.runBackgroundWork();
+  expect(await closing).toEqual({ topic: 'surveys' });
   expect((await anna.call(surveyRoutes.list, { query: { state: 'closed' } })).items).toHaveLength(3);
   expect((await anna.call(surveyRoutes.results, { params: secret })).tallies).toMatchObject([
     { answered: 3, counts: [2, 1] },

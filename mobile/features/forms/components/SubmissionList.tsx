@@ -21,9 +21,9 @@ function SubmissionRow({ submission, isOwn }: { submission: Submission; isOwn: b
   const { id, title, fields, values, status, userId, createdAt } = submission;
   const submitter = usePerson(isOwn ? null : userId);
   const gist = fields
-    .map((field) => formatValue(field, values[field.id]))
-    .filter(Boolean)
-    .slice(0, 2);
+    .filter((field) => field.type !== 'photo' && field.id in values)
+    .slice(0, 2)
+    .map((field) => (field.type === 'number' ? `${field.label}: ` : '') + formatValue(field, values[field.id]));
   return (
     <RowGroup>
       <ListRow

@@ -4,11 +4,11 @@ import type { Booking, Reply } from '@contract/modules/planner/schemas';
 import { DangerButton } from '@/components/forms';
 import { goBack, Loaded, ScrollScreen } from '@/components/layout';
 import { PersonRow } from '@/components/people/PersonRow';
-import { Button, Column, Row, RowGroup, Section, Text } from '@/components/ui';
+import { Button, Column, Notice, Row, RowGroup, Section, Text } from '@/components/ui';
 import { useRouteAction, useRouteQuery } from '@/lib/hooks/use-route';
 import { useCommonT } from '@/lib/i18n/locales';
 import { showSuccess } from '@/lib/toast';
-import { ResponseChip } from '../components/BookingRow';
+import { ResponseChip, responseTones } from '../components/BookingRow';
 import { ResourceRow } from '../components/ResourceRow';
 import { usePlannerClock } from '../hooks/use-planner-clock';
 import { useT } from '../locales';
@@ -17,16 +17,19 @@ function ReplyButtons({ booking: { id, response: current } }: { booking: Booking
   const t = useT();
   const reply = useRouteAction(bookingRoutes.reply);
   const buttonFor = (response: Reply) => ({
-    grow: true,
-    disabled: response === current,
-    label: response === current ? t(`response.${response}`) : t(`reply.${response}`),
+    label: t(`reply.${response}`),
     busy: reply.isPending && reply.variables.body.response === response,
     onPress: () => reply.run({ params: { id }, body: { response } }),
   });
+  if (current === 'accepted' || current === 'declined') {
+    const other = <Button kind="text" {...buttonFor(current === 'accepted' ? 'declined' : 'accepted')} />;
+    const icon = current === 'accepted' ? 'checkmark' : 'close';
+    return <Notice tone={responseTones[current]} icon={icon} text={t(`response.${current}`)} action={other} />;
+  }
   return (
     <Row align="stretch">
-      <Button kind="outline" icon="close" {...buttonFor('declined')} />
-      <Button icon="checkmark" {...buttonFor('accepted')} />
+      <Button grow kind="outline" icon="close" {...buttonFor('declined')} />
+      <Button grow icon="checkmark" {...buttonFor('accepted')} />
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { surveyRoutes } from '@contract/modules/surveys/routes';
 import { answersSchemaOf, scaleSteps, type Question, type Survey } from '@contract/modules/surveys/schemas';
 import { FieldGroup, Form, useField, useOnlineForm } from '@/components/forms';
-import { Card, ChoiceRow, Column, FormText, Notice, Segments } from '@/components/ui';
+import { Card, ChoiceRow, Column, FormText, Notice, Segments, Text } from '@/components/ui';
 import { useRouteAction } from '@/lib/hooks/use-route';
 import { useT } from '../locales';
 
@@ -18,7 +18,11 @@ function ChoiceQuestion({ question: { id, type, label, options } }: { question: 
           <ChoiceRow
             key={option}
             single={type === 'single'}
-            title={option}
+            title={
+              <Text variant="message" style={{ fontWeight: '400' }}>
+                {option}
+              </Text>
+            }
             checked={picked.includes(option)}
             onPress={() => onChange(type === 'single' ? option : toggled(option))}
           />
