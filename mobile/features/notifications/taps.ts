@@ -22,7 +22,7 @@ export function openNotification(
     inboxOf(workspace)
       .markRead([subject.storedId])
       .catch(() => undefined);
-  router.push(href);
+  router.navigate(href);
 }
 
 export function useFollowTaps(): void {

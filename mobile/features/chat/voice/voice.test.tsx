@@ -201,6 +201,16 @@ describe('recording', () => {
     },
   );
 
+  test('a hold that begins while the last clip is still being saved records the next', async () => {
+    onSend.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 500)));
+    await hold(2_000);
+    await release();
+    await hold(500);
+    await pass(3_000);
+    await release();
+    expect(sentSeconds()).toEqual([2, 3]);
+  });
+
   test('sliding left cancels', async () => {
     await hold(3_000);
     await touch(microphone(), 'Move', 180);

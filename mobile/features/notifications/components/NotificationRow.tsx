@@ -23,7 +23,15 @@ export function NotificationRow({ notification }: { notification: StoredNotifica
       <ListRow
         icon={icon}
         tone={tone}
-        title={readAt ? <Text variant="message">{title}</Text> : title}
+        title={
+          readAt ? (
+            <Text variant="message" style={{ fontWeight: '400' }}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )
+        }
         subtitle={body}
         aria-label={[!readAt && t('unread'), title, body, when].filter(Boolean).join(', ')}
         onPress={() => openNotification(workspace, { href, module, subject: { storedId: id } })}

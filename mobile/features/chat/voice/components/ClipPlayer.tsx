@@ -37,9 +37,17 @@ export function ClipPlayer({ track, waveform, onAccent, mark }: Props) {
   const [disc, glyph] = onAccent ? [colors.onAccent, colors.accent] : [colors.accent, colors.onAccent];
   const strong = onAccent ? colors.onAccent : tones.accent.text;
   const faint = onAccent ? colors.onAccentSoft : colors.inputBorder;
-  const isBright = positionMs === undefined && (onAccent || mark === 'unheard');
+  const isDraft = track.origin === undefined;
+  const isBright = positionMs === undefined && (onAccent || isDraft || mark === 'unheard');
   const ink = onAccent ? 'onAccent' : 'secondary';
   const isPlaying = status === 'playing' || status === 'loading';
+  // The speed takes the time's place, so that the waveform keeps its width.
+  const showsRate = status !== undefined && !isDraft;
+  const time = (
+    <Text variant="caption" ink={ink} style={styles.digits}>
+      {positionMs === undefined ? lengthText(track.durationMs) : clockText(positionMs / 1000)}
+    </Text>
+  );
 
   return (
     <Column gap="none">
@@ -64,22 +72,24 @@ export function ClipPlayer({ track, waveform, onAccent, mark }: Props) {
           colors={[strong, isBright ? strong : faint]}
           onSeek={(position) => player.seek(track, position)}
         />
-        <Column gap="none" align="center" style={styles.time}>
-          <Text variant="caption" ink={ink} style={styles.digits}>
-            {positionMs === undefined ? lengthText(track.durationMs) : clockText(positionMs / 1000)}
-          </Text>
-          {mark && (
-            <View accessible role="img" aria-label={t(`mark.${mark}`)}>
-              {mark === 'listened' ? (
-                <Icon name="headset" size={13} color={colors.readTick} />
-              ) : (
-                <View style={[styles.dot, { backgroundColor: strong }]} />
-              )}
-            </View>
-          )}
-        </Column>
-        {status && <RateButton onAccent={onAccent} />}
+        {showsRate ? (
+          <RateButton onAccent={onAccent} />
+        ) : (
+          <Column gap="none" align="center" style={isDraft ? undefined : styles.slot}>
+            {time}
+            {mark && (
+              <View accessible role="img" aria-label={t(`mark.${mark}`)}>
+                {mark === 'listened' ? (
+                  <Icon name="headset" size={13} color={colors.readTick} />
+                ) : (
+                  <View style={[styles.dot, { backgroundColor: strong }]} />
+                )}
+              </View>
+            )}
+          </Column>
+        )}
       </Row>
+      {showsRate && <View style={styles.onStampLine}>{time}</View>}
       {error !== undefined && (
         <Text role="alert" variant="caption" ink={ink}>
           {error instanceof OfflineError ? commonT('needsConnection') : t('cannotPlay')}
@@ -92,7 +102,8 @@ export function ClipPlayer({ track, waveform, onAccent, mark }: Props) {
 const styles = StyleSheet.create({
   button: { width: touchTarget, height: touchTarget, justifyContent: 'center', marginRight: -space.xs },
   disc: { width: 38, height: 38, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
-  time: { minWidth: 28 },
+  slot: { minWidth: touchTarget },
+  onStampLine: { position: 'absolute', top: touchTarget, left: touchTarget + space.xs, pointerEvents: 'none' },
   digits: { fontVariant: ['tabular-nums'] },
   dot: { width: 8, height: 8, marginTop: 2, borderRadius: radius.pill },
 });

@@ -27,7 +27,7 @@ function StoredClip({ message }: { message: Message }) {
 /** The inside of a voice bubble. It draws without the file, which is fetched on the first tap. */
 export function VoiceMessage(props: Props) {
   const workspace = useWorkspace();
-  const width = Math.min(280, useWindowDimensions().width * 0.62);
+  const width = Math.min(290, useWindowDimensions().width * 0.66);
   return (
     <View style={{ width, maxWidth: '100%' }}>
       {'message' in props ? (

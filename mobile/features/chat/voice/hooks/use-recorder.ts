@@ -9,7 +9,7 @@ import { gripOf, type Clip, type RecorderState } from '../logic/recorder-state';
 /** The thumb covers the button, so each step is felt. The first comes before iOS mutes haptics for recording. */
 function feel(now: RecorderState, before: RecorderState): Promise<void> | undefined {
   if (gripOf(now) && gripOf(now) !== gripOf(before)) return impactAsync(ImpactFeedbackStyle.Medium);
-  if (before.phase !== 'finishing') return undefined;
+  if (before.phase !== 'finishing' || now.phase === 'finishing') return undefined;
   return before.outcome === 'send' && now.phase === 'idle' && !now.hint
     ? impactAsync(ImpactFeedbackStyle.Light)
     : notificationAsync(NotificationFeedbackType.Warning);

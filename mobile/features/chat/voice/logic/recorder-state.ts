@@ -17,7 +17,8 @@ export type RecorderState =
   | { phase: 'idle'; hint?: Hint }
   | { phase: 'starting'; grip: 'held' | 'locked' | 'released' | 'lost' }
   | { phase: 'recording'; grip: 'held' | 'locked' }
-  | { phase: 'finishing'; outcome: Outcome }
+  /** `waiting` is a finger that is already down for the next clip. */
+  | { phase: 'finishing'; outcome: Outcome; waiting?: 'held' | 'locked' }
   | { phase: 'draft'; clip: Clip; reason?: DraftReason };
 
 export type RecorderEvent =
@@ -47,7 +48,10 @@ const finishing = (outcome: Outcome): RecorderState => ({ phase: 'finishing', ou
  * waiting for it, so that there is always someone to close it again.
  */
 export function nextState(state: RecorderState, event: RecorderEvent): RecorderState {
-  if (event.type === 'ended') return { phase: 'idle', hint: event.hint };
+  if (event.type === 'ended') {
+    const grip = state.phase === 'finishing' && event.hint !== 'failed' ? state.waiting : undefined;
+    return grip ? { phase: 'starting', grip } : { phase: 'idle', hint: event.hint };
+  }
   if (event.type === 'kept') return { phase: 'draft', clip: event.clip, reason: event.reason };
   const { type } = event;
 
@@ -79,7 +83,7 @@ export function nextState(state: RecorderState, event: RecorderEvent): RecorderS
     case 'draft':
       return type === 'send' ? finishing('send') : type === 'cancel' ? finishing('drop') : state;
     case 'finishing':
-      return state;
+      return { ...state, waiting: type === 'press' ? 'held' : type === 'start-locked' ? 'locked' : undefined };
   }
 }
 
