@@ -1,4 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor */
 // Hands the microphone's samples to the page. It runs on the audio thread, so a busy page loses none of them.
 const blockLength = 2048;
 
