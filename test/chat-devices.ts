@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import { moduleRoutes } from '@contract/core/modules';
 import { userAdminRoutes } from '@contract/core/people';
-import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
 import { signIn } from '../scripts/lib/api-client';
 
 /** A connected socket that speaks chat and keeps every event that it gets. */
@@ -36,13 +35,7 @@ export async function connectDevice(person) {
 
 export const connectDevices = (...people) => Promise.all(people.map(connectDevice));
 
-export const startChat = (person, others, name = others.length > 1 ? 'Ward 2' : undefined) =>
-  person.call(chatRoutes.create, { body: { memberIds: others.map(({ id }) => id), name } });
-
-export const fetchChat = (person, { id }) => person.call(chatRoutes.get, { params: { id } });
-
-export const fetchMessages = async (person, { id }, query = {}) =>
-  (await person.call(messageRoutes.list, { params: { id }, query })).items;
+export { fetchChat, fetchMessages, startChat } from './chat-calls';
 
 /** The path parameters of a message. */
 export const placeOf = ({ chatId, seq }) => ({ id: chatId, seq });

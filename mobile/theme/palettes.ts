@@ -10,6 +10,7 @@ export const fixedColors = {
   onAccentShade: 'rgba(0,0,0,0.2)',
   /** Read ticks, which must stand out on the accent. */
   readTick: '#7DF9E1',
+  readTickGround: 'rgba(2,2,32,0.45)',
   badge: '#DC2626',
   quietBadge: '#5B667A',
   scrim: 'rgba(2,2,12,0.66)',

@@ -65,7 +65,7 @@ export function Bubble(props: Props) {
     ? { borderTopRightRadius: top, borderBottomRightRadius: bottom }
     : { borderTopLeftRadius: top, borderBottomLeftRadius: bottom };
   const spacer = sharesLastLine && (
-    <View style={{ width: 38 * PixelRatio.getFontScale() + (isOwn ? 18 : 0), height: 1 }} />
+    <View style={{ width: 38 * PixelRatio.getFontScale() + (isOwn ? 24 : 0), height: 1 }} />
   );
 
   return (

@@ -117,7 +117,7 @@ export const QueuedRow = memo(function QueuedRow({ item, isFirst }: { item: Queu
   const joinsPrevious = !isFirst || areOneRun(previous, self);
 
   return (
-    <View style={styles.gutter}>
+    <View testID={`queued-${id}`} style={styles.gutter}>
       {isFirst && startsDay(previous, self) && <DayDivider time={createdAt} />}
       <View style={[styles.row, joinsPrevious && styles.joined, styles.line, styles.ownLine]}>
         <Bubble

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { startChat } from '@test/chat-calls';
+import { bubble, write } from './chat-helpers';
+import { expect, seen, tap, test } from './fixtures';
+
+async function sendAs(person, { id: chatId }, texts) {
+  const socket = await person.connect();
+  const answers = await Promise.all(
+    texts.map((text) => socket.emitWithAck('message:send', { chatId, clientId: randomUUID(), kind: 'text', text })),
+  );
+  socket.close();
+  expect(answers.filter(({ ok }) => !ok)).toEqual([]);
+}
+
+const lines = (from, count) =>
+  Array.from({ length: count }, (_, n) => `Line ${from + n}. ${'Some more words. '.repeat((from + n) % 5)}`);
+
+test('a long chat opens at the unread ones, loads older ones without a jump, and finds a hit', async ({
+  company,
+  phone,
+}) => {
+  const { anna, luca, marc } = await company('Anna Keller', 'Luca Rossi', 'Marc Dubois');
+  const chat = await startChat(anna, [luca, marc]);
+  await sendAs(luca, chat, [...lines(2, 30), 'The Schlüssel is at the front desk', ...lines(33, 150)]);
+  await sendAs(anna, chat, lines(183, 190));
+  const socket = await anna.connect();
+  await socket.emitWithAck('message:read', { chatId: chat.id, seq: 372 });
+  socket.close();
+  await sendAs(marc, chat, lines(373, 30));
+
+  const page = await phone(anna, `/chat/${chat.id}`);
+  await expect(seen(page, '30 unread messages')).toBeInViewport();
+
+  // Holds older pages back until the list rests at its top.
+  const held = [];
+  await page.route(/messages\?beforeSeq/, (route) => held.push(route));
+  const list = page.getByTestId('messages');
+  const oldest = page.getByTestId('message-334');
+  await expect(async () => {
+    await list.evaluate((scroller) => scroller.scrollBy(0, -600));
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await expect.poll(() => held.length).toBeGreaterThan(0);
+  await expect(oldest).toBeInViewport();
+  const { y } = await oldest.boundingBox();
+  await page.unrouteAll();
+  await expect(page.getByTestId('message-332')).toBeInViewport();
+  await expect.poll(async () => Math.abs((await oldest.boundingBox()).y - y)).toBeLessThan(2);
+
+  await sendAs(luca, chat, ['While you read']);
+  await expect(page.getByRole('button', { name: 'Jump to the newest message, 1' })).toBeVisible();
+  expect(Math.abs((await oldest.boundingBox()).y - y)).toBeLessThan(2);
+
+  await tap(page, 'Search in this chat');
+  await page.getByRole('searchbox').fill('schluessel');
+  await tap(page, /front desk/);
+  await expect(bubble(page, 'front desk')).toBeInViewport();
+
+  await tap(page, /^Jump to the newest/);
+  await expect(bubble(page, 'While you read')).toBeInViewport();
+  await list.evaluate((scroller) => scroller.scrollBy(0, -1500));
+  await expect(bubble(page, 'While you read')).not.toBeInViewport();
+  await write(page, 'Back at the end');
+  await expect(bubble(page, 'Back at the end')).toBeInViewport();
+});

@@ -1,0 +1,146 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
+import { openChatApp, openChatApps } from '@test/chat-app';
+import { connectDevice, connectDevices, deactivate, placeOf, startChat, switchChat } from '@test/chat-devices';
+import { localFile } from '@test/test-device';
+import { useServer } from '@test/test-server';
+import { loadMessages } from './history';
+
+const server = useServer();
+
+const filesOf = (app) => [...app.disk.blobs.keys()].filter((path) => path.includes('/chat/'));
+const diskTextOf = async (app) =>
+  (await Promise.all([...app.disk.blobs.values()].map(({ blob }) => blob.text()))).join();
+
+async function restartOffline(app) {
+  for (const id of Object.keys(app.store().state.getState().threads)) await app.store().flush(id);
+  app.network.set('cut');
+  app.kill();
+  await app.start();
+  await expect.poll(() => app.store().state.getState().source).toBe('disk');
+}
+
+async function sendMany(sender, chat, count) {
+  for (let sent = 0; sent < count; sent += 100) {
+    await Promise.all(
+      Array.from({ length: Math.min(100, count - sent) }, (_, n) => sender.send(chat, `No. ${sent + n + 1}`)),
+    );
+    server.advanceClock(1_000);
+  }
+}
+
+test('after every action, applying events equals fetching anew, and so does catching up', async () => {
+  const { admin, anna, luca, marc, reto } = await server.company('Anna', 'Luca', 'Marc', 'Reto');
+  const [annas, lucas, away] = await openChatApps(anna, luca, luca);
+  const [annasSocket, lucasSocket] = await connectDevices(anna, luca);
+  const chat = await startChat(anna, [luca, marc]);
+  const params = { id: chat.id };
+  const clip = localFile(readFileSync('server/modules/chat/fixtures/two-seconds.m4a'), 'voice.m4a', 'audio/mp4');
+  const first = await annasSocket.send(chat, 'First');
+  await away.expectInStep();
+  away.network.set('cut');
+
+  const actions = [
+    () => lucas.send(chat, 'A reply', { replyToSeq: first.seq, mentionIds: [anna.id] }),
+    () => annas.send(chat, undefined, { kind: 'voice' }, clip),
+    () => lucasSocket.emit('message:played', { chatId: chat.id, seq: first.seq + 2 }),
+    () => anna.call(messageRoutes.edit, { params: placeOf(first), body: { text: 'Edited' } }),
+    () => luca.call(messageRoutes.react, { params: placeOf(first), body: { emoji: '👍' } }),
+    () => anna.call(messageRoutes.remove, { params: placeOf(first) }),
+    () => lucasSocket.read(first),
+    () => lucas.open(chat),
+    () => luca.call(chatRoutes.setPreferences, { params, body: { pinned: true, muted: true } }),
+    () => anna.call(chatRoutes.update, { params, body: { name: 'Night shift', onlyAdminsWrite: true } }),
+    () => anna.call(chatRoutes.addMembers, { params, body: { memberIds: [reto.id] } }),
+    () => anna.call(chatRoutes.updateMember, { params: { ...params, userId: luca.id }, body: { isAdmin: true } }),
+    () => deactivate(admin, marc),
+    async () => away.network.set('open') ?? (await away.expectInStep()),
+    () => anna.call(chatRoutes.removeMember, { params: { ...params, userId: luca.id } }),
+    () => anna.call(chatRoutes.addMembers, { params, body: { memberIds: [luca.id] } }),
+    () => anna.call(chatRoutes.leave, { params }),
+  ];
+  for (const act of actions) {
+    await act();
+    await expect.poll(() => [...annas.queued(), ...lucas.queued()]).toEqual([]);
+    await Promise.all([annas.expectInStep(), lucas.expectInStep()]);
+  }
+  expect([annas.chat(chat), lucas.texts(chat)]).toEqual([undefined, []]);
+  await expect.poll(() => filesOf(annas)).toEqual([]);
+});
+
+test('chats open offline on a cold start, and a new message rewrites one page and its chat', async () => {
+  const { anna, luca } = await server.company('Anna', 'Luca');
+  const chat = await startChat(anna, [luca]);
+  const sender = await connectDevice(anna);
+  await sendMany(sender, chat, 320);
+  const lucas = await openChatApp(luca);
+  await loadMessages(lucas.workspace, chat.id, 150, 320);
+  await lucas.store().flush(chat.id);
+
+  const before = new Map(lucas.disk.blobs);
+  await sender.send(chat, 'The latest');
+  await expect.poll(() => lucas.chat(chat).receivedSeq).toBe(321);
+  const written = filesOf(lucas).filter((path) => lucas.disk.blobs.get(path) !== before.get(path));
+  expect(written.map((path) => path.split('/chat/')[1]).sort()).toEqual([`chats/${chat.id}`, `messages/${chat.id}/3`]);
+
+  await restartOffline(lucas);
+  expect(lucas.chat(chat)).toMatchObject({ unreadCount: 321, lastMessage: { text: 'The latest' } });
+  const reached = [];
+  const { error } = await loadMessages(lucas.workspace, chat.id, 100, 321, (seq) => reached.push(seq));
+  expect([lucas.texts(chat).length, reached, error.message]).toEqual([172, [149], 'You are offline']);
+});
+
+test('a deleted message leaves the disk with its file, also from a page that is not in memory', async () => {
+  const { anna, luca } = await server.company('Anna', 'Luca');
+  const chat = await startChat(anna, [luca]);
+  const annas = await openChatApp(anna);
+  const clip = localFile(readFileSync('server/modules/chat/fixtures/two-seconds.m4a'), 'voice.m4a', 'audio/mp4');
+  await annas.send(chat, 'The door code is 4711x');
+  await annas.send(chat, undefined, { kind: 'voice' }, clip);
+  await expect.poll(annas.queued).toEqual([]);
+  await restartOffline(annas);
+  const leftovers = async () => [
+    (await diskTextOf(annas)).includes('4711x'),
+    filesOf(annas).some((path) => path.includes('media/')),
+  ];
+  expect(await leftovers()).toEqual([true, true]);
+
+  for (const seq of [1, 2]) await anna.call(messageRoutes.remove, { params: { id: chat.id, seq } });
+  annas.network.set('open');
+  await expect.poll(leftovers).toEqual([false, false]);
+});
+
+test('after more than a thousand changes, the newest page replaces what was stored', async () => {
+  const { anna, luca } = await server.company('Anna', 'Luca');
+  const chat = await startChat(anna, [luca]);
+  const sender = await connectDevice(anna);
+  const old = await sender.send(chat, 'Outdated');
+  const lucas = await openChatApp(luca);
+  await lucas.expectInStep();
+  await restartOffline(lucas);
+  await anna.call(messageRoutes.edit, { params: placeOf(old), body: { text: 'Corrected' } });
+  await sendMany(sender, chat, 1_050);
+
+  lucas.network.set('open');
+  await expect.poll(() => lucas.texts(chat)).toHaveLength(50);
+  await lucas.expectInStep();
+  expect(lucas.texts(chat)[0]).toBe('Corrected');
+});
+
+test('when chat is switched off its content leaves the device, and is back whole with it', async () => {
+  const { admin, anna, luca } = await server.company('Anna', 'Luca');
+  const chat = await startChat(anna, [luca]);
+  const annas = await openChatApp(anna);
+  await annas.send(chat, 'Hallo');
+  await expect.poll(annas.queued).toEqual([]);
+
+  await switchChat(admin, { enabled: false });
+  await expect.poll(() => [annas.chat(chat), filesOf(annas)]).toEqual([undefined, []]);
+  await annas.send(chat, 'Too late');
+  await expect.poll(annas.queued).toMatchObject([{ failure: { code: 'module-off' } }]);
+
+  await switchChat(admin, {});
+  await annas.expectInStep();
+  expect(annas.texts(chat)).toEqual(['Hallo']);
+});
