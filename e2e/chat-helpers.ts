@@ -7,7 +7,7 @@ export const bubble = (page, text) => page.getByTestId(/^(message|queued)-/).fil
 
 export const ticksOf = (page, text, name) => bubble(page, text).getByRole('img', { name, exact: true });
 
-export const listRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
+export const listRow = (page, title) => page.getByTestId('chat-row').filter({ hasText: title, visible: true });
 
 export async function write(page, text) {
   await fill(page, 'Message', text);

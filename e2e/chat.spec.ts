@@ -114,6 +114,10 @@ test('messages are answered, reacted to, edited and deleted, by long press or ri
   const { x, y } = await seen(question, 'at ten').boundingBox();
   await touch(annas, [{ x: x + 8, y: y + 8 }], () => expect(annas.getByRole('dialog')).toBeVisible());
   await tap(annas, 'Reply');
+  await tap(annas, 'Cancel');
+  await expect(seen(annas, 'Replying to')).toHaveCount(0);
+  await swipe(annas, question, 160);
+  await expect(seen(annas, 'Replying to')).toBeVisible();
   await write(annas, 'Will do');
   await expect(bubble(lucas, 'Will do')).toContainText('Ring 079');
 
@@ -187,7 +191,7 @@ test('a group is made, run and left, with mentions and live message info', async
   await expect(ticksOf(annas, 'Over to', 'Delivered')).toBeVisible();
 
   await listRow(lucas, 'Ward 2').click();
-  await tap(annas, /^Ward 2/);
+  await tap(annas, 'Ward 2', 'heading');
   await tap(annas, 'Add people');
   await tap(annas, /Reto/, 'checkbox');
   await tap(annas, 'Add');
@@ -195,7 +199,7 @@ test('a group is made, run and left, with mentions and live message info', async
   await tap(annas, 'Only admins write', 'switch');
   await expect(seen(lucas, 'Only this group’s admins can write here')).toBeVisible();
 
-  await tap(lucas, /^Ward 2/);
+  await tap(lucas, 'Ward 2', 'heading');
   await tap(lucas, 'Leave group');
   await tap(lucas.getByRole('dialog'), 'Leave group');
   await expect(seen(lucas, 'No chats yet')).toBeVisible();
@@ -213,7 +217,7 @@ test('an admin gives a group its team chat, which can be muted but not left', as
   await tap(admins, /^Newcomers see/);
   await tap(admins, 'The last 3 days', 'radio');
   await tap(admins, 'Save');
-  await expect(listRow(admins, 'Kitchen')).toContainText('The last 3 days');
+  await expect(admins.getByRole('button', { name: /^Kitchen/ })).toContainText('The last 3 days');
 
   await listRow(annas, 'Kitchen').click({ button: 'right' });
   await expect(annas.getByRole('button', { name: 'Leave group' })).toHaveCount(0);

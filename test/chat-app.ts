@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { expect } from 'vitest';
 import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
 import { tickOf } from '@contract/modules/chat/rules';
@@ -5,7 +6,10 @@ import { chatLogic } from '@/features/chat/logic/chat-logic';
 import { chatStoreOf } from '@/features/chat/logic/chat-store';
 import { loadMessages } from '@/features/chat/logic/history';
 import { queueMessage } from '@/features/chat/logic/outgoing';
-import { openDevice } from './test-device';
+import { connectDevice } from './chat-devices';
+import { localFile, openDevice } from './test-device';
+
+const clip = readFileSync('server/modules/chat/fixtures/two-seconds.m4a');
 
 /** No event renews these two, and the app does not use them. */
 const comparable = ({ deliveredTo: _delivered, readBy: _read, ...message }) => message;
@@ -48,6 +52,7 @@ export async function openChatApp(person, options) {
     queued: () => device.workspace.outbox.items.getState(),
     send: ({ id }, text, fields, file) =>
       queueMessage(device.workspace, { chatId: id, kind: 'text', text, ...fields }, file),
+    sendClip: (chat) => app.send(chat, undefined, { kind: 'voice' }, localFile(clip, 'voice.m4a', 'audio/mp4')),
     open: (chat) => store().state.setState({ openChatId: chat?.id }),
 
     /** All that the device has, with the history that it would load on scrolling up. */
@@ -71,3 +76,15 @@ export async function openChatApp(person, options) {
 }
 
 export const openChatApps = (...people) => Promise.all(people.map((person) => openChatApp(person)));
+
+/** Each person in turn sends a burst, within the flood limit. Returns the texts in order. */
+export async function sendBursts(people, chat, countEach) {
+  const texts = [];
+  for (const person of people) {
+    const sender = await connectDevice(person);
+    const burst = Array.from({ length: countEach }, (_, index) => `No. ${texts.length + index + 1}`);
+    await Promise.all(burst.map((text) => sender.send(chat, text)));
+    texts.push(...burst);
+  }
+  return texts;
+}

@@ -73,7 +73,9 @@ export function Conversation({ chat, hitSeq }: { chat: Chat; hitSeq: number | un
     () => ({
       chatId: chat.id,
       isGroup: chat.type === 'group',
-      jumpTo: (seq) => setOpening(({ turn }) => ({ turn: turn + 1, seq, isHit: true })),
+      jumpTo(seq) {
+        if (!timeline.current?.show(seq)) setOpening(({ turn }) => ({ turn: turn + 1, seq, isHit: true }));
+      },
       reply: (message) => composer.current?.reply(message),
       edit: (message) => composer.current?.edit(message),
     }),

@@ -10,6 +10,7 @@ import { chatStoreOf } from '../logic/chat-store';
 import { chatSyncOf } from '../logic/chat-sync';
 import { emptyDraft, textDraftsOf } from '../logic/drafts';
 import { queuedIn } from '../logic/outgoing';
+import { ignoreLiftingFinger } from './ignore-lifting-finger';
 
 /** Runs a request that answers with the chat. A failure shows as a toast. */
 export const changeChat = (workspace: Workspace, request: () => Promise<Chat>): void =>
@@ -40,6 +41,7 @@ export async function leaveGroup(workspace: Workspace, { id, title }: Chat): Pro
 export function showChatMenu(workspace: Workspace, chatId: string): void {
   const chat = chatStoreOf(workspace).threadOf(chatId)?.chat;
   if (!chat) return;
+  ignoreLiftingFinger();
   void showActions(chat.title, [
     {
       icon: 'pin-outline',

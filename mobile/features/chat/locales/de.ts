@@ -180,4 +180,5 @@ export default {
   'optionHint.groupCreation': 'Bestehende Gruppen bleiben',
   'groupCreators.everyone': 'Alle',
   'groupCreators.admins': 'Nur Admins',
+  groupAdmin: 'Admin',
 } satisfies Translation<typeof en>;

@@ -152,4 +152,5 @@ export default {
   'optionHint.groupCreation': 'Existing groups stay',
   'groupCreators.everyone': 'Everyone',
   'groupCreators.admins': 'Only admins',
+  groupAdmin: 'Admin',
 };

@@ -180,4 +180,5 @@ export default {
   'optionHint.groupCreation': 'Les groupes existants restent',
   'groupCreators.everyone': 'Tout le monde',
   'groupCreators.admins': 'Seuls les admins',
+  groupAdmin: 'Admin',
 } satisfies Translation<typeof en>;

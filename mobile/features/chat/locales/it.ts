@@ -177,4 +177,5 @@ export default {
   'optionHint.groupCreation': 'I gruppi esistenti restano',
   'groupCreators.everyone': 'Tutti',
   'groupCreators.admins': 'Solo gli admin',
+  groupAdmin: 'Admin',
 } satisfies Translation<typeof en>;

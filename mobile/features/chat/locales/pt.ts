@@ -177,4 +177,5 @@ export default {
   'optionHint.groupCreation': 'Os grupos existentes mantêm-se',
   'groupCreators.everyone': 'Todos',
   'groupCreators.admins': 'Só os admins',
+  groupAdmin: 'Admin',
 } satisfies Translation<typeof en>;

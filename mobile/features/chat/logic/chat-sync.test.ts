@@ -1,9 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
-import { openChatApp, openChatApps } from '@test/chat-app';
+import { openChatApp, openChatApps, sendBursts } from '@test/chat-app';
 import { connectDevice, connectDevices, deactivate, placeOf, startChat, switchChat } from '@test/chat-devices';
-import { localFile } from '@test/test-device';
 import { useServer } from '@test/test-server';
 import { loadMessages } from './history';
 
@@ -21,29 +19,19 @@ async function restartOffline(app) {
   await expect.poll(() => app.store().state.getState().source).toBe('disk');
 }
 
-async function sendMany(sender, chat, count) {
-  for (let sent = 0; sent < count; sent += 100) {
-    await Promise.all(
-      Array.from({ length: Math.min(100, count - sent) }, (_, n) => sender.send(chat, `No. ${sent + n + 1}`)),
-    );
-    server.advanceClock(1_000);
-  }
-}
-
 test('after every action, applying events equals fetching anew, and so does catching up', async () => {
   const { admin, anna, luca, marc, reto } = await server.company('Anna', 'Luca', 'Marc', 'Reto');
   const [annas, lucas, away] = await openChatApps(anna, luca, luca);
   const [annasSocket, lucasSocket] = await connectDevices(anna, luca);
   const chat = await startChat(anna, [luca, marc]);
   const params = { id: chat.id };
-  const clip = localFile(readFileSync('server/modules/chat/fixtures/two-seconds.m4a'), 'voice.m4a', 'audio/mp4');
   const first = await annasSocket.send(chat, 'First');
   await away.expectInStep();
   away.network.set('cut');
 
   const actions = [
     () => lucas.send(chat, 'A reply', { replyToSeq: first.seq, mentionIds: [anna.id] }),
-    () => annas.send(chat, undefined, { kind: 'voice' }, clip),
+    () => annas.sendClip(chat),
     () => lucasSocket.emit('message:played', { chatId: chat.id, seq: first.seq + 2 }),
     () => anna.call(messageRoutes.edit, { params: placeOf(first), body: { text: 'Edited' } }),
     () => luca.call(messageRoutes.react, { params: placeOf(first), body: { emoji: '👍' } }),
@@ -70,34 +58,33 @@ test('after every action, applying events equals fetching anew, and so does catc
 });
 
 test('chats open offline on a cold start, and a new message rewrites one page and its chat', async () => {
-  const { anna, luca } = await server.company('Anna', 'Luca');
-  const chat = await startChat(anna, [luca]);
+  const { anna, luca, marc, reto } = await server.company('Anna', 'Luca', 'Marc', 'Reto');
+  const chat = await startChat(anna, [luca, marc, reto]);
   const sender = await connectDevice(anna);
-  await sendMany(sender, chat, 320);
+  await sendBursts([marc, reto], chat, 160);
   const lucas = await openChatApp(luca);
-  await loadMessages(lucas.workspace, chat.id, 150, 320);
+  await loadMessages(lucas.workspace, chat.id, 150, 321);
   await lucas.store().flush(chat.id);
 
   const before = new Map(lucas.disk.blobs);
   await sender.send(chat, 'The latest');
-  await expect.poll(() => lucas.chat(chat).receivedSeq).toBe(321);
+  await expect.poll(() => lucas.chat(chat).receivedSeq).toBe(322);
   const written = filesOf(lucas).filter((path) => lucas.disk.blobs.get(path) !== before.get(path));
   expect(written.map((path) => path.split('/chat/')[1]).sort()).toEqual([`chats/${chat.id}`, `messages/${chat.id}/3`]);
 
   await restartOffline(lucas);
   expect(lucas.chat(chat)).toMatchObject({ unreadCount: 321, lastMessage: { text: 'The latest' } });
   const reached = [];
-  const { error } = await loadMessages(lucas.workspace, chat.id, 100, 321, (seq) => reached.push(seq));
-  expect([lucas.texts(chat).length, reached, error.message]).toEqual([172, [149], 'You are offline']);
+  const { error } = await loadMessages(lucas.workspace, chat.id, 100, 322, (seq) => reached.push(seq));
+  expect([lucas.texts(chat).length, reached, error.message]).toEqual([173, [149], 'You are offline']);
 });
 
 test('a deleted message leaves the disk with its file, also from a page that is not in memory', async () => {
   const { anna, luca } = await server.company('Anna', 'Luca');
   const chat = await startChat(anna, [luca]);
   const annas = await openChatApp(anna);
-  const clip = localFile(readFileSync('server/modules/chat/fixtures/two-seconds.m4a'), 'voice.m4a', 'audio/mp4');
   await annas.send(chat, 'The door code is 4711x');
-  await annas.send(chat, undefined, { kind: 'voice' }, clip);
+  await annas.sendClip(chat);
   await expect.poll(annas.queued).toEqual([]);
   await restartOffline(annas);
   const leftovers = async () => [
@@ -112,15 +99,15 @@ test('a deleted message leaves the disk with its file, also from a page that is 
 });
 
 test('after more than a thousand changes, the newest page replaces what was stored', async () => {
-  const { anna, luca } = await server.company('Anna', 'Luca');
-  const chat = await startChat(anna, [luca]);
+  const { anna, luca, ...others } = await server.company('Anna', 'Luca', 'Marc', 'Reto', 'Priya', 'Joana', 'Urs');
+  const chat = await startChat(anna, [luca, ...Object.values(others)]);
   const sender = await connectDevice(anna);
   const old = await sender.send(chat, 'Outdated');
   const lucas = await openChatApp(luca);
   await lucas.expectInStep();
   await restartOffline(lucas);
   await anna.call(messageRoutes.edit, { params: placeOf(old), body: { text: 'Corrected' } });
-  await sendMany(sender, chat, 1_050);
+  await sendBursts(Object.values(others), chat, 170);
 
   lucas.network.set('open');
   await expect.poll(() => lucas.texts(chat)).toHaveLength(50);

@@ -1,9 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
-import { openChatApp, openChatApps } from '@test/chat-app';
-import { connectDevice, deactivate, fetchChat, fetchMessages, startChat } from '@test/chat-devices';
-import { localFile } from '@test/test-device';
+import { openChatApp, openChatApps, sendBursts } from '@test/chat-app';
+import { deactivate, fetchChat, fetchMessages, startChat } from '@test/chat-devices';
 import { useServer } from '@test/test-server';
 import { totalUnread } from './chat-store';
 import { textDraftsOf } from './drafts';
@@ -11,8 +9,6 @@ import { sendDraft } from './send-draft';
 
 const server = useServer();
 
-const clip = () => localFile(readFileSync('server/modules/chat/fixtures/two-seconds.m4a'), 'voice.m4a', 'audio/mp4');
-const queueClip = (app, chat) => app.send(chat, undefined, { kind: 'voice' }, clip());
 const storedTexts = async (person, chat) => (await fetchMessages(person, chat)).map(({ text, kind }) => text ?? kind);
 const badgeOf = (app) => totalUnread(app.store().state.getState());
 
@@ -115,7 +111,7 @@ test('text, voice and text that were queued offline keep their order, though the
   await annas.send(chat, 'First');
   const clock = vi.spyOn(Date, 'now').mockReturnValue(Date.now() - 3_600_000);
   onTestFinished(() => clock.mockRestore());
-  await queueClip(annas, chat);
+  await annas.sendClip(chat);
   await annas.send(chat, 'Third');
   clock.mockRestore();
 
@@ -124,17 +120,15 @@ test('text, voice and text that were queued offline keep their order, though the
 });
 
 test('250 messages that arrive while an open chat is offline appear once and in order', async () => {
-  const { anna, luca, chat, lucas } = await pair();
+  const { anna, luca, marc } = await server.company('Anna', 'Luca', 'Marc');
+  const chat = await startChat(anna, [luca, marc]);
+  const lucas = await openChatApp(luca);
+  await lucas.expectInStep();
   const announced = [];
   lucas.store().onIncoming((messages) => announced.push(...messages.map(({ text }) => text)));
   await goOffline(lucas);
   lucas.open(chat);
-  const sender = await connectDevice(anna);
-  const texts = Array.from({ length: 250 }, (_, index) => `No. ${index}`);
-  for (const half of [texts.slice(0, 125), texts.slice(125)]) {
-    await Promise.all(half.map((text) => sender.send(chat, text)));
-    server.advanceClock(1_000);
-  }
+  const texts = await sendBursts([anna, marc], chat, 125);
 
   lucas.network.set('open');
   await expect.poll(() => lucas.texts(chat)).toEqual(texts);
@@ -148,7 +142,7 @@ test.each([
 ])('an app that is killed %s sends each message once on its next start', async (_when, mode, hasBegun) => {
   const { anna, chat, annas } = await pair();
   annas.network.set(mode);
-  await queueClip(annas, chat);
+  await annas.sendClip(chat);
   await annas.send(chat, 'After the clip');
   await expect.poll(() => hasBegun(annas)).toBe(true);
   annas.kill();

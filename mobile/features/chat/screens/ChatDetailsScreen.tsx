@@ -148,7 +148,7 @@ function GroupDetails({ chat }: { chat: Chat }) {
       renderItem={({ id, isAdmin }) => (
         <PersonRow
           id={id}
-          trailing={isAdmin ? <StatusChip tone="accent" label={common('admin')} /> : null}
+          trailing={isAdmin ? <StatusChip tone="accent" label={t('groupAdmin')} /> : null}
           onPress={id === workspace.userId && !chat.canManage ? undefined : () => actions.showMember(id)}
         />
       )}

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { registerParts } from '@/lib/parts/registry';
 import { WorkspaceContext } from '@/lib/session/use-workspace';
 import { openWorkspace } from '@/services/workspace/open-workspace';
 import { chatLogic } from '../logic/chat-logic';
@@ -52,6 +53,8 @@ const chat = {
   ...{ startSeq: 0, lastSeq: 3, rev: 3, playedRev: 0, lastMessage: messages[2] },
   ...{ deliveredSeq: 0, readSeq: 0, receivedSeq: 3, seenSeq: 3, unreadCount: 0 },
 };
+
+registerParts({ coreParts: [], modules: [{ id: 'chat', title: () => 'Chats' }] });
 
 let workspace;
 const dispatch = (...events) => act(async () => chatStoreOf(workspace).dispatch(chat.id, ...events));

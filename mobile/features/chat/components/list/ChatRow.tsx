@@ -33,6 +33,7 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
 
   const row = (isSwiped = false) => (
     <Tappable
+      testID="chat-row"
       onPress={() => isSwiped || router.push(chatPath(chat.id))}
       {...menuGestures(() => isSwiped || showChatMenu(workspace, chat.id), common('more'))}
       style={styles.row}

@@ -13,6 +13,7 @@ import { chatStoreOf } from '../../logic/chat-store';
 import { chatSyncOf } from '../../logic/chat-sync';
 import type { QueuedMessage } from '../../logic/outgoing';
 import { contentPreviewOf } from '../../logic/preview';
+import { ignoreLiftingFinger } from '../ignore-lifting-finger';
 import { showMessageInfo } from './MessageInfoSheet';
 
 export interface ComposerHandle {
@@ -75,6 +76,7 @@ export function showMessageMenu(workspace: Workspace, message: Message, composer
   if (!chat || message.deleted) return;
   const rights = messageRights(message, chat, workspace.userId, new Date());
   const hasInfo = message.senderId === workspace.userId || Boolean(message.reactions);
+  ignoreLiftingFinger();
   void showActions(
     contentPreviewOf(message),
     [
@@ -108,6 +110,7 @@ export function showMessageMenu(workspace: Workspace, message: Message, composer
 }
 
 export function showQueuedMenu({ outbox }: Workspace, { id, payload }: QueuedMessage): void {
+  ignoreLiftingFinger();
   void showActions(contentPreviewOf(payload), [
     copyAction(payload.text),
     {

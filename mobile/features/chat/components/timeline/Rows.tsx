@@ -1,8 +1,8 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { Message, SystemLine } from '@contract/modules/chat/message';
-import { tickOf } from '@contract/modules/chat/rules';
+import { messageRights, tickOf } from '@contract/modules/chat/rules';
 import { Avatar } from '@/components/people/Avatar';
 import { Button, Row, Text } from '@/components/ui';
 import { refusalText } from '@/lib/i18n/error-text';
@@ -21,6 +21,7 @@ import { Bubble } from './Bubble';
 import { DayDivider, Pill, UnreadDivider } from './Dividers';
 import { QueuedPhoto, StoredPhoto } from './Photos';
 import { Reactions } from './Reactions';
+import { SwipeToReply } from './SwipeToReply';
 import { useTimeline } from './timeline-context';
 
 const avatarSize = 28;
@@ -46,10 +47,18 @@ function StoredBubble({ message, joinsPrevious, joinsNext, isLit }: StoredProps)
   const tick = useThread(message.chatId, ({ chat }) => (isOwn ? tickOf(message, chat) : undefined));
   const sender = usePerson(isOwn ? undefined : message.senderId);
   const hasAvatar = tools.isGroup && !isOwn;
+  const canReply = useThread(
+    message.chatId,
+    ({ chat }) => messageRights(message, chat, workspace.userId, new Date()).canReply,
+  );
+  const reply = useCallback(() => tools.reply(message), [tools, message]);
   const onMenu = () => showMessageMenu(workspace, message, tools);
 
   return (
-    <View style={[styles.row, joinsPrevious && styles.joined, isLit && styles.lit]}>
+    <SwipeToReply
+      onReply={canReply ? reply : undefined}
+      style={[styles.row, joinsPrevious && styles.joined, isLit && styles.lit]}
+    >
       <View style={[styles.line, isOwn && styles.ownLine]}>
         {hasAvatar && <View style={styles.avatar}>{!joinsNext && <Avatar of={sender} size={avatarSize} />}</View>}
         <Bubble
@@ -71,7 +80,7 @@ function StoredBubble({ message, joinsPrevious, joinsNext, isLit }: StoredProps)
           <Reactions message={message} />
         </View>
       )}
-    </View>
+    </SwipeToReply>
   );
 }
 

@@ -10,7 +10,7 @@ import { useWorkspace } from '@/lib/session/use-workspace';
 import { space, useTheme } from '@/theme';
 import { useQueued } from '../../hooks/use-chats';
 import { useHistory, type Opening } from '../../hooks/use-history';
-import { useStickToEnd } from '../../hooks/use-stick-to-end';
+import { useScrollPlace } from '../../hooks/use-scroll-place';
 import { useT } from '../../locales';
 import { chatStoreOf } from '../../logic/chat-store';
 import type { QueuedMessage } from '../../logic/outgoing';
@@ -27,6 +27,8 @@ export interface UnreadMark {
 
 export interface TimelineHandle {
   goToEnd(): void;
+  /** Scrolls to a message and lights it up. False if it is too far away for that. */
+  show(seq: number): boolean;
 }
 
 interface Props {
@@ -38,6 +40,9 @@ interface Props {
 }
 
 const litMs = 2_500;
+const rowsWithinReach = 40;
+/** Of a message that was looked for: clear of the header, with what follows it in view. */
+const viewPosition = 0.35;
 const keyOf = (item: Item) => (typeof item === 'number' ? String(item) : item.id);
 const keepsPlace = { startRenderingFromBottom: true };
 const anyPartVisible = { minimumViewTime: 0 };
@@ -69,19 +74,29 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
   const store = chatStoreOf(useWorkspace());
   const list = useRef<FlashListRef<Item>>(null);
   const { fromSeq, error, retry, showNear } = useHistory(chat, opening);
-  const { isAtEnd, goToEnd, handlers } = useStickToEnd(list, opening.seq === undefined);
+  const { isAtEnd, goToEnd, release, handlers } = useScrollPlace(list, opening.seq === undefined, fromSeq);
   const queued = useQueued(chat.id);
   const [litSeq, setLitSeq] = useState(opening.isHit ? opening.seq : undefined);
   const [lastSeqAtEnd, setLastSeqAtEnd] = useState(chat.lastSeq);
   if (isAtEnd && lastSeqAtEnd !== chat.lastSeq) setLastSeqAtEnd(chat.lastSeq);
 
-  useImperativeHandle(ref, () => ({ goToEnd }));
+  function show(seq: number): boolean {
+    if (!list.current || fromSeq === undefined || seq < fromSeq) return false;
+    const index = seq - fromSeq;
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    if (Math.abs(index - startIndex) > rowsWithinReach) return false;
+    if (index < startIndex || index > endIndex) release();
+    void list.current.scrollToIndex({ index, viewPosition });
+    setLitSeq(seq);
+    return true;
+  }
+  useImperativeHandle(ref, () => ({ goToEnd, show }));
 
   const isShown = fromSeq !== undefined;
   useEffect(() => {
-    const timer = isShown ? setTimeout(() => setLitSeq(undefined), litMs) : undefined;
+    const timer = isShown && litSeq ? setTimeout(() => setLitSeq(undefined), litMs) : undefined;
     return () => clearTimeout(timer);
-  }, [isShown]);
+  }, [isShown, litSeq]);
 
   const items = useMemo(() => {
     const length = fromSeq === undefined ? 0 : chat.lastSeq - fromSeq + 1;
@@ -139,7 +154,7 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
         renderItem={renderItem}
         initialScrollIndex={openingIndex < 0 ? undefined : openingIndex}
         onLoad={() =>
-          openingIndex < 0 ? goToEnd() : list.current?.scrollToIndex({ index: openingIndex, viewPosition: 0.35 })
+          openingIndex < 0 ? goToEnd() : list.current?.scrollToIndex({ index: openingIndex, viewPosition })
         }
         maintainVisibleContentPosition={keepsPlace}
         onViewableItemsChanged={loadAround}
