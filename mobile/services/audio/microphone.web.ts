@@ -28,7 +28,7 @@ function loadContext(): Promise<AudioContext> {
 function record(stream: MediaStream, context: AudioContext, maxMs: number): Recording {
   const source = context.createMediaStreamSource(stream);
   const tap = new AudioWorkletNode(context, 'microphone-tap', { channelCount: 1, channelCountMode: 'explicit' });
-  // Samples wait in this chain while the encoder loads, and are then encoded as they come: stopping takes no time.
+  // Samples wait in this chain while the encoder loads, and are then encoded as they come, not all at the end.
   const opened = loadEncoder().then(({ openAacWriter }) => openAacWriter(context.sampleRate, clipFormat.bitRate));
   let written: Promise<unknown> = opened;
   let elapsedMs = 0;
