@@ -6,6 +6,9 @@ import { menuEntriesFor } from '@/lib/parts/menu-entries';
 import { mayOpen } from '@/lib/parts/navigation-rules';
 import { allParts, moduleById, partsFor } from '@/lib/parts/registry';
 
+// It refuses to load on Android outside a development build.
+jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));
+
 const paths = readdirSync(join(process.cwd(), 'app/(staff)/(screens)'), { recursive: true })
   .filter((file) => file.endsWith('.tsx') && !/^[_+]/.test(file))
   .map((file) => `/${file.replace(/\/?(index)?\.tsx$/, '')}`);
