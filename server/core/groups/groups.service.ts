@@ -67,7 +67,8 @@ export function updateGroup(
   { name, memberIds, addMemberIds = [], removeMemberIds = [] }: GroupChanges,
 ): Promise<Group> {
   const { companyId } = admin;
-  return changePeople(ctx, companyId, 'everyone', async (ctx) => {
+  const scope = memberIds ? 'everyone' : [...addMemberIds, ...removeMemberIds];
+  return changePeople(ctx, companyId, scope, async (ctx) => {
     const group = await getGroup(ctx, companyId, groupId);
     if (name)
       await ctx.db.updateTable('groups').set({ name }).where('id', '=', groupId).execute().catch(refuseTakenName(name));

@@ -12,9 +12,14 @@ import { changePeople } from '../people/change-people';
 import { getModuleSettings, listModuleSettings, optionsSchemaOf } from './modules.queries';
 
 /** The announcement comes last, so that each socket already holds its person's new modules. */
-function changeModules<Result>(ctx: Context, companyId: string, write: (ctx: Context) => Promise<Result>) {
+function changeModules<Result>(
+  ctx: Context,
+  companyId: string,
+  scope: 'everyone' | string[],
+  write: (ctx: Context) => Promise<Result>,
+) {
   return transact(ctx, async (ctx) => {
-    const result = await changePeople(ctx, companyId, 'everyone', write);
+    const result = await changePeople(ctx, companyId, scope, write);
     announceAccess(ctx, { callers: [], wholeCompanyId: companyId });
     return result;
   });
@@ -28,7 +33,9 @@ export function updateModule(
   details: Record<string, unknown> = {},
 ): Promise<ModuleSettings> {
   const { companyId } = admin;
-  return changeModules(ctx, companyId, async (ctx) => {
+  // Names and options change nobody's modules, which spares reading every account.
+  const scope = wanted.enabled === undefined && wanted.targetGroupIds === undefined ? [] : 'everyone';
+  return changeModules(ctx, companyId, scope, async (ctx) => {
     const before = await getModuleSettings(ctx, companyId, moduleId);
     const options = parseInput(optionsSchemaOf(ctx, moduleId).strict(), { ...before.options, ...wanted.options });
     const labels = Object.fromEntries(
@@ -58,7 +65,7 @@ export function orderModules(
   details: Record<string, unknown> = {},
 ): Promise<void> {
   const { companyId } = admin;
-  return changeModules(ctx, companyId, async (ctx) => {
+  return changeModules(ctx, companyId, 'everyone', async (ctx) => {
     const before = (await listModuleSettings(ctx, companyId)).map(({ id }) => id);
     const order = [...new Set([...ids, ...before])];
     const changes = changesBetween({ order: before }, { order });
