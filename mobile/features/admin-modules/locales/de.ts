@@ -38,7 +38,6 @@ export default {
   'reason.deactivated': 'Das Konto ist deaktiviert',
   hasAdminRights: 'Hat Adminrechte',
   alwaysOn: 'Immer da',
-  homeHint: 'Unter der Begrüssung, ohne die Inhalte der Person:',
   greetingOnly: 'Nur die Begrüssung.',
   insideOthers: 'In anderen Ansichten',
   hidden: 'Ausgeblendet',
@@ -117,4 +116,5 @@ export default {
   'verb.closed': 'Geschlossen',
   'verb.restored': 'Wiederhergestellt',
   'verb.purged': 'Endgültig gelöscht',
+  homeHint: 'Ohne die Inhalte der Person. Manche Kacheln erscheinen nur, wenn etwas ansteht.',
 } satisfies Translation<typeof en>;

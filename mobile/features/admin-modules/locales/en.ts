@@ -35,7 +35,6 @@ export default {
   'reason.deactivated': 'The account is deactivated',
   hasAdminRights: 'Has admin rights',
   alwaysOn: 'Always on',
-  homeHint: 'Below the greeting, without the person’s content:',
   greetingOnly: 'Only the greeting.',
   insideOthers: 'Inside other screens',
   hidden: 'Hidden',
@@ -114,4 +113,5 @@ export default {
   'verb.closed': 'Closed',
   'verb.restored': 'Restored',
   'verb.purged': 'Deleted for good',
+  homeHint: 'Shown without the person’s content. Some tiles appear only while something is waiting.',
 };

@@ -38,7 +38,6 @@ export default {
   'reason.deactivated': 'Le compte est désactivé',
   hasAdminRights: 'A les droits d’admin',
   alwaysOn: 'Toujours présent',
-  homeHint: 'Sous le message d’accueil, sans le contenu de la personne :',
   greetingOnly: 'Seulement le message d’accueil.',
   insideOthers: 'Dans d’autres écrans',
   hidden: 'Masqué',
@@ -117,4 +116,5 @@ export default {
   'verb.closed': 'Clôture',
   'verb.restored': 'Restauré',
   'verb.purged': 'Supprimé définitivement',
+  homeHint: 'Sans le contenu de la personne. Certaines tuiles n’apparaissent que si quelque chose est en attente.',
 } satisfies Translation<typeof en>;

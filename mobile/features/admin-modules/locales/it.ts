@@ -38,7 +38,6 @@ export default {
   'reason.deactivated': 'L’account è disattivato',
   hasAdminRights: 'Ha i diritti di admin',
   alwaysOn: 'Sempre presente',
-  homeHint: 'Sotto il saluto, senza i contenuti della persona:',
   greetingOnly: 'Solo il saluto.',
   insideOthers: 'In altre schermate',
   hidden: 'Nascosto',
@@ -117,4 +116,5 @@ export default {
   'verb.closed': 'Chiusura',
   'verb.restored': 'Ripristinato',
   'verb.purged': 'Eliminato per sempre',
+  homeHint: 'Senza i contenuti della persona. Alcuni riquadri compaiono solo se c’è qualcosa in attesa.',
 } satisfies Translation<typeof en>;

@@ -38,7 +38,6 @@ export default {
   'reason.deactivated': 'A conta está desativada',
   hasAdminRights: 'Tem direitos de administrador',
   alwaysOn: 'Sempre presente',
-  homeHint: 'Por baixo da saudação, sem o conteúdo da pessoa:',
   greetingOnly: 'Só a saudação.',
   insideOthers: 'Noutros ecrãs',
   hidden: 'Oculto',
@@ -117,4 +116,5 @@ export default {
   'verb.closed': 'Encerramento',
   'verb.restored': 'Restaurado',
   'verb.purged': 'Eliminado de vez',
+  homeHint: 'Sem o conteúdo da pessoa. Alguns blocos só aparecem quando há algo pendente.',
 } satisfies Translation<typeof en>;
