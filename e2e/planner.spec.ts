@@ -39,9 +39,9 @@ test('acceptance check 10: a clash shows its message and saves nothing', async (
   await tap(page, 'Book');
   await tap(desk, 'Back');
   await tap(desk, /Invitations/);
-  await tap(desk, /Handover/);
+  await tap(desk, /Handover.*Room 1/);
   await tap(desk, 'Accept');
-  await expect(seen(page, 'Accepted')).toBeVisible();
+  await expect(seen(page, 'Accepted', { exact: true })).toBeVisible();
   await tap(page, 'Cancel booking');
   await tap(page.getByRole('dialog'), 'Cancel booking');
   await expect(seen(page, 'Booking cancelled')).toBeVisible();
