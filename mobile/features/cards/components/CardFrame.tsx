@@ -2,7 +2,7 @@ import { View, type ViewProps } from 'react-native';
 import { radius, useTheme } from '@/theme';
 import { cardSize } from '../designs/svg';
 
-export const cardRatio = cardSize.width / cardSize.height;
+const cardRatio = cardSize.width / cardSize.height;
 
 /** A card's shape, as wide as its parent. */
 export function CardFrame({ style, ...rest }: ViewProps) {

@@ -12,12 +12,23 @@ import { t, useT } from '../locales';
 
 const idsOf = (records: { id: string }[] = []) => records.map(({ id }) => id);
 
-const toInput = ({ design, message, value, deliverAt, toGroups, chosen, wall }: LetterDetail): LetterInput => ({
+const toInput = ({
   design,
   message,
   value,
   deliverAt,
-  toIds: idsOf(chosen?.to),
+  toGroups,
+  chosen,
+  wall,
+  unreachable,
+  invitedCount,
+}: LetterDetail): LetterInput => ({
+  design,
+  message,
+  value,
+  deliverAt,
+  // A group card's recipients are fixed. On any other, those who cannot be reached make room.
+  toIds: idsOf(chosen?.to).filter((id) => invitedCount > 0 || !idsOf(unreachable).includes(id)),
   toGroupIds: idsOf(toGroups),
   signerIds: idsOf(chosen?.signers),
   signerGroupIds: idsOf(chosen?.signerGroups),

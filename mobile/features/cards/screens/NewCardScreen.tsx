@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import type { Person } from '@contract/core/people';
 import { cardRoutes } from '@contract/modules/cards/routes';
 import type { LetterInput } from '@contract/modules/cards/schemas';
 import { goBack } from '@/components/layout';
@@ -8,11 +9,12 @@ import { formatDateTime } from '@/lib/i18n/format';
 import { useIsOffline, useWorkspace } from '@/lib/session/use-workspace';
 import { showToast } from '@/lib/toast';
 import { newId } from '@/services/new-id';
+import type { OutboxItem } from '@/services/outbox/outbox-item';
 import { Composer } from '../components/Composer';
 import { LoadedScreen } from '../components/LoadedScreen';
 import { useQueuedCards } from '../hooks/use-queued-cards';
 import { useT } from '../locales';
-import { queuedCard } from '../logic/cards-logic';
+import { queuedCard, type QueuedCard } from '../logic/cards-logic';
 import { cardLinks } from '../navigation';
 
 const blank: Omit<LetterInput, 'toIds' | 'design'> = {
@@ -25,11 +27,21 @@ const blank: Omit<LetterInput, 'toIds' | 'design'> = {
   offerToWall: false,
 };
 
+/** The picker does not list someone who cannot be reached, so the writer could not take them out. */
+function withoutUnreachable(
+  { payload: { input }, failure }: OutboxItem<QueuedCard>,
+  people: Record<string, Person>,
+): LetterInput {
+  const stays = (id: string) =>
+    failure?.code !== 'person-unreachable' || people[id]?.displayName !== failure.params?.name;
+  return { ...input, toIds: input.toIds.filter(stays), signerIds: input.signerIds.filter(stays) };
+}
+
 /** `to` is the first recipient. `queued` is a card that the server refused, to be written anew. */
 export function NewCardScreen() {
   const t = useT();
   const { to, queued } = useLocalSearchParams<{ to?: string; queued?: string }>();
-  const { outbox } = useWorkspace();
+  const { outbox, people } = useWorkspace();
   const isOffline = useIsOffline();
   const [id] = useState(newId);
   const refused = useQueuedCards().find((item) => item.id === queued && item.failure);
@@ -48,7 +60,11 @@ export function NewCardScreen() {
         <Composer
           title={t('newCard')}
           catalogue={catalogue}
-          initial={refused?.payload.input ?? { ...blank, toIds: to ? [to] : [], design: catalogue.items[0]!.id }}
+          initial={
+            refused
+              ? withoutUnreachable(refused, people.byId.getState())
+              : { ...blank, toIds: to ? [to] : [], design: catalogue.items[0]!.id }
+          }
           save={async (input, { occasion, artwork }) => {
             await outbox.add(queuedCard, { id, lane: 'all', payload: { input, look: { occasion, artwork } } });
             if (refused) await outbox.discard(refused.id);
