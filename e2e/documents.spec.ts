@@ -278,6 +278,7 @@ test('a link in a chat opens for those with access, and tells the others nothing
   const sender = await phone(anna, '/documents');
   await tap(sender, 'More for Ward rota.txt');
   await tap(sender, 'Send in a chat');
+  await tap(sender, 'Another colleague');
   await tap(sender, /Luca/);
   await expect(seen(sender, 'Shared with Luca')).toBeVisible();
   await sender.goto(`/chat/${chat.id}`);

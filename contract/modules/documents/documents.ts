@@ -53,7 +53,7 @@ export type SortOrder = (typeof sortOrders)[number];
 const shelfSchema = z.enum(['favourites', 'recent', 'to-read']);
 export type Shelf = z.infer<typeof shelfSchema>;
 
-export const versionNoteSchema = z.string().trim().max(documentLimits.noteLength);
+const versionNoteSchema = z.string().trim().max(documentLimits.noteLength);
 const versionNumberSchema = z.number().int().min(1).max(1_000_000_000);
 
 const versionDetails = {

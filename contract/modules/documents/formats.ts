@@ -1,4 +1,4 @@
-export const wordMimeType = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
+const wordMimeType = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
 
 export type ReadableFormat = 'pdf' | 'word' | 'text' | 'image';
 

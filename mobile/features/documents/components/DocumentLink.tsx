@@ -8,10 +8,6 @@ import { useT } from '../locales';
 import { sizeAndDate } from './DocumentRow';
 import { FileIcon } from './FileIcon';
 
-function Unavailable() {
-  return <ListRow icon="lock-closed-outline" tone="neutral" title={useT()('notAvailable')} />;
-}
-
 function ResolvedLink({ id, path }: { id: string; path: string }) {
   const t = useT();
   const common = useCommonT();
@@ -26,7 +22,7 @@ function ResolvedLink({ id, path }: { id: string; path: string }) {
         onPress={open}
       />
     );
-  if (error && !mayPass(error)) return <Unavailable />;
+  if (error && !mayPass(error)) return <ListRow icon="lock-closed-outline" tone="neutral" title={t('notAvailable')} />;
   return (
     <ListRow
       icon="document-outline"
@@ -40,5 +36,11 @@ function ResolvedLink({ id, path }: { id: string; path: string }) {
 /** A link in a chat, resolved for each viewer. Those without access learn nothing of the document. */
 export function DocumentLink({ path }: { path: string }) {
   const id = idSchema.safeParse(path.split(/[/?#]/)[2]).data;
-  return <RowGroup>{id ? <ResolvedLink id={id} path={path} /> : <Unavailable />}</RowGroup>;
+  return (
+    id && (
+      <RowGroup>
+        <ResolvedLink id={id} path={path} />
+      </RowGroup>
+    )
+  );
 }
