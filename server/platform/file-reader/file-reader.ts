@@ -36,7 +36,7 @@ export function createFileReader<Request extends object, Answer>(
   }
 
   function ask(request: Request): Promise<Answer | undefined> {
-    if (!child?.connected) child = start();
+    if (!child?.connected || child.signalCode) child = start();
     const asked = child;
     const deadline = setTimeout(() => asked.kill('SIGKILL'), limits.seconds * 1000);
     return new Promise<Answer | undefined>((resolve, reject) => {
@@ -59,7 +59,11 @@ export function createFileReader<Request extends object, Answer>(
     read: (request: Request): Promise<Answer | undefined> =>
       oneAtATime(() => {
         clearTimeout(idleTimer);
-        return ask(request).finally(() => (idleTimer = setTimeout(stop, idleMs)));
+        // A process that has read other files may die of their leftovers, so then a new one tries too.
+        const wasInUse = child?.connected;
+        return ask(request)
+          .then((answer) => answer ?? (wasInUse ? ask(request) : undefined))
+          .finally(() => (idleTimer = setTimeout(stop, idleMs)));
       }),
     stop,
   };
