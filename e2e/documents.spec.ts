@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { moduleRoutes } from '@contract/core/modules';
@@ -270,7 +271,7 @@ test('the emergency plan opens where it was never opened, and is gone for the ne
 
 test('a link in a chat opens for those with access, and tells the others nothing', async ({ company, phone }) => {
   const { admin, anna, luca } = await company('Anna', 'Luca');
-  await addDocument(admin, '/Ward rota.txt', 'Early shift', {
+  const rota = await addDocument(admin, '/Ward rota.txt', 'Early shift', {
     targetGroupIds: [(await addGroup(admin, 'Care', anna)).id],
   });
   const chat = await anna.call(chatRoutes.create, { body: { memberIds: [luca.id] } });
@@ -287,6 +288,11 @@ test('a link in a chat opens for those with access, and tells the others nothing
   await expect(sender.getByRole('button', { name: 'Translate' })).toBeVisible();
 
   const outsider = await phone(luca, `/chat/${chat.id}`);
+  // Each test phone reaches the server under an address of its own, and the link must name this one's.
+  const socket = await anna.connect();
+  const text = `${outsider.network.url}/documents/${rota.id}`;
+  await socket.emitWithAck('message:send', { chatId: chat.id, clientId: randomUUID(), kind: 'text', text });
+  socket.close();
   await expect(seen(outsider, 'Not available')).toBeVisible();
   expect(await outsider.content()).not.toContain('Ward rota');
 });
