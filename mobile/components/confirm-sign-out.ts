@@ -4,8 +4,8 @@ import type { Workspace } from '@/services/workspace/workspace';
 import { confirm } from './ui';
 
 /** Signing out wipes the device, so it asks first, and warns when something is unsent. */
-export async function confirmSignOut({ outbox }: Workspace): Promise<void> {
-  const count = outbox.items.getState().length;
+export async function confirmSignOut({ storage }: Workspace): Promise<void> {
+  const count = await storage.countUnsent();
   const isSure = await confirm({
     icon: 'log-out-outline',
     title: commonT('signOutTitle'),

@@ -19,6 +19,7 @@ export function createShelf<Value>(storage: KeyValues, prefix: string) {
   const remove = (key: string) => storage.removeItem(prefix + key);
 
   return {
+    keys,
     read,
     remove,
     write: (key: string, value: Value) => storage.setItem(prefix + key, JSON.stringify(value)),

@@ -59,6 +59,9 @@ export function openPersonStorage({ keyValues, files }: DeviceStorage, userId: s
     /** Removes all that came from the server, of one module or of all. */
     forgetFetched: async (owner?: string) => void (await Promise.all([clear('data', owner), clear('cache', owner)])),
 
+    /** Queued items and drafts, which signing out would lose. */
+    countUnsent: async () => (await createShelf(keyValues, folderOf('unsent')).keys()).length,
+
     close() {
       isOpen = false;
     },
