@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { announceLanguage } from '@/services/page-language';
 import { i18n } from './i18n/define-texts';
 import { isLanguage, type Language } from './i18n/languages';
 
@@ -30,6 +31,7 @@ const deviceLanguage = () =>
 
 async function applyLanguage(): Promise<void> {
   const language = useDeviceSettings.getState().language ?? deviceLanguage();
+  announceLanguage(language);
   if (language !== i18n.language) await i18n.changeLanguage(language);
 }
 
