@@ -41,4 +41,6 @@ export default defineConfig(
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
+  // A test's `useServer` and Playwright's `use` are no React hooks, and Playwright wants `{}` for "no fixtures".
+  { files: ['**/*.test.ts', 'e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
 );

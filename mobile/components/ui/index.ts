@@ -8,7 +8,6 @@ export { DateField } from './DateField';
 export { confirm, confirmDiscard, Dialog } from './Dialog';
 export { EmptyState, type EmptyStateProps } from './EmptyState';
 export { ErrorState } from './ErrorState';
-export { FadeIn } from './FadeIn';
 export { Column, Row } from './Flex';
 export { FormText } from './FormText';
 export { Glass } from './Glass';

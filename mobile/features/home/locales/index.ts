@@ -1,7 +1,7 @@
 import { defineTexts } from '@/lib/i18n/define-texts';
 import en from './en';
 
-export const { t, useT } = defineTexts('home', en, {
+export const { useT } = defineTexts('home', en, {
   de: () => import('./de'),
   fr: () => import('./fr'),
   it: () => import('./it'),
