@@ -37,16 +37,14 @@ export interface Chore {
 
 export const defineJob = <Payload>(job: Job<Payload>): Job<Payload> => job;
 
-/** Stores a job, in the open transaction if there is one, to run at `runAt` or as soon as possible. */
+/** Stores a job, in the open transaction if there is one, to run at `runAt` or as soon as possible. Returns its id. */
 export async function enqueue<Payload>(
   ctx: Context,
   { module, kind }: Job<Payload>,
   companyId: string,
   payload: Payload,
   runAt = timestamp(ctx.clock),
-): Promise<void> {
-  await ctx.db
-    .insertInto('jobs')
-    .values({ companyId, module, kind, payload: JSON.stringify(payload), runAt })
-    .execute();
+): Promise<string> {
+  const job = ctx.db.insertInto('jobs').values({ companyId, module, kind, payload: JSON.stringify(payload), runAt });
+  return (await job.returning('id').executeTakeFirstOrThrow()).id;
 }

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 import { days, minutes, timestamp } from '@server/platform/clock';
-import type { Context } from '../context';
+import { transact, type Context } from '../context';
 import { defineJob, enqueue, type Job } from '../jobs/job';
 
 declare module '@server/platform/database/tables' {
@@ -11,6 +11,7 @@ declare module '@server/platform/database/tables' {
 
 /** A killed backup never releases its hold. */
 const longestHoldMs = days(1);
+const longestWriteMs = days(1);
 
 export const removeBlobsJob: Job<string[]> = defineJob({
   module: null,
@@ -18,14 +19,34 @@ export const removeBlobsJob: Job<string[]> = defineJob({
   async run(ctx, companyId, blobIds) {
     const holds = ctx.db.selectFrom('blobHolds').select('id').where('heldUntil', '>', timestamp(ctx.clock));
     if (await holds.executeTakeFirst())
-      return enqueue(ctx, removeBlobsJob, companyId, blobIds, timestamp(ctx.clock, minutes(1)));
-    await Promise.all(blobIds.map((id) => ctx.blobs.remove(id)));
+      await enqueue(ctx, removeBlobsJob, companyId, blobIds, timestamp(ctx.clock, minutes(1)));
+    else await Promise.all(blobIds.map((id) => ctx.blobs.remove(id)));
   },
 });
 
 /** As a job, so that a rollback keeps the bytes and a crash does not. */
-export const discardBlobs = (ctx: Context, companyId: string, blobIds: string[]): Promise<void> =>
+export const discardBlobs = (ctx: Context, companyId: string, blobIds: string[]): Promise<unknown> =>
   enqueue(ctx, removeBlobsJob, companyId, blobIds);
+
+/**
+ * Writes blobs by id, and then the row that names them. Their removal is stored first and withdrawn with that row,
+ * so no failure or crash in between leaves bytes that nothing names. Without a row from `storeRow`, they go too.
+ */
+export async function storeBlobs<Row>(
+  ctx: Context,
+  companyId: string,
+  contents: Record<string, Uint8Array>,
+  storeRow: (ctx: Context) => Promise<Row>,
+): Promise<Row> {
+  const blobIds = Object.keys(contents);
+  const removalId = await enqueue(ctx, removeBlobsJob, companyId, blobIds, timestamp(ctx.clock, longestWriteMs));
+  await Promise.all(blobIds.map((id) => ctx.blobs.write(id, contents[id]!)));
+  return transact(ctx, async (ctx) => {
+    const row = await storeRow(ctx);
+    if (row) await ctx.db.deleteFrom('jobs').where('id', '=', removalId).execute();
+    return row;
+  });
+}
 
 /** Keeps the bytes of files deleted from now on, on every node, so that a backup can still read them. */
 export async function holdBlobs(ctx: Context): Promise<string> {

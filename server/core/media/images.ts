@@ -1,12 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { refuse } from '@contract/core/refusals';
 import { limits } from '@contract/limits';
 import type { Caller } from '../caller';
 import type { Context } from '../context';
-import { discardBlobs } from './discard-blobs';
+import { discardBlobs, storeBlobs } from './discard-blobs';
 import { getOwnUpload, type Media } from './media.queries';
-import { readMediaBytes, writeBlob } from './media.service';
+import { readMediaBytes } from './media.service';
 
 const fullEdge = 2048;
 const thumbnailEdge = 480;
@@ -48,26 +49,31 @@ export async function prepareImage(ctx: Context, caller: Caller, key: string): P
   if (!encoded) throw refuse('image-too-large', { megapixels: limits.imagePixels / 1e6 });
 
   const { format, full, thumbnail } = encoded;
-  const [blobId, thumbnailBlobId] = await Promise.all([writeBlob(ctx, full.data), writeBlob(ctx, thumbnail)]);
+  const [blobId, thumbnailBlobId] = [randomUUID(), randomUUID()];
   const { width, height, size } = full.info;
   const name = media.name.replace(/(\.\w+)?$/, format === 'jpeg' ? '.jpg' : '.webp');
-  const prepared = await ctx.db
-    .updateTable('media')
-    .set({
-      blobId,
-      thumbnailBlobId,
-      thumbnailBytes: thumbnail.length,
-      name,
-      mimeType: `image/${format}`,
-      sizeBytes: size,
-      width,
-      height,
-    })
-    .where('key', '=', key)
-    .where('blobId', '=', media.blobId)
-    .returningAll()
-    .executeTakeFirst();
-  // A retry may have prepared the same upload meanwhile; then its copy stays.
-  await discardBlobs(ctx, media.companyId, prepared ? [media.blobId] : [blobId, thumbnailBlobId]);
-  return (prepared ?? (await getOwnUpload(ctx, caller, key))) as PreparedImage;
+  const contents = { [blobId]: full.data, [thumbnailBlobId]: thumbnail };
+  const prepared = await storeBlobs(ctx, media.companyId, contents, async (ctx) => {
+    const row = await ctx.db
+      .updateTable('media')
+      .set({
+        blobId,
+        thumbnailBlobId,
+        thumbnailBytes: thumbnail.length,
+        name,
+        mimeType: `image/${format}`,
+        sizeBytes: size,
+        width,
+        height,
+      })
+      .where('key', '=', key)
+      .where('blobId', '=', media.blobId)
+      .where('unattachedSince', 'is not', null)
+      .returningAll()
+      .executeTakeFirst();
+    if (row) await discardBlobs(ctx, media.companyId, [media.blobId]);
+    return row;
+  });
+  // Meanwhile a retry may have prepared the same upload, or a record may have taken it as it was.
+  return (prepared as PreparedImage | undefined) ?? prepareImage(ctx, caller, key);
 }

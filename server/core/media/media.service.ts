@@ -9,6 +9,7 @@ import { timestamp } from '@server/platform/clock';
 import type { Download, UploadedFile } from '@server/platform/http/files';
 import { found, hasModule, type Caller } from '../caller';
 import type { Context } from '../context';
+import { storeBlobs } from './discard-blobs';
 import { selectMedia, type Media } from './media.queries';
 
 const textTypes = new Set(['text/plain', 'text/csv', 'text/markdown']);
@@ -25,29 +26,25 @@ async function mimeTypeOf({ name, claimedType, bytes }: UploadedFile): Promise<s
   return claimedText ?? 'application/octet-stream';
 }
 
-export async function writeBlob(ctx: Context, bytes: Uint8Array): Promise<string> {
-  const id = randomUUID();
-  await ctx.blobs.write(id, bytes);
-  return id;
-}
-
 export async function storeUpload(ctx: Context, caller: Caller, file: UploadedFile): Promise<Media> {
   const { name } = parseInput(z.object({ name: fileNameSchema }), { name: file.name });
   const mimeType = await mimeTypeOf(file);
-  const blobId = await writeBlob(ctx, file.bytes);
-  return ctx.db
-    .insertInto('media')
-    .values({
-      companyId: caller.companyId,
-      uploaderId: caller.id,
-      blobId,
-      name,
-      mimeType,
-      sizeBytes: file.bytes.length,
-      unattachedSince: timestamp(ctx.clock),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const blobId = randomUUID();
+  return storeBlobs(ctx, caller.companyId, { [blobId]: file.bytes }, (ctx) =>
+    ctx.db
+      .insertInto('media')
+      .values({
+        companyId: caller.companyId,
+        uploaderId: caller.id,
+        blobId,
+        name,
+        mimeType,
+        sizeBytes: file.bytes.length,
+        unattachedSince: timestamp(ctx.clock),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow(),
+  );
 }
 
 export const readMediaBytes = async (ctx: Context, media: Pick<Media, 'blobId'>): Promise<Buffer> =>

@@ -26,6 +26,8 @@ export async function prepareVoiceClip(ctx: Context, caller: Caller, key: string
   if (duration < voiceMinSeconds - secondsShort) throw refuseChat('voice-too-short', { seconds: voiceMinSeconds });
   if (duration >= voiceMaxSeconds + secondsOver) throw refuseChat('voice-too-long', { minutes: voiceMaxSeconds / 60 });
 
-  if (media.mimeType !== mimeType) await ctx.db.updateTable('media').set({ mimeType }).where('key', '=', key).execute();
+  // A file that a record already holds, such as a document, keeps its type.
+  if (media.mimeType !== mimeType && media.unattachedSince)
+    await ctx.db.updateTable('media').set({ mimeType }).where('key', '=', key).execute();
   return Math.round(Math.min(duration, voiceMaxSeconds) * 1000);
 }
