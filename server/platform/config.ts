@@ -13,12 +13,14 @@ const addressList = z
     'expected IP addresses or ranges, such as 10.0.0.1,10.0.1.0/24',
   );
 
-const bucketUrl = z
-  .url({ protocol: /^https?$/, error: 'expected https://HOST/BUCKET', abort: true })
-  .refine(
-    (url) => new URL(url).protocol === 'https:' || isLoopback(new URL(url).hostname),
-    'a store on another machine needs https',
-  );
+/** The address of another service, whose traffic must not cross a network in the clear. */
+export const serviceUrl = (example: string) =>
+  z
+    .url({ protocol: /^https?$/, error: `expected ${example}`, abort: true })
+    .refine(
+      (url) => new URL(url).protocol === 'https:' || isLoopback(new URL(url).hostname),
+      'a service on another machine needs https',
+    );
 
 const setTogether = [
   ['TLS_CERT_FILE', 'TLS_KEY_FILE'],
@@ -36,7 +38,7 @@ const environmentSchema = z
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
     TLS_PROXY: addressList.default([]),
-    S3_URL: bucketUrl.optional(),
+    S3_URL: serviceUrl('https://HOST/BUCKET').optional(),
     S3_ACCESS_KEY_ID: z.string().optional(),
     S3_SECRET_ACCESS_KEY: z.string().optional(),
     S3_REGION: z.string().default('us-east-1'),

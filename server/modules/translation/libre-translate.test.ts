@@ -3,7 +3,9 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { afterAll, expect, test } from 'vitest';
 import { translationLimits, translationRoutes } from '@contract/modules/translation/routes';
+import { readConfig } from '@server/platform/config';
 import { useServer } from '@test/test-server';
+import { translationSettings } from './settings';
 
 let answer;
 const standIn = createServer(async (request, response) => {
@@ -58,4 +60,12 @@ test('one person can fill only their share of the queue', async () => {
   release();
   expect(await annas).toEqual({ text: 'Olá' });
   expect((await Promise.allSettled(own)).filter(({ status }) => status === 'rejected')).toHaveLength(1);
+});
+
+test('text goes to another machine only over https', () => {
+  const read = (LIBRETRANSLATE_URL) => translationSettings(readConfig({ LIBRETRANSLATE_URL })).libreTranslateUrl;
+  expect(() => read('http://translate.example')).toThrow(
+    'LIBRETRANSLATE_URL: a service on another machine needs https',
+  );
+  expect(read('https://translate.example')).toBe('https://translate.example');
 });

@@ -1,12 +1,12 @@
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
-import { readSettings, type Config } from '@server/platform/config';
+import { readSettings, serviceUrl, type Config } from '@server/platform/config';
 
 export const modelName = 'Xenova/m2m100_418M';
 
 const variablesSchema = z.object({
   TRANSLATION_MODEL_DIR: z.string().optional(),
-  LIBRETRANSLATE_URL: z.url({ protocol: /^https?$/ }).optional(),
+  LIBRETRANSLATE_URL: serviceUrl('https://HOST').optional(),
   LIBRETRANSLATE_API_KEY: z.string().optional(),
   HF_ENDPOINT: z.url().optional(),
 });
