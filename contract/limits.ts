@@ -1,9 +1,12 @@
 /** Limits of the core. A module states its own beside its routes. */
 export const limits = {
   uploadBytes: 10 * 1024 * 1024,
+  /** For each person. More wait their turn. */
+  uploadsAtOnce: 12,
   imagePixels: 64_000_000,
   jsonBytes: 1024 * 1024,
   jsonDepth: 16,
+  jsonValues: 50_000,
   socketFrameBytes: 256 * 1024,
   pageSize: 200,
   nameLength: 120,

@@ -32,15 +32,15 @@ export function refusalOfIssue(issue: z.core.$ZodRawIssue): Refusal {
 // eslint-disable-next-line no-control-regex
 const unstorable = /[\u0000\uD800-\uDFFF]/u;
 
-function checkStorable(value: unknown, depth: number): void {
+function checkStorable(value: unknown, depth: number, seen = { values: 0 }): void {
+  // Each value can cost far more to check than it took to send.
+  if (++seen.values > limits.jsonValues) throw refuse('request-too-large');
   if (typeof value === 'string') {
     if (unstorable.test(value)) throw refuse('broken-text');
   } else if (typeof value === 'object' && value !== null && !ArrayBuffer.isView(value)) {
     if (depth > limits.jsonDepth) throw refuse('nested-too-deep', { max: limits.jsonDepth });
-    for (const [key, inner] of Object.entries(value)) {
-      checkStorable(key, depth);
-      checkStorable(inner, depth + 1);
-    }
+    if (!Array.isArray(value)) for (const key of Object.keys(value)) checkStorable(key, depth);
+    for (const inner of Object.values(value)) checkStorable(inner, depth + 1, seen);
   }
 }
 
@@ -49,12 +49,12 @@ const reportedIssues = 20;
 /** The one gate for what comes from outside. Throws a 400 that names each field's cause. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
   checkStorable(value, 1);
-  const result = schema.safeParse(value, { error: (issue) => refusalOfIssue(issue).message });
+  const result = schema.safeParse(value, { reportInput: true });
   if (result.success) return result.data;
 
   const causes = result.error.issues
     .slice(0, reportedIssues)
-    .map(({ path, message }) => [path.join('.') || 'input', message] as const);
+    .map((issue) => [issue.path.join('.') || 'input', refusalOfIssue(issue as z.core.$ZodRawIssue).message] as const);
   const [field, cause] = causes[0]!;
   throw new Refusal(400, { ...refuse('invalid', { field, cause }).body, fields: Object.fromEntries(causes.reverse()) });
 }

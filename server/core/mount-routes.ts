@@ -7,6 +7,7 @@ import { refusalBodySchema } from '@contract/kit/refusal';
 import { accessLevels, apiPrefix, type Route } from '@contract/kit/route';
 import { limits } from '@contract/limits';
 import { receiveFile, sendFile, type Download } from '@server/platform/http/files';
+import { createUploadTurns } from '@server/platform/http/upload-turns';
 import { authenticate, requireOwnPassword, type Session } from './accounts/sessions';
 import { requireAccess } from './caller';
 import type { Context } from './context';
@@ -25,7 +26,9 @@ function paramsSchemaOf(route: Route): z.ZodObject {
 }
 
 function checkDeclaration(route: Route, part: Part): void {
-  if (!accessLevels.includes(route.access) || route.module !== part.id) {
+  // A public route has no caller, so no switch could turn it off.
+  const escapesSwitch = route.access === 'public' && part.id !== null;
+  if (!accessLevels.includes(route.access) || route.module !== part.id || escapesSwitch) {
     throw new Error(`${route.method} ${route.path} must declare who may call it, and its module (${part.id})`);
   }
 }
@@ -62,6 +65,7 @@ function mountRoute(http: FastifyInstance, ctx: Context, { route, run }: RouteHa
     },
     async handler(request, reply) {
       const { session, params, query, body } = request;
+      if (route.upload) await ctx.instance(createUploadTurns)(session!.caller.id, reply.raw);
       const file = route.upload ? await receiveFile(request) : undefined;
       const result = await run({ ctx, session, caller: session?.caller, params, query, body, file } as never);
       if (route.download) return sendFile(request, reply, result as Download);
