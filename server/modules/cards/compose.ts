@@ -7,7 +7,7 @@ import type { Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import { requireGroups } from '@server/core/groups/groups.queries';
 import { audienceIds, requireReachable } from '@server/core/people/people.queries';
-import { days, timestamp } from '@server/platform/clock';
+import { days } from '@server/platform/clock';
 import { isAnyOf } from '@server/platform/database/conditions';
 import { readCardOptions } from './access';
 import { readCatalogue } from './designs.service';
@@ -84,11 +84,11 @@ async function chooseLook(ctx: Context, { sender, input: { design, value }, befo
 }
 
 function chooseTime(ctx: Context, { deliverAt }: LetterInput): string {
-  const wanted = new Date(deliverAt ?? 0).toISOString();
-  if (wanted > timestamp(ctx.clock, days(cardLimits.daysAhead)))
+  const now = ctx.clock.now().getTime();
+  const wanted = Math.max(now, deliverAt ? Date.parse(deliverAt) : 0);
+  if (wanted > now + days(cardLimits.daysAhead))
     throw refuseCard('card-too-far-ahead', { days: cardLimits.daysAhead }).onField('deliverAt');
-  const now = timestamp(ctx.clock);
-  return wanted > now ? wanted : now;
+  return new Date(wanted).toISOString();
 }
 
 export async function composeLetter(ctx: Context, sender: Caller, input: LetterInput, before?: LetterRow) {

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { SearchHit } from '@contract/core/search';
-import { idSchema, timeSchema, type Page, type PageQuery } from '@contract/kit/fields';
+import { idSchema, type Page, type PageQuery } from '@contract/kit/fields';
+import { instantSchema } from '@contract/kit/instant';
 import { seqSchema, type Message } from '@contract/modules/chat/message';
 import { snippetOf } from '@contract/rules/matcher';
 import type { Caller } from '@server/core/caller';
@@ -23,7 +24,7 @@ interface Hit {
   text: string;
 }
 
-const positionSchema = z.tuple([timeSchema, idSchema, seqSchema]);
+const positionSchema = z.tuple([instantSchema, idSchema, seqSchema]);
 
 /** The newest hits of each chat, merged. Within a chat, time never falls as `seq` rises. */
 async function findHits(ctx: Context, caller: Caller, { q, limit, cursor }: SearchQuery, chatId?: string) {

@@ -36,7 +36,7 @@ export async function receiveFile(request: FastifyRequest): Promise<UploadedFile
     // The parser cuts a file off at the limit, and does not always throw.
     if (part.file.truncated) throw refuseLargeFile();
     if (bytes.length === 0) throw refuse('file-empty');
-    return { name: part.filename, claimedType: part.mimetype, bytes };
+    return { name: part.filename ?? '', claimedType: part.mimetype, bytes };
   } catch (error) {
     // The multipart parser's own errors carry no status.
     if (error instanceof Refusal || errorCodeOf(error).startsWith('FST_')) throw error;
