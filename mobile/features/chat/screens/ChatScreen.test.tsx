@@ -91,10 +91,7 @@ beforeEach(async () => {
   await screen.findByText('All well?');
 });
 
-afterEach(() => {
-  screen.unmount();
-  workspace.close();
-});
+afterEach(() => workspace.close());
 
 test('a tick changes live, and only its bubble renders again', async () => {
   expect(screen.getAllByLabelText('Sent')).toHaveLength(2);
