@@ -80,13 +80,28 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
   const [lastSeqAtEnd, setLastSeqAtEnd] = useState(chat.lastSeq);
   if (isAtEnd && lastSeqAtEnd !== chat.lastSeq) setLastSeqAtEnd(chat.lastSeq);
 
+  const items = useMemo(() => {
+    const length = fromSeq === undefined ? 0 : chat.lastSeq - fromSeq + 1;
+    return [...Array.from({ length }, (_, index) => fromSeq! + index), ...queued];
+  }, [fromSeq, chat.lastSeq, queued]);
+
+  // Rows that are put in above while the list is on its way to a message would make it miss.
+  const isMoving = useRef(true);
+  async function moveTo(seq: number | undefined): Promise<void> {
+    isMoving.current = true;
+    const index = seq === undefined ? -1 : items.indexOf(seq);
+    if (index < 0) goToEnd();
+    else await list.current?.scrollToIndex({ index, viewPosition });
+    isMoving.current = false;
+  }
+
   function show(seq: number): boolean {
     if (!list.current || fromSeq === undefined || seq < fromSeq) return false;
     const index = seq - fromSeq;
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
     if (Math.abs(index - startIndex) > rowsWithinReach) return false;
     if (index < startIndex || index > endIndex) release();
-    void list.current.scrollToIndex({ index, viewPosition });
+    void moveTo(seq);
     setLitSeq(seq);
     return true;
   }
@@ -97,11 +112,6 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
     const timer = isShown && litSeq ? setTimeout(() => setLitSeq(undefined), litMs) : undefined;
     return () => clearTimeout(timer);
   }, [isShown, litSeq]);
-
-  const items = useMemo(() => {
-    const length = fromSeq === undefined ? 0 : chat.lastSeq - fromSeq + 1;
-    return [...Array.from({ length }, (_, index) => fromSeq! + index), ...queued];
-  }, [fromSeq, chat.lastSeq, queued]);
 
   const firstQueuedId = queued[0]?.id;
   const renderItem = useCallback<ListRenderItem<Item>>(
@@ -120,7 +130,7 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
   );
   const loadAround = useCallback(
     ({ viewableItems: [first] }: { viewableItems: ViewToken<Item>[] }) => {
-      if (typeof first?.item === 'number') showNear(first.item);
+      if (!isMoving.current && typeof first?.item === 'number') showNear(first.item);
     },
     [showNear],
   );
@@ -153,9 +163,7 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
         getItemType={typeOf}
         renderItem={renderItem}
         initialScrollIndex={openingIndex < 0 ? undefined : openingIndex}
-        onLoad={() =>
-          openingIndex < 0 ? goToEnd() : list.current?.scrollToIndex({ index: openingIndex, viewPosition })
-        }
+        onLoad={() => moveTo(opening.seq)}
         maintainVisibleContentPosition={keepsPlace}
         onViewableItemsChanged={loadAround}
         viewabilityConfig={anyPartVisible}
