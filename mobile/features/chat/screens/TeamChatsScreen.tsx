@@ -4,7 +4,7 @@ import { useGroups } from '@/components/people/AudienceField';
 import { chooseOne, ListRow, StatusChip, Text } from '@/components/ui';
 import { useRouteList } from '@/lib/hooks/use-route';
 import { useCommonT } from '@/lib/i18n/locales';
-import { showError, showToast } from '@/lib/toast';
+import { showToast } from '@/lib/toast';
 import { editTeamChat } from '../components/sheets/TeamChatSheet';
 import { useT } from '../locales';
 
@@ -14,8 +14,7 @@ export function TeamChatsScreen() {
   const groups = useGroups();
 
   async function add(): Promise<void> {
-    if (!groups.data) return groups.error ? showError(groups.error) : undefined;
-    const free = groups.data.filter(({ id }) => !chats.data?.some(({ groupId }) => groupId === id));
+    const free = (groups.data ?? []).filter(({ id }) => !chats.data?.some(({ groupId }) => groupId === id));
     if (free.length === 0) return void showToast({ text: t('noFreeGroup') });
     const groupId = await chooseOne(
       t('chooseGroup'),
@@ -36,7 +35,7 @@ export function TeamChatsScreen() {
   return (
     <ListScreen
       title={t('teamChats')}
-      mainAction={{ icon: 'add', label: t('newTeamChat'), onPress: add }}
+      mainAction={groups.data && { icon: 'add', label: t('newTeamChat'), onPress: add }}
       header={<Text ink="secondary">{t('teamChatsIntro')}</Text>}
       list={chats}
       empty={{ icon: 'briefcase-outline', title: t('noTeamChats'), caption: t('noTeamChatsHint') }}

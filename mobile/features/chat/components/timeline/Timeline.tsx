@@ -10,7 +10,7 @@ import { useWorkspace } from '@/lib/session/use-workspace';
 import { space, useTheme } from '@/theme';
 import { useQueued } from '../../hooks/use-chats';
 import { useHistory, type Opening } from '../../hooks/use-history';
-import { useScrollPlace } from '../../hooks/use-scroll-place';
+import { useStickToEnd } from '../../hooks/use-stick-to-end';
 import { useT } from '../../locales';
 import { chatStoreOf } from '../../logic/chat-store';
 import type { QueuedMessage } from '../../logic/outgoing';
@@ -74,7 +74,7 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
   const store = chatStoreOf(useWorkspace());
   const list = useRef<FlashListRef<Item>>(null);
   const { fromSeq, error, retry, showNear } = useHistory(chat, opening);
-  const { isAtEnd, goToEnd, release, handlers } = useScrollPlace(list, opening.seq === undefined, fromSeq);
+  const { isAtEnd, goToEnd, release, handlers } = useStickToEnd(list, opening.seq === undefined);
   const queued = useQueued(chat.id);
   const [litSeq, setLitSeq] = useState(opening.isHit ? opening.seq : undefined);
   const [lastSeqAtEnd, setLastSeqAtEnd] = useState(chat.lastSeq);

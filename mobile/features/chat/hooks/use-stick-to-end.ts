@@ -1,16 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const nearEnd = 60;
 
-/**
- * Keeps the newest message in view while the list grows or the keyboard opens, until the person scrolls up. From
- * then on it keeps their place, also when `fromSeq` falls and older rows are put in above.
- */
-export function useScrollPlace<Item>(list: RefObject<FlashListRef<Item> | null>, startsAtEnd: boolean, fromSeq = 0) {
+/** Keeps the newest message in view while the list grows or the keyboard opens, until the person scrolls up. */
+export function useStickToEnd<Item>(list: RefObject<FlashListRef<Item> | null>, startsAtEnd: boolean) {
   const [isAtEnd, setAtEnd] = useState(startsAtEnd);
-  const known = useRef({ sticks: startsAtEnd, offset: 0, height: 0, fromSeq });
+  const known = useRef({ sticks: startsAtEnd, offset: 0, height: 0 });
 
   function stick(sticks: boolean): void {
     known.current.sticks = sticks;
@@ -20,15 +17,6 @@ export function useScrollPlace<Item>(list: RefObject<FlashListRef<Item> | null>,
   function follow(): void {
     if (known.current.sticks) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
-
-  // FlashList holds on to the topmost row in view. At the very top that becomes a new one, whose height is a guess.
-  useLayoutEffect(() => {
-    const { sticks, offset, fromSeq: before } = known.current;
-    known.current.fromSeq = fromSeq;
-    if (sticks || !list.current || before <= fromSeq) return;
-    const viewOffset = offset - list.current.getFirstItemOffset();
-    if (viewOffset < 0) void list.current.scrollToIndex({ index: before - fromSeq, viewOffset });
-  }, [list, fromSeq]);
 
   return {
     isAtEnd,
