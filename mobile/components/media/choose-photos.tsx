@@ -14,7 +14,6 @@ async function takePhoto(): Promise<Photo[]> {
 /** Offers the camera and the library. Cancelling, or a picture that cannot be read, gives an empty list. */
 export async function choosePhotos({ limit = 1 } = {}): Promise<Photo[]> {
   const photos = await present<Photo[]>((close) => {
-    // The sheet stays open meanwhile: iOS cannot open a picker while a modal is closing.
     const finish = (pending: Promise<Photo[]>) => void pending.then(close, () => showError(refuse('not-an-image')));
     return (
       <Sheet title={commonT('addPhoto')} onClose={() => close()}>

@@ -1,11 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { nextOverlayId, useOverlays } from '@/lib/overlays';
 import { useTheme } from '@/theme';
 import { FadeIn } from './FadeIn';
-import { OverlayHost } from './OverlayHost';
+import { IsHostedContext, OverlayHost } from './OverlayHost';
 
 interface Props {
   label: string;
@@ -14,9 +14,38 @@ interface Props {
   children: ReactNode;
 }
 
+/**
+ * iOS cannot close two modals at once, or open a modal, a picker or a share sheet while one is closing. It then
+ * shows nothing, or leaves an invisible modal that takes every touch. A plain view has no such rules.
+ */
+function Cover({ onClose, children }: Props) {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+function SystemModal({ label, onClose, children }: Props) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
 /** The layer under every dialog, sheet and viewer. It is open while mounted; Back, Escape and the scrim close it. */
 export function Overlay({ label, onClose, justify = 'center', children }: Props) {
   const { colors } = useTheme();
+  const Frame = use(IsHostedContext) && Platform.OS === 'ios' ? Cover : SystemModal;
   const [layer] = useState(nextOverlayId);
   useEffect(() => {
     useOverlays.setState(({ layers }) => ({ layers: [...layers, layer].sort((a, b) => a - b) }));
@@ -24,17 +53,17 @@ export function Overlay({ label, onClose, justify = 'center', children }: Props)
   }, [layer]);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Frame label={label} onClose={onClose}>
       <GestureHandlerRootView>
         <FadeIn style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
         </FadeIn>
         <KeyboardAvoidingView behavior="padding" style={[styles.stage, { justifyContent: justify }]}>
-          {children}
+          <IsHostedContext value={false}>{children}</IsHostedContext>
         </KeyboardAvoidingView>
         <OverlayHost layer={layer} />
       </GestureHandlerRootView>
-    </Modal>
+    </Frame>
   );
 }
 
