@@ -26,6 +26,13 @@ export async function requestRecordingPermissionsAsync() {
 }
 export const setAudioModeAsync = async (mode) => void (device.mode = mode);
 
+/** On iOS, ending the session stops whatever records or plays. */
+export async function setIsAudioActiveAsync(isActive) {
+  if (isActive || Platform.OS !== 'ios') return;
+  for (const recorder of device.recorders) recorder.isRecording = false;
+  for (const player of device.players) player.playing = false;
+}
+
 class AudioRecorder {
   uri = `file:///cache/recording-${device.recorders.length}.m4a`;
   isRecording = false;
@@ -70,7 +77,7 @@ class AudioRecorder {
 
 export const AudioModule = { AudioRecorder };
 
-export function createAudioPlayer({ uri }) {
+export function createAudioPlayer({ uri }, { keepAudioSessionActive }) {
   let listener;
   const player = {
     uri,
@@ -81,7 +88,11 @@ export function createAudioPlayer({ uri }) {
     report: (status) => listener?.({ playing: player.playing, currentTime: 0, ...status }),
     addListener: (_name, added) => ((listener = added), { remove: () => (listener = undefined) }),
     play: () => (player.playing = true),
-    pause: () => (player.playing = false),
+    pause() {
+      player.playing = false;
+      if (keepAudioSessionActive) return;
+      setTimeout(() => device.players.some(({ playing }) => playing) || setIsAudioActiveAsync(false), 100);
+    },
     seekTo: async (seconds) => (player.currentTime = seconds),
     setPlaybackRate: (rate) => (player.rate = rate),
     setActiveForLockScreen() {},

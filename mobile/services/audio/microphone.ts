@@ -9,7 +9,7 @@ import {
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { clipFileAt, clipFormat, type Microphone, type Recording } from './audio-devices';
-import { setAudioMode } from './audio-mode';
+import { holdAudioSession, setAudioMode } from './audio-mode';
 
 // The native recorder takes its platform's options flat. Only expo-audio's hook flattens them by itself.
 const options = {
@@ -60,9 +60,11 @@ export const microphone: Microphone = {
     if (!(await getRecordingPermissionsAsync()).granted)
       return (await requestRecordingPermissionsAsync()).granted ? 'just-allowed' : 'denied';
 
+    const releaseSession = holdAudioSession();
     let recorder: AudioRecorder | undefined;
     async function giveBack(): Promise<void> {
       recorder?.release();
+      releaseSession();
       await setAudioMode('playback');
     }
 

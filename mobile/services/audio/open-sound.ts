@@ -1,6 +1,6 @@
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 import type { OpenSound, SoundProgress } from './audio-devices';
-import { setAudioMode } from './audio-mode';
+import { holdAudioSession, setAudioMode } from './audio-mode';
 
 function statusOf({ didJustFinish, playbackState, playing, isBuffering }: AudioStatus): SoundProgress['status'] {
   if (didJustFinish) return 'ended';
@@ -10,7 +10,8 @@ function statusOf({ didJustFinish, playbackState, playing, isBuffering }: AudioS
 
 export const openSound: OpenSound = async (uri, title, onProgress) => {
   await setAudioMode('playback');
-  const player = createAudioPlayer({ uri }, { updateInterval: 100 });
+  const player = createAudioPlayer({ uri }, { updateInterval: 100, keepAudioSessionActive: true });
+  const releaseSession = holdAudioSession();
   const listening = player.addListener('playbackStatusUpdate', (status) =>
     onProgress({ positionMs: status.currentTime * 1000, status: statusOf(status) }),
   );
@@ -28,6 +29,7 @@ export const openSound: OpenSound = async (uri, title, onProgress) => {
       player.clearLockScreenControls();
       player.remove();
       player.release();
+      releaseSession();
     },
   };
 };

@@ -345,6 +345,17 @@ describe('playing', () => {
     expect(audible()).toEqual([]);
   });
 
+  test('a recording that takes over from a clip keeps running', async () => {
+    await tap('Play voice message');
+    await showComposer();
+    await touch(microphone(), 'Grant');
+    await pass(3_000);
+    expect(audible()).toEqual([]);
+    expect(device.recorders[0].isRecording).toBe(true);
+    await release();
+    expect(sentSeconds()).toEqual([3]);
+  });
+
   test('offline, an unfetched clip says so, and what was heard is reported after a restart', async () => {
     workspace.media.open.mockRejectedValueOnce(new OfflineError());
     workspace.connection.ask.mockRejectedValue(new OfflineError());
