@@ -18,6 +18,8 @@ export function Glass({ strength = 'middle', corner = radius.card, floating, sty
   const { base, wash, rim, blur } = glass[strength];
   return (
     <View
+      // A phone would merge this view into its parent, and the layers would sink behind both.
+      collapsable={false}
       style={[
         { borderRadius: corner, borderWidth: 1, borderColor: rim, backgroundColor: base, boxShadow: shadow },
         style,

@@ -70,6 +70,8 @@ export function VoiceComposer({ chatId, onSend, showMicrophone, children }: Prop
           gap="sm"
           align="flex-end"
           grow
+          // Or a phone would move the field to another native view as it turns invisible, and it would lose the focus.
+          collapsable={false}
           aria-hidden={isCovered}
           style={[isCovered && styles.covered, hasButtons && styles.gone]}
         >
