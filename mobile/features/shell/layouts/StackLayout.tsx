@@ -58,6 +58,8 @@ export function StackLayout() {
         screenLayout={({ route, children }) => <Gate routeName={route.name}>{children}</Gate>}
         screenOptions={({ route }) => ({
           headerShown: false,
+          // From iOS 26 on, a swipe anywhere would go back, also one that replies to a message or seeks in a clip.
+          fullScreenGestureEnabled: false,
           ...(isInMenu(route.name, me) && { animation: 'fade', gestureEnabled: false }),
         })}
       />
