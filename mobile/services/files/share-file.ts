@@ -9,7 +9,8 @@ export async function shareFile(file: FileToShare): Promise<void> {
   const folder = new Directory(Paths.cache, 'shared');
   if (folder.exists) folder.delete();
   folder.create();
-  const copy = new File(folder, file.name.replace(/[/\\]/g, '-'));
+  // The library leaves characters such as [ and | unescaped, and Android then refuses the address.
+  const copy = new File(folder.uri + encodeURIComponent(file.name.replace(/[/\\]/g, '-')));
   if ('uri' in file) new File(file.uri).copy(copy);
   else copy.write(file.bytes);
   await shareAsync(copy.uri, { mimeType: file.mimeType });
