@@ -14,7 +14,8 @@ export function wallClockOf(instant: string | number, timeZone: string): WallClo
     formats.set(timeZone, new Intl.DateTimeFormat('en-GB', { timeZone, year: 'numeric', hourCycle: 'h23', ...digits }));
   }
   const [day, month, year, hour, minute] = formats.get(timeZone)!.format(new Date(instant)).match(/\d+/g)!;
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes on Android counts the hours from 1 to 24, whatever `hourCycle` says.
+  return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
 }
 
 const asIfUtc = ({ date, time }: WallClock) => Date.parse(`${date}T${time}:00Z`);
