@@ -13,14 +13,16 @@ const longestEdge = 2048;
 /** Redraws a picture, which shrinks it, turns it upright, converts HEIC and leaves its location behind. */
 export async function toPhoto(uri: string, { keepTransparency = false } = {}): Promise<Photo> {
   const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > longestEdge) {
-    image = await context
-      .resize(image.width > image.height ? { width: longestEdge } : { height: longestEdge })
-      .renderAsync();
-  }
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  const image =
+    Math.max(width, height) > longestEdge
+      ? await context.resize(width > height ? { width: longestEdge } : { height: longestEdge }).renderAsync()
+      : original;
   const format = keepTransparency ? SaveFormat.PNG : SaveFormat.JPEG;
   const saved = await image.saveAsync({ format, compress: 0.82 });
+  // A camera's picture takes 50 to 200 MB, and ten may follow each other before any is collected.
+  for (const held of new Set([context, original, image])) held.release();
   return {
     uri: saved.uri,
     width: saved.width,
