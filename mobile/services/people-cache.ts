@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { peopleRoutes, type Person } from '@contract/core/people';
 import type { Api } from '@/api/create-api';
+import { nextTurn } from './next-turn';
 import type { PersonStorage } from './storage/person-storage';
 
 /** Names and photos by id, fetched in batches and kept for offline use. */
@@ -28,7 +29,7 @@ export function createPeopleCache(api: Api, storage: PersonStorage) {
       asked.add(id);
       batch ??= {
         ids: [],
-        done: new Promise((resolve) => setTimeout(resolve))
+        done: nextTurn()
           .then(() => {
             const due = batch!.ids;
             batch = undefined;
