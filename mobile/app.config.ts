@@ -1,10 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import { firebaseFiles } from './plugins/firebase-files';
+import { permissionTexts } from './plugins/permission-texts';
 
 const appId = process.env.APP_ID ?? 'org.example.employeecommunication';
 const night = '#050508';
-const cameraText = 'Take photos for chats and forms, and scan your access letter.';
-const microphoneText = 'Record voice messages.';
 
 const crashReportPlugins: NonNullable<ExpoConfig['plugins']> = [
   '@react-native-firebase/app',
@@ -20,10 +19,20 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   backgroundColor: night,
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: appId, supportsTablet: true, googleServicesFile: firebaseFiles?.ios },
+  locales: Object.fromEntries(Object.entries(permissionTexts).map(([language, ios]) => [language, { ios }])),
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    googleServicesFile: firebaseFiles?.ios,
+    infoPlist: { ...permissionTexts.en },
+  },
   android: {
     package: appId,
     allowBackup: false,
+    // Expo's template asks for these. The system's pickers need none of them.
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
     googleServicesFile: firebaseFiles?.android,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: night },
   },
@@ -31,19 +40,13 @@ const config: ExpoConfig = {
   extra: { crashReports: firebaseFiles !== undefined },
   plugins: [
     './plugins/keep-data-private',
+    './plugins/drop-unused-capabilities',
     ...(firebaseFiles ? crashReportPlugins : []),
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: night }],
-    ['expo-audio', { microphonePermission: microphoneText }],
-    ['expo-camera', { cameraPermission: cameraText, microphonePermission: microphoneText }],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: 'Choose photos to send.',
-        cameraPermission: cameraText,
-        microphonePermission: microphoneText,
-      },
-    ],
+    'expo-audio',
+    'expo-camera',
+    'expo-image-picker',
     ['expo-notifications', { icon: './assets/mark.png', color: '#5865F2' }],
     'expo-background-task',
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],

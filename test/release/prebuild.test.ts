@@ -55,6 +55,9 @@ test.each([
     expect(manifest).toMatch(/firebase_messaging_auto_init_enabled" android:value="false"/);
     expect(manifest).toContain('android.permission.RECORD_AUDIO');
     expect(manifest).not.toContain('usesCleartextTraffic="true"');
+    expect(manifest).toMatch(/SYSTEM_ALERT_WINDOW" tools:node="remove"/);
+    expect(read('ios/EmployeeCommunication/EmployeeCommunication.entitlements')).not.toContain('aps-environment');
+    expect(read('ios/EmployeeCommunication/Supporting/de.lproj/InfoPlist.strings')).toContain('Sprachnachrichten');
     expect(appDelegate).toContain('isExcludedFromBackup = true');
     expect(read('ios/EmployeeCommunication/Info.plist')).toMatch(
       /NSMicrophoneUsageDescription<\/key>\s*<string>Record voice/,
