@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useFormContext } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { formLimits } from '@contract/modules/forms/limits';
 import type { Field } from '@contract/modules/forms/schemas';
 import { photoKeysOf } from '@contract/modules/forms/values';
@@ -13,6 +14,10 @@ import { useT } from '../locales';
 import { Photos } from './Photos';
 
 export const photoUpload = ['forms', 'upload'];
+
+// The decimal keypad of iOS has no minus sign.
+const signedKeypad =
+  Platform.OS === 'ios' ? ({ keyboardType: 'numbers-and-punctuation' } as const) : ({ inputMode: 'decimal' } as const);
 
 interface Props {
   name: string;
@@ -94,6 +99,7 @@ export function FieldInput({ field, fields }: { field: Field; fields: Field[] })
     case 'text':
       return <FormText control={control} {...input} multiline style={{ minHeight: 64 }} />;
     case 'number':
+      return <FormText control={control} {...input} {...signedKeypad} />;
     case 'amount':
       return <FormText control={control} {...input} inputMode="decimal" />;
     case 'date':
