@@ -6,12 +6,11 @@ import { searchRoutes } from '@contract/core/search';
 import { moduleIds } from '@contract/module-ids';
 import { timestamp } from '@server/platform/clock';
 import { withSlot } from '@test/guards/schema-values';
-import { takeSnapshot } from '@test/guards/snapshot';
 import { secret, useWorld } from '@test/guards/world';
 import { ApiClient } from '../../scripts/lib/api-client';
 
 const world = await useWorld();
-afterEach(() => world.saved.restore());
+afterEach(() => world.restore());
 
 const guarded = () => world.cases.filter(({ access }) => access !== 'public');
 const idsIn = (value) => JSON.stringify(value).match(/[0-9a-f]{8}-[0-9a-f-]{27}/g) ?? [];
@@ -31,15 +30,18 @@ async function faultsOf(cases, clientOf, isRight) {
 
 const asActor = ({ actor }) => actor;
 
-async function expectRefused(cases, code, clientOf = asActor) {
-  const before = await takeSnapshot(world.server.ctx.db);
-  expect(await faultsOf(cases, clientOf, (answer) => answer.code === code)).toEqual([]);
-  expect(await before.changedTables()).toEqual([]);
+async function expectNoChange(work, companyId) {
+  const before = await world.tables.fingerprint(companyId);
+  await work();
+  expect(await world.tables.fingerprint(companyId)).toEqual(before);
 }
 
+const expectRefused = (cases, code, clientOf = asActor) =>
+  expectNoChange(async () => expect(await faultsOf(cases, clientOf, (answer) => answer.code === code)).toEqual([]));
+
 async function expectAllowed(cases, clientOf = asActor) {
-  const before = await takeSnapshot(world.server.ctx.db);
-  const succeeded = async ({ status }, { isRead }) => (isRead || (await before.restore()), status < 300);
+  const restore = await world.tables.save();
+  const succeeded = async ({ status }, { isRead }) => (isRead || (await restore()), status < 300);
   expect(await faultsOf(cases, clientOf, succeeded)).toEqual([]);
 }
 
@@ -163,8 +165,10 @@ test('another company’s admin reaches nothing, also with real ids', async () =
     !idsIn(text).some((id) => ours.has(id)) &&
     (namesRecord(one) && !ignoring.includes(one.name) ? status === 404 : status < 500);
   const cases = guarded().filter(({ name }) => name !== 'POST /auth/sign-out');
-  expect(await faultsOf(cases, () => world.other.admin, isRight)).toEqual([]);
-  expect(await world.saved.changedTablesOf(world.companyId)).toEqual([]);
+  await expectNoChange(
+    async () => expect(await faultsOf(cases, () => world.other.admin, isRight)).toEqual([]),
+    world.companyId,
+  );
 });
 
 test('no id of another company can be stored in a record', async () => {
@@ -175,9 +179,8 @@ test('no id of another company can be stored in a record', async () => {
         const { status } = await send(actor, withSlot(input, path, id));
         if (status >= 500) faults.push(`${name} ${path}: ${status}`);
         if (status >= 300) continue;
-        for (const table of await world.saved.tablesHolding(world.companyId, id))
-          faults.push(`${name} ${path}: ${table}`);
-        await world.saved.restore();
+        for (const table of await world.tables.holding(world.companyId, id)) faults.push(`${name} ${path}: ${table}`);
+        await world.restore();
       }
   expect(faults).toEqual([]);
 });
@@ -201,14 +204,8 @@ test.each([
   const isRight = ({ status, text }, one) =>
     (!text.includes(secret) || (who === 'outsideAdmin' && !one.module)) &&
     (namesRecord(one) && !ignoring.includes(one.name) ? [403, 404].includes(status) : status < 300);
-  expect(
-    await faultsOf(
-      cases.filter((one) => one.isRead || namesRecord(one)),
-      () => person,
-      isRight,
-    ),
-  ).toEqual([]);
-  expect(await world.saved.changedTables()).toEqual([]);
+  const tried = cases.filter((one) => one.isRead || namesRecord(one));
+  await expectNoChange(async () => expect(await faultsOf(tried, () => person, isRight)).toEqual([]));
 });
 
 test('files and search hits reach only those who see their record', async () => {

@@ -65,7 +65,7 @@ test('malformed input is refused or taken, and never fails the server', { timeou
           faults.push(
             `${name} ${slot.path.join('.')} = ${JSON.stringify(value).slice(0, 90)}: ${status} ${text.slice(0, 90)}`,
           );
-        if (status < 300 && !isRead) await world.saved.restore();
+        if (status < 300 && !isRead) await world.restore();
       }
     }
   expect([faults, loggedErrors()]).toEqual([[], []]);
@@ -100,6 +100,7 @@ test.each([
 });
 
 test('events without a payload, a callback or a known name leave the socket working', async () => {
+  const before = await world.tables.fingerprint();
   const socket = await world.people.anna.connect();
   const names = world.server.ctx.parts.flatMap(({ events = [] }) => events.map(({ event }) => event.name));
   for (const name of [...names, 'error', 'constructor', '__proto__', 7]) {
@@ -107,7 +108,7 @@ test('events without a payload, a callback or a known name leave the socket work
     expect(await socket.emitWithAck(name)).toMatchObject({ ok: false });
   }
   socket.close();
-  expect([await world.saved.changedTables(), loggedErrors()]).toEqual([[], []]);
+  expect([await world.tables.fingerprint(), loggedErrors()]).toEqual([before, []]);
 });
 
 test('the log holds no password, token or content, also where the database fails', async () => {

@@ -9,7 +9,7 @@ import { days, timestamp } from '@server/platform/clock';
 import { signIn } from '../../scripts/lib/api-client';
 import { useServer } from '../test-server';
 import { buildCases } from './cases';
-import { takeSnapshot } from './snapshot';
+import { watchTables } from './watch-tables';
 
 /** The word in every private record, which no outsider's answer and no log line may hold. */
 export const secret = 'Zirbelholz';
@@ -141,7 +141,8 @@ export async function useWorld() {
     Object.assign(world, { people, records, companyId: people.admin.user.companyId });
     world.other = await addOtherCompany(server);
     world.cases = buildCases(server.ctx.parts, people, records);
-    world.saved = await takeSnapshot(server.ctx.db);
+    world.tables = await watchTables(server.ctx.db);
+    world.restore = await world.tables.save();
   });
   return world;
 }
