@@ -1,4 +1,4 @@
-import { segment } from 'sentencex';
+import segment from 'sentencex';
 
 type TranslateSentence = (sentence: string) => Promise<string>;
 
@@ -21,6 +21,16 @@ async function mapInTurn(
 const around = (text: string, kept: RegExp, convert: TranslateSentence) =>
   mapInTurn(text.split(kept), (piece, index) => (index % 2 === 1 ? piece : convert(piece)));
 
+/** With the spaces between them, which the library trims. */
+function sentencesOf(prose: string, language: string): string[] {
+  let start = 0;
+  const sentences = segment(language, prose).map((sentence) => {
+    const found = prose.indexOf(sentence, start);
+    return found < 0 ? '' : prose.slice(start, (start = found + sentence.length));
+  });
+  return [...sentences, prose.slice(start)];
+}
+
 const digitsOf = (text: string) => (text.match(/\d+/g) ?? []).sort().join();
 
 /** Translates a text one sentence at a time, so that line breaks, links and numbers survive and nothing is cut. */
@@ -39,7 +49,7 @@ export function translateBySentence(text: string, language: string, translate: T
 
   return around(text, linksAndLineBreaks, (prose) => {
     if (!/\p{L}/u.test(prose)) return Promise.resolve(prose);
-    const sentences = segment(language, prose);
+    const sentences = sentencesOf(prose, language);
     return mapInTurn(
       sentences.flatMap((sentence) => sentence.match(phrases) ?? []),
       phrase,
