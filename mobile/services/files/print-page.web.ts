@@ -1,7 +1,7 @@
 const frameId = 'print-frame';
 
 /** expo-print would print the app's own page, so the content goes into a hidden frame that runs no script. */
-export async function printPage(html: string): Promise<void> {
+export async function printPage(html: string): Promise<boolean> {
   document.getElementById(frameId)?.remove();
   const frame = Object.assign(document.createElement('iframe'), {
     id: frameId,
@@ -17,4 +17,5 @@ export async function printPage(html: string): Promise<void> {
   });
   await frame.contentDocument?.fonts.ready;
   frame.contentWindow?.print();
+  return true;
 }

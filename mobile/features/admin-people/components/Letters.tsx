@@ -54,7 +54,7 @@ export function Letters({ logins }: { logins: Login[] }) {
   const print = useMutation({
     mutationFn: async (start: number) =>
       printPage(await lettersPage(logins.slice(start, start + lettersPerPrint), company, api.serverUrl)),
-    onSuccess: (_, start) => setHandedOut([...handedOut, start]),
+    onSuccess: (isPrinted, start) => isPrinted && setHandedOut([...handedOut, start]),
     onError: showError,
   });
 
