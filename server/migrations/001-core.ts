@@ -146,4 +146,5 @@ create table audit_entries (
   created_at timestamptz not null
 );
 create index audit_entries_by_company on audit_entries (company_id, position);
+create index audit_entries_by_action on audit_entries (company_id, action);
 `;

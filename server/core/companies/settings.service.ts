@@ -16,11 +16,15 @@ import { getCompany, lockCompany } from './companies.queries';
 export const logoKind = 'company-logo';
 
 /** Times are worked out both here and in the database, so a zone must be known to both. */
-async function listTimeZones(ctx: Context): Promise<string[]> {
+async function readTimeZones(ctx: Context): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`select name from pg_timezone_names`.execute(ctx.db);
   const known = new Set(rows.map(({ name }) => name));
   return [...Intl.supportedValuesOf('timeZone'), 'UTC'].filter((name) => known.has(name));
 }
+
+// The database reads a file for each zone, so a node asks only once.
+const createZoneCache = (): { zones?: string[] } => ({});
+const listTimeZones = async (ctx: Context) => (ctx.instance(createZoneCache).zones ??= await readTimeZones(ctx));
 
 export async function listChoices(ctx: Context, language: string): Promise<ResponseOf<typeof companyRoutes.choices>> {
   const regions = new Intl.DisplayNames([language, 'en'], { type: 'region' });

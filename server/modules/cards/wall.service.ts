@@ -35,7 +35,8 @@ const selectWallCards = (ctx: Context, caller: Caller) =>
         'canTakeDown',
       ),
       sql<number>`(select count(*) ${applause})`.as('applauseCount'),
-      sql<boolean>`exists (select ${applause} and user_id = ${caller.id})`.as('hasApplauded'),
+      // Without `offset 0`, the planner may read all applause to find the caller's.
+      sql<boolean>`exists (select ${applause} and user_id = ${caller.id} offset 0)`.as('hasApplauded'),
     ]);
 
 async function toWallCards(

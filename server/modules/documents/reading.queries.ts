@@ -27,13 +27,13 @@ export async function readersOf(ctx: Context, document: DocumentRow) {
   const isOpen = stateOf(document) === 'open';
   const hasConfirmed = sql<boolean>`coalesce(latest.version >= ${isOpen ? document.confirmFromVersion : 1}, false)`;
   const isAsked = isOpen ? (await isAddressee(ctx, document)).condition : sql<SqlBool>`false`;
+  // Unlike `distinct on`, this lets a page of people look up only their own confirmations.
   const latest = ctx.db
-    .selectFrom('documentConfirmations')
-    .distinctOn('userId')
+    .selectFrom('documentConfirmations as own')
     .select(['userId', 'version', 'confirmedAt'])
-    .where('documentId', '=', document.id)
-    .orderBy('userId', 'desc')
-    .orderBy('version', 'desc');
+    .where('documentId', '=', document.id).where(sql<SqlBool>`not exists (
+      select from document_confirmations later
+      where later.document_id = own.document_id and later.user_id = own.user_id and later.version > own.version)`);
   const readers = selectPeople(ctx, document.companyId)
     .leftJoin(latest.as('latest'), 'latest.userId', 'users.id')
     .where(sql<SqlBool>`(${isAsked} or ${hasConfirmed})`);

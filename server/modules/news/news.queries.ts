@@ -63,7 +63,10 @@ const asSeenBy = (posts: Posts, caller: Caller) =>
     'allowComments',
     'publishedAt',
     sql<number>`(select count(*) from news_likes where post_id = news_posts.id)`.as('likeCount'),
-    sql<boolean>`exists (select from news_likes where post_id = news_posts.id and user_id = ${caller.id})`.as('liked'),
+    // Without `offset 0`, the planner may read all likes to find the caller's.
+    sql<boolean>`exists (select from news_likes where post_id = news_posts.id and user_id = ${caller.id} offset 0)`.as(
+      'liked',
+    ),
     sql<number>`(select count(*) from news_comments where post_id = news_posts.id and news_posts.allow_comments)`.as(
       'commentCount',
     ),

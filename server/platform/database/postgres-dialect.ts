@@ -14,6 +14,8 @@ export async function openPostgresDialect(url: string, log: Log): Promise<Dialec
       ...connectionSettingsOf(url, {
         // JIT compilation costs more than any of our queries takes.
         jit: 'off',
+        // Our tables are mostly in memory, where the default of 4 makes the planner scan them whole.
+        random_page_cost: '1.1',
         // A frozen node must not keep its locks.
         idle_in_transaction_session_timeout: '60s',
       }),
