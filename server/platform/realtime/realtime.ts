@@ -38,6 +38,8 @@ export async function openRealtime({ databaseUrl }: Config, log: Log): Promise<R
     maxHttpBufferSize: limits.socketFrameBytes,
     allowRequest: (_request, answer) => answer(null, isOpen && isInStep()),
   });
+  // The handshake's HTTP request would otherwise stay in memory for as long as its socket.
+  io.on('connection', ({ conn }) => Object.assign(conn, { request: null }));
 
   function apply(announcement: Announcement): void {
     if ('signal' in announcement) return void signals.emit(announcement.signal, announcement.payload);
