@@ -1,4 +1,4 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space } from '@/theme';
 
 interface Props extends ViewProps {
@@ -14,7 +14,9 @@ export function Column({ gap = 'md', align, justify, grow, wrap, style, ...rest 
   return (
     <View
       style={[
-        { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify },
+        gap !== 'none' && gaps[gap],
+        align && { alignItems: align },
+        justify && { justifyContent: justify },
         grow && { flex: 1 },
         wrap && { flexWrap: 'wrap' },
         style,
@@ -24,6 +26,9 @@ export function Column({ gap = 'md', align, justify, grow, wrap, style, ...rest 
   );
 }
 
-export function Row({ align = 'center', style, ...rest }: Props) {
-  return <Column align={align} style={[{ flexDirection: 'row' }, style]} {...rest} />;
+export function Row({ style, ...rest }: Props) {
+  return <Column style={[styles.row, !rest.align && styles.centered, style]} {...rest} />;
 }
+
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, centered: { alignItems: 'center' } });

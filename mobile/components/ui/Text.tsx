@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { typeScale, useTheme, type Theme, type Tone } from '@/theme';
 
 export type Ink = 'text' | 'secondary' | 'onAccent' | Tone;
@@ -20,10 +20,10 @@ export function Text({ variant = 'body', ink = 'text', centered, bold, grow, sty
   return (
     <NativeText
       style={[
-        typeScale[variant],
+        variants[variant],
         { color },
-        centered && { textAlign: 'center' },
-        bold && { fontWeight: '700' },
+        centered && styles.centered,
+        bold && styles.bold,
         grow && { flex: 1 },
         style,
       ]}
@@ -31,3 +31,7 @@ export function Text({ variant = 'body', ink = 'text', centered, bold, grow, sty
     />
   );
 }
+
+// On the web a sheet's styles are compiled once, and plain objects at each render.
+const variants = StyleSheet.create(typeScale);
+const styles = StyleSheet.create({ centered: { textAlign: 'center' }, bold: { fontWeight: '700' } });
