@@ -40,6 +40,9 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+// One object for all, since `useTranslation` redoes its work whenever it gets a new one.
+const hookOptions = { i18n, useSuspense: false };
+
 export const namespaces = (): string[] => [...loaders.keys()];
 
 /**
@@ -57,7 +60,7 @@ export function defineTexts<English extends Texts>(
 
   return {
     t: i18n.getFixedT(null, namespace) as unknown as Translate<English>,
-    useT: () => useTranslation(namespace, { i18n, useSuspense: false }).t as unknown as Translate<English>,
+    useT: () => useTranslation(namespace, hookOptions).t as unknown as Translate<English>,
   };
 }
 
