@@ -15,10 +15,10 @@
       body,
       #root {
         height: 100%;
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;
-        overscroll-behavior: none;
         background: #050508;
       }
       #root {
