@@ -15,7 +15,7 @@ async function sendAs(person, { id: chatId }, texts) {
 const lines = (from, count) =>
   Array.from({ length: count }, (_, n) => `Line ${from + n}. ${'Some more words. '.repeat((from + n) % 5)}`);
 
-test('a long chat opens at the unread ones, keeps a row in view while older ones load, and finds a hit', async ({
+test('a long chat opens at the unread ones, does not jump while older ones load, and finds a hit', async ({
   company,
   phone,
 }) => {
@@ -35,19 +35,22 @@ test('a long chat opens at the unread ones, keeps a row in view while older ones
   const held = [];
   await page.route(/messages\?beforeSeq/, (route) => held.push(route));
   const list = page.getByTestId('messages');
-  const oldest = page.getByTestId('message-334');
+  const row = page.getByTestId('message-337');
   await expect(async () => {
     await list.evaluate((scroller) => scroller.scrollBy(0, -600));
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [50] });
   await expect.poll(() => held.length).toBeGreaterThan(0);
-  await expect(oldest).toBeInViewport();
+  await list.evaluate((scroller) => scroller.scrollTo({ y: 0, animated: false }));
+  const placeOfRow = async () => (await row.boundingBox()).y;
+  await row.hover({ trial: true });
+  const place = await placeOfRow();
   await page.unrouteAll();
-  await expect(page.getByTestId('message-332')).toBeInViewport();
+  await expect(page.getByTestId('message-330')).toBeAttached();
 
   await sendAs(luca, chat, ['While you read']);
   await expect(page.getByRole('button', { name: 'Jump to the newest message, 1' })).toBeVisible();
-  await expect(oldest).toBeInViewport();
+  expect(Math.abs((await placeOfRow()) - place)).toBeLessThan(2);
 
   await tap(page, 'Search in this chat');
   await page.getByRole('searchbox').fill('schluessel');

@@ -37,7 +37,9 @@ export async function loadMessages(
 
     for (let hole = currentHole(); hole; hole = currentHole()) {
       const { generation, point } = store.threadOf(chatId)!;
-      if (hole.last < Math.min(toSeq, point?.lastSeq ?? 0)) onReached?.(hole.last);
+      const newest = Math.min(toSeq, point?.lastSeq ?? 0);
+      // The oldest message in memory is held back: its divider would go, and shift the rows, once the one before arrives.
+      if (hole.last < newest) onReached?.(Math.min(hole.last + 1, newest - 1));
       const query = { beforeSeq: hole.last + 1, limit: Math.min(limits.pageSize, hole.last - hole.first + 1) };
       const { items } = await workspace.api.call(messageRoutes.list, { params: { id: chatId }, query });
       if (items.length === 0) break;

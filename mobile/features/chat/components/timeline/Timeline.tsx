@@ -17,8 +17,11 @@ import type { QueuedMessage } from '../../logic/outgoing';
 import { Pill } from './Dividers';
 import { MessageRow, QueuedRow } from './Rows';
 
-/** A stored message's `seq`, or one that waits. */
-type Item = number | QueuedMessage;
+/**
+ * A stored message's `seq`, one that waits, or the room for the header above a chat's very first. Until then nothing
+ * stands above the oldest row: older ones would arrive on screen, and push it away as they are measured.
+ */
+type Item = number | QueuedMessage | 'start';
 
 export interface UnreadMark {
   seq: number;
@@ -42,8 +45,8 @@ interface Props {
 const litMs = 2_500;
 const rowsWithinReach = 40;
 /** Of a message that was looked for: clear of the header, with what follows it in view. */
-const viewPosition = 0.35;
-const keyOf = (item: Item) => (typeof item === 'number' ? String(item) : item.id);
+const roomAbove = { viewOffset: -220 };
+const keyOf = (item: Item) => (typeof item === 'object' ? item.id : String(item));
 const keepsPlace = { startRenderingFromBottom: true };
 const anyPartVisible = { minimumViewTime: 0 };
 
@@ -51,21 +54,13 @@ function Spinner() {
   return <ActivityIndicator aria-label={useCommonT()('loading')} color={useTheme().colors.secondary} />;
 }
 
-/** Above the oldest row. Its height never changes, so the rows stay where they are. */
-function Top({ hasOlder, error, onRetry }: { hasOlder: boolean; error: unknown; onRetry(): void }) {
+function OlderStatus({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const t = useT();
-  const problem = error instanceof OfflineError ? t('olderNeedConnection') : errorText(error);
+  if (!error) return <Spinner />;
   return (
-    <View style={styles.top}>
-      {hasOlder &&
-        (error ? (
-          <Tappable onPress={onRetry}>
-            <Pill text={problem} />
-          </Tappable>
-        ) : (
-          <Spinner />
-        ))}
-    </View>
+    <Tappable onPress={onRetry}>
+      <Pill text={error instanceof OfflineError ? t('olderNeedConnection') : errorText(error)} />
+    </Tappable>
   );
 }
 
@@ -80,10 +75,14 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
   const [lastSeqAtEnd, setLastSeqAtEnd] = useState(chat.lastSeq);
   if (isAtEnd && lastSeqAtEnd !== chat.lastSeq) setLastSeqAtEnd(chat.lastSeq);
 
-  const items = useMemo(() => {
+  const [seqAtTop, setSeqAtTop] = useState<Item>();
+  const hasOlder = fromSeq !== chat.startSeq + 1;
+
+  const items = useMemo((): Item[] => {
     const length = fromSeq === undefined ? 0 : chat.lastSeq - fromSeq + 1;
-    return [...Array.from({ length }, (_, index) => fromSeq! + index), ...queued];
-  }, [fromSeq, chat.lastSeq, queued]);
+    const rows = [...Array.from({ length }, (_, index) => fromSeq! + index), ...queued];
+    return hasOlder || rows.length === 0 ? rows : ['start', ...rows];
+  }, [fromSeq, hasOlder, chat.lastSeq, queued]);
 
   // Rows that are put in above while the list is on its way to a message would make it miss.
   const isMoving = useRef(true);
@@ -91,13 +90,13 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
     isMoving.current = true;
     const index = seq === undefined ? -1 : items.indexOf(seq);
     if (index < 0) goToEnd();
-    else await list.current?.scrollToIndex({ index, viewPosition });
+    else await list.current?.scrollToIndex({ index, ...roomAbove });
     isMoving.current = false;
   }
 
   function show(seq: number): boolean {
     if (!list.current || fromSeq === undefined || seq < fromSeq) return false;
-    const index = seq - fromSeq;
+    const index = items.indexOf(seq);
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
     if (Math.abs(index - startIndex) > rowsWithinReach) return false;
     if (index < startIndex || index > endIndex) release();
@@ -116,20 +115,23 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
   const firstQueuedId = queued[0]?.id;
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item }) =>
-      typeof item === 'number' ? (
+      item === 'start' ? (
+        <View style={{ height: paddingTop }} />
+      ) : typeof item === 'number' ? (
         <MessageRow seq={item} unreadCount={item === unread?.seq ? unread.count : 0} isLit={item === litSeq} />
       ) : (
         <QueuedRow item={item} isFirst={item.id === firstQueuedId} />
       ),
-    [unread, litSeq, firstQueuedId],
+    [unread, litSeq, firstQueuedId, paddingTop],
   );
   const typeOf = useCallback(
     (item: Item) =>
-      typeof item === 'number' ? (store.threadOf(chat.id)?.messages.get(item)?.kind ?? 'text') : 'queued',
+      typeof item === 'number' ? (store.threadOf(chat.id)?.messages.get(item)?.kind ?? 'text') : typeof item,
     [store, chat.id],
   );
   const loadAround = useCallback(
     ({ viewableItems: [first] }: { viewableItems: ViewToken<Item>[] }) => {
+      setSeqAtTop(first?.index === 0 ? first.item : undefined);
       if (!isMoving.current && typeof first?.item === 'number') showNear(first.item);
     },
     [showNear],
@@ -163,15 +165,21 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
         getItemType={typeOf}
         renderItem={renderItem}
         initialScrollIndex={openingIndex < 0 ? undefined : openingIndex}
+        // The list sets its first position again for a moment, so that must be the one that `moveTo` aims at too.
+        initialScrollIndexParams={openingIndex < 0 ? undefined : roomAbove}
         onLoad={() => moveTo(opening.seq)}
         maintainVisibleContentPosition={keepsPlace}
         onViewableItemsChanged={loadAround}
         viewabilityConfig={anyPartVisible}
-        ListHeaderComponent={<Top hasOlder={fromSeq !== chat.startSeq + 1} error={error} onRetry={retry} />}
-        contentContainerStyle={{ paddingTop: paddingTop - space.xl, paddingBottom: space.sm }}
+        contentContainerStyle={styles.rows}
         keyboardShouldPersistTaps="handled"
         {...handlers}
       />
+      {hasOlder && seqAtTop === fromSeq && (
+        <View style={[styles.older, { top: paddingTop }]}>
+          <OlderStatus error={error} onRetry={retry} />
+        </View>
+      )}
       {!isAtEnd && (
         <View style={styles.jump}>
           <IconButton
@@ -191,6 +199,8 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   blank: { flex: 1, justifyContent: 'center', padding: space.xl },
-  top: { height: 56, justifyContent: 'flex-end' },
+  // The margin keeps a row that ends exactly at the upper edge from counting as visible.
+  rows: { marginTop: -2, paddingBottom: space.sm },
+  older: { position: 'absolute', alignSelf: 'center' },
   jump: { position: 'absolute', right: space.md, bottom: space.md },
 });
