@@ -37,7 +37,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '\\.test\\.tsx?$|^mobile/(test|node_modules|\\.expo|ios|android)/' },
+    exclude: { path: '\\.test\\.tsx?$|^mobile/(test|stories|node_modules|\\.expo|ios|android)/' },
     tsPreCompilationDeps: true,
     tsConfig: { fileName: 'tsconfig.json' },
   },

@@ -4,18 +4,19 @@ import * as measure from '@shopify/flash-list/dist/recyclerview/utils/measureLay
 // its rows would measure zero, seem to fit on the screen, and be rendered. Here they keep their last size.
 export * from '@shopify/flash-list/dist/recyclerview/utils/measureLayout.web';
 
-type Layout = ReturnType<typeof measure.measureParentSize>;
+type Layout = ReturnType<typeof measure.measureItemLayout>;
+type Size = ReturnType<typeof measure.measureParentSize>;
 
-const lastLayouts = new WeakMap<Element, Layout>();
+const lastLayouts = new WeakMap<Element, Size>();
 const isCovered = (element: Element) => element.getClientRects().length === 0;
 
-function lastShown(element: Element, layout: Layout): Layout {
-  if (isCovered(element)) return lastLayouts.get(element) ?? layout;
+function lastShown<Measured extends Size>(element: Element, layout: Measured): Measured {
+  if (isCovered(element)) return (lastLayouts.get(element) as Measured | undefined) ?? layout;
   lastLayouts.set(element, layout);
   return layout;
 }
 
-export const measureParentSize = (view: Element): Layout => lastShown(view, measure.measureParentSize(view));
+export const measureParentSize = (view: Element): Size => lastShown(view, measure.measureParentSize(view));
 
 export const measureFirstChildLayout = (child: Element, parent: Element): Layout =>
   lastShown(child, measure.measureFirstChildLayout(child, parent));

@@ -16,9 +16,9 @@ const coreIcons: Record<string, IconName> = {
 const namesShown = 12;
 
 /** Modules record actions of their own. One without a text here still reads as words. */
-function word(kind: 'area' | 'verb' | 'field', name: string): string {
-  const plain = name.replaceAll('-', ' ');
-  return t(`${kind}.${name}` as 'area.user', { defaultValue: plain.charAt(0).toUpperCase() + plain.slice(1) });
+function word(key: `${'area' | 'verb' | 'field'}.${string}`): string {
+  const plain = key.replace(/^\w+\./, '').replaceAll('-', ' ');
+  return t(key as 'area.user', { defaultValue: plain.charAt(0).toUpperCase() + plain.slice(1) });
 }
 
 const titleOf = (moduleId: string) => moduleById(moduleId)?.title() ?? moduleId;
@@ -31,7 +31,7 @@ export function describeEntry({ action, subject, isUndo }: HistoryEntry): {
 } {
   const [area = '', verb = ''] = action.split('.');
   const module = moduleById(area === 'module' ? subject : area) ?? moduleById(`${area}s`);
-  const what = `${moduleById(area)?.title() ?? word('area', area)} · ${word('verb', isUndo ? 'undone' : verb)}`;
+  const what = `${moduleById(area)?.title() ?? word(`area.${area}`)} · ${word(`verb.${isUndo ? 'undone' : verb}`)}`;
   const title = area === 'module' ? titleOf(subject) || t('order') : subject;
   return {
     icon: module?.icon ?? coreIcons[area] ?? 'create-outline',
@@ -62,7 +62,7 @@ export function describeChange({ field, before, after }: FieldChange, subject: s
 
   if (name === 'order') return (after as string[]).map(titleOf).join(', ');
   if (name === 'logoKey') return t(after ? 'logoSet' : 'logoRemoved');
-  if (name === 'created' || name === 'updated') return `${word('field', name)}: ${show(after)}`;
+  if (name === 'created' || name === 'updated') return `${word(`field.${name}`)}: ${show(after)}`;
   if (name === 'members') {
     const sides = [
       ['joined', after],
@@ -73,6 +73,6 @@ export function describeChange({ field, before, after }: FieldChange, subject: s
       .join('\n');
   }
   const label =
-    name === 'labels' ? `${commonT('name')} (${languageName(key)})` : (option?.title ?? word('field', key || name));
+    name === 'labels' ? `${commonT('name')} (${languageName(key)})` : (option?.title ?? word(`field.${key || name}`));
   return `${label}: ${show(before)} → ${show(after)}`;
 }

@@ -72,7 +72,9 @@ test('a replaced document opens new online; offline, or after a broken download,
   device.network.set('cut');
   expect([await broken, await files()]).toEqual(['old', ['old']]);
 
+  await device.until('offline');
   device.network.set('open');
+  await device.until('online');
   expect([await read(second), await files()]).toEqual(['new', ['new']]);
 });
 
