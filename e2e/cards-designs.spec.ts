@@ -104,8 +104,7 @@ test('all lettering has a contrast of 4.5 with the picture behind it', async () 
   }
 });
 
-test('draws the sheet of designs for the docs', async ({ page }) => {
-  test.skip(!process.env.CARD_SHEET, 'Set CARD_SHEET to the file to write');
+test('draws the sheet of designs for the docs', async ({ page }, info) => {
   const headlines = headlinesIn('en');
   const messages = [
     { message: 'You made my day.', value: 'Kindness' },
@@ -123,6 +122,6 @@ test('draws the sheet of designs for the docs', async ({ page }) => {
   );
   const { size } = await sharp(await page.screenshot())
     .webp({ quality: 86 })
-    .toFile(process.env.CARD_SHEET);
+    .toFile(process.env.CARD_SHEET ?? info.outputPath('card-designs.webp'));
   expect(size).toBeGreaterThan(100_000);
 });

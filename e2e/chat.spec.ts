@@ -224,3 +224,18 @@ test('an admin gives a group its team chat, which can be muted but not left', as
   await tap(annas, 'Mute');
   await expect(listRow(annas, 'Kitchen')).toHaveAccessibleName(/Muted/);
 });
+
+test('markup in names and messages stays text, and no other host is contacted', async ({ company, phone }) => {
+  const markup = '<img src="https://example.invalid/x" onerror="window.ran=1"> {{count}} $t(back)';
+  const { anna, luca } = await company('Anna Keller', { username: 'luca', displayName: markup });
+  const chat = await startChat(anna, [luca]);
+  const annas = await phone(anna, '/chat');
+  const hosts = new Set();
+  annas.on('request', (request) => hosts.add(new URL(request.url()).origin));
+
+  await write(await phone(luca, `/chat/${chat.id}`), markup);
+  await listRow(annas, markup).click();
+  await expect(bubble(annas, markup)).toBeVisible();
+  await expect(annas.getByRole('heading', { level: 1 })).toHaveText(markup);
+  expect([await annas.evaluate(() => window.ran), [...hosts]]).toEqual([undefined, [annas.network.url]]);
+});

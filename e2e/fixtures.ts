@@ -24,16 +24,12 @@ async function storedSession(person, settings) {
 }
 
 export const test = base.extend({
-  /** Extra variables for the server, through `test.use`. */
-  serverVariables: [{}, { scope: 'worker', option: true }],
-
   /** The built server, as operators start it. */
   server: [
-    async ({ serverVariables }, use) => {
+    async ({}, use) => {
       const variables = {
         DATA_DIR: mkdtempSync(join(tmpdir(), 'browser-tests-')),
         LOG_LEVEL: 'warn',
-        ...serverVariables,
       };
       const server = await startServerProcess(variables);
       await use({ ...server, variables });

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { mediaRoutes } from '@contract/core/media';
 import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
 import { chromiumOptions } from '../scripts/lib/chromium';
+import { missingSpeechPrograms } from '../scripts/lib/speech-programs';
 import { expect, fill, seen, tap, test as base } from './fixtures';
 
 const words = 'Guten Morgen. Frau Keller in Zimmer zwölf hat gut geschlafen. Bitte bringt ihr das Frühstück um acht.';
@@ -29,6 +30,8 @@ const test = base.extend({
     await use({ anna, luca, chat, path: `/chat/${chat.id}`, messages });
   },
 });
+
+test.skip(missingSpeechPrograms().length > 0, 'Needs espeak-ng and ffmpeg');
 
 const allowed = { permissions: ['microphone', 'screen-wake-lock'] };
 const button = (page, name) => page.getByRole('button', { name });

@@ -4,18 +4,15 @@ import { buildWeb } from './lib/build-web';
 import { findChromium } from './lib/chromium';
 import { runExpo } from './lib/expo';
 import { findPostgres } from './lib/postgres';
+import { missingSpeechPrograms } from './lib/speech-programs';
 
 function run(command: string): void {
   if (spawnSync(command, { shell: true, stdio: 'inherit' }).status !== 0) throw new Error(`Failed: ${command}`);
 }
 
-const isInstalled = (program: string) => spawnSync(program, ['--version']).error === undefined;
-
 /** On a developer's machine a missing program skips its tests. In CI nothing may be skipped. */
 function checkPrograms(): void {
-  const missing = [!findPostgres() && 'PostgreSQL', !isInstalled('espeak-ng') && 'espeak-ng']
-    .filter(Boolean)
-    .join(', ');
+  const missing = [...(findPostgres() ? [] : ['PostgreSQL']), ...missingSpeechPrograms()].join(', ');
   if (missing && process.env.CI) throw new Error(`Not installed: ${missing}`);
   if (missing) console.warn(`Not installed, so their tests are skipped: ${missing}`);
   if (!findChromium()) run('playwright install chromium');
