@@ -28,6 +28,8 @@ export async function touch(page, points, beforeLifting) {
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+const restBeforeLiftingMs = 200;
+
 /** Across the middle of an element, by `distance` to the right. */
 export async function swipe(page, locator, distance) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -35,5 +37,7 @@ export async function swipe(page, locator, distance) {
   await touch(
     page,
     Array.from({ length: 9 }, (_, step) => ({ x: startX + (distance * step) / 8, y: y + height / 2 })),
+    // A finger that lifts while moving starts a fling, and Chromium spends the next tap on stopping it.
+    () => page.waitForTimeout(restBeforeLiftingMs),
   );
 }

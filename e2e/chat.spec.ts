@@ -119,6 +119,7 @@ test('messages are answered, reacted to, edited and deleted, by long press or ri
   await swipe(annas, question, 160);
   await expect(seen(annas, 'Replying to')).toBeVisible();
   await write(annas, 'Will do');
+  await expect(bubble(annas, 'Will do')).toBeVisible();
   await expect(bubble(lucas, 'Will do')).toContainText('Ring 079');
 
   await seen(lucas, 'Will do').click({ button: 'right' });
