@@ -48,7 +48,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text ink="secondary" numberOfLines={3}>
+          <Text ink="secondary" numberOfLines={5}>
             {subtitle}
           </Text>
         )}
