@@ -3,8 +3,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(path.dirname(module.filename));
 config.watchFolders.push(path.resolve(config.projectRoot, '../contract'));
-// Metro's cache does not notice a changed address by itself.
-config.cacheVersion = process.env.EXPO_PUBLIC_SERVER_URL ?? 'ask-for-the-server';
+// Metro's cache does not notice a changed address, nor that a DOM component's absolute path is another checkout's.
+config.cacheVersion = [process.env.EXPO_PUBLIC_SERVER_URL, config.projectRoot].join();
 
 // The PDF viewer's picture decoders.
 config.resolver.assetExts.push('wasm');
