@@ -12,6 +12,8 @@ const menuOf = (page) => page.getByRole('navigation').getByRole('link');
 const hasMainScreen = (id) => existsSync(`mobile/app/(staff)/(screens)/${id}/index.tsx`);
 const change = (admin, id, body) => admin.call(moduleRoutes.update, { params: { id }, body });
 const greeting = (page) => seen(page, /Good \w+, Anna/);
+const untilAppHas = (page, modules) =>
+  expect.poll(() => page.evaluate(() => JSON.parse(localStorage['session/current']).me.modules)).toEqual(modules);
 
 test('with all modules off, and with each one alone, the app holds together', async ({ company, phone }) => {
   const { admin, anna } = await company('Anna Keller');
@@ -24,9 +26,8 @@ test('with all modules off, and with each one alone, the app holds together', as
 
   for (const id of moduleIds) {
     await test.step(id, async () => {
-      const caughtUp = page.waitForResponse('**/api/v1/me');
       await change(admin, id, { enabled: true });
-      await caughtUp;
+      await untilAppHas(page, [id]);
       await expect(menuOf(page)).toHaveText([
         /Home/,
         ...(hasMainScreen(id) ? [new RegExp(`Our ${id}`)] : []),
@@ -40,12 +41,13 @@ test('with all modules off, and with each one alone, the app holds together', as
       await expect(page.getByRole('progressbar')).toHaveCount(0);
       expect(refusals, 'a module alone needs no other').toEqual([]);
 
-      const caughtUpAgain = page.waitForResponse('**/api/v1/me');
       await change(admin, id, { enabled: false });
-      await caughtUpAgain;
+      await untilAppHas(page, []);
       await expect(menuOf(page)).toHaveText([/Home/, /Settings/]);
       await expect(greeting(page)).toBeVisible();
-      // A request that was under way at the switch is rightly refused.
+      // A request that was under way at the switch is rightly refused. Reloading ends all of those.
+      await page.reload();
+      await expect(greeting(page)).toBeVisible();
       refusals.length = 0;
     });
   }
