@@ -1,5 +1,5 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { typeScale, useTheme, type Theme, type Tone } from '@/theme';
+import { typeScale, typeStyle, useTheme, type Theme, type Tone, type TypeVariant } from '@/theme';
 
 export type Ink = 'text' | 'secondary' | 'onAccent' | Tone;
 
@@ -7,7 +7,7 @@ export const inkOf = ({ colors, tones }: Theme, ink: Ink): string =>
   ink === 'text' || ink === 'secondary' || ink === 'onAccent' ? colors[ink] : tones[ink].text;
 
 interface Props extends TextProps {
-  variant?: keyof typeof typeScale;
+  variant?: TypeVariant;
   ink?: Ink;
   centered?: boolean;
   bold?: boolean;
@@ -20,7 +20,7 @@ export function Text({ variant = 'body', ink = 'text', centered, bold, grow, sty
   return (
     <NativeText
       style={[
-        variants[variant],
+        rest.maxFontSizeMultiplier ? typeStyle(variant, rest.maxFontSizeMultiplier) : variants[variant],
         { color },
         centered && styles.centered,
         bold && styles.bold,

@@ -46,7 +46,7 @@ export function TotalsChart({ months, totals }: { months: string[]; totals: Card
       >
         {months.map((month, index) => (
           <Column key={month} gap="xs" grow style={period !== '' && period !== month && { opacity: 0.4 }}>
-            <Text variant="chip" centered numberOfLines={1} allowFontScaling={false}>
+            <Text variant="chip" centered numberOfLines={1} maxFontSizeMultiplier={1}>
               {monthTotals[index] ? formatNumber(monthTotals[index], { notation: 'compact' }) : ' '}
             </Text>
             <View
@@ -62,7 +62,7 @@ export function TotalsChart({ months, totals }: { months: string[]; totals: Card
                 <View key={name} style={{ height: counts[index]! * unit, backgroundColor: color }} />
               ))}
             </View>
-            <Text variant="chip" ink="secondary" centered allowFontScaling={false}>
+            <Text variant="chip" ink="secondary" centered maxFontSizeMultiplier={1}>
               {monthName(month)[0]!.toUpperCase()}
             </Text>
           </Column>
