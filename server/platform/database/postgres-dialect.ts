@@ -1,9 +1,20 @@
-import { PostgresDialect, type Dialect } from 'kysely';
+import { PostgresDialect, type Dialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
 import { OperatorError } from '../operator-error';
 import { connectionSettingsOf } from './postgres-connection';
+import { statementNameOf } from './prepared';
 import { valueParsers } from './value-parsers';
+
+/** Kysely has no names for statements, so they are added on the way to `pg`. */
+const withStatementNames = (pool: pg.Pool): PostgresPool => ({
+  end: () => pool.end(),
+  async connect() {
+    const client = await pool.connect();
+    const query = (text: string, values: unknown[]) => client.query({ text, values, name: statementNameOf(text) });
+    return { query, release: client.release } as unknown as PostgresPoolClient;
+  },
+});
 
 export async function openPostgresDialect(url: string, log: Log): Promise<Dialect> {
   const types = new pg.TypeOverrides();
@@ -27,7 +38,7 @@ export async function openPostgresDialect(url: string, log: Log): Promise<Dialec
     pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
     pool.on('error', () => undefined);
     (await pool.connect()).release();
-    return new PostgresDialect({ pool });
+    return new PostgresDialect({ pool: withStatementNames(pool) });
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new OperatorError(`DATABASE_URL: cannot connect to PostgreSQL: ${message || code}`);

@@ -18,6 +18,7 @@ import {
 import pLimit from 'p-limit';
 import { workerFile } from '../../built-files';
 import type { Config } from '../../config';
+import { statementNameOf } from '../prepared';
 import type { WorkerAnswer, WorkerRequest, WorkerSettings } from './database.worker';
 import { lockFolder } from './folder-lock';
 
@@ -35,7 +36,7 @@ class WorkerConnection implements DatabaseConnection {
   }
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    const answer = await this.ask({ sql, parameters: [...parameters] });
+    const answer = await this.ask({ sql, parameters, name: statementNameOf(sql) });
     if ('failure' in answer) throw Object.assign(new Error(answer.failure.message), answer.failure);
     return { rows: answer.rows as Row[], numAffectedRows: BigInt(answer.affectedRows ?? 0) };
   }

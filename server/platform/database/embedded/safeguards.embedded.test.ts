@@ -19,8 +19,8 @@ test('a commit syncs the log file that holds it before it returns', async () => 
   await database.exec('create table notes (text text)');
 
   const syncedFiles = [];
-  const sync = fs.fsyncSync;
-  const spy = vi.spyOn(fs, 'fsyncSync').mockImplementation((descriptor) => {
+  const sync = fs.fdatasyncSync;
+  const spy = vi.spyOn(fs, 'fdatasyncSync').mockImplementation((descriptor) => {
     syncedFiles.push(fs.fstatSync(descriptor).ino);
     sync(descriptor);
   });
