@@ -49,10 +49,12 @@ const reportedIssues = 20;
 /** The one gate for what comes from outside. Throws a 400 that names each field's cause. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
   checkStorable(value, 1);
-  const result = schema.safeParse(value, { reportInput: true });
+  const result = schema.safeParse(value);
   if (result.success) return result.data;
 
-  const causes = result.error.issues
+  // Naming a cause needs the input, and options would slow down every valid request.
+  const { issues } = schema.safeParse(value, { reportInput: true }).error!;
+  const causes = issues
     .slice(0, reportedIssues)
     .map((issue) => [issue.path.join('.') || 'input', refusalOfIssue(issue as z.core.$ZodRawIssue).message] as const);
   const [field, cause] = causes[0]!;

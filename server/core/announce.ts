@@ -4,12 +4,6 @@ import type { ModuleId } from '@contract/module-ids';
 import type { Caller } from './caller';
 import type { Context } from './context';
 
-export const rooms = {
-  user: (id: string) => `user:${id}`,
-  company: (id: string) => `company:${id}`,
-  session: (id: string) => `session:${id}`,
-};
-
 export const signals = { sessionsRevoked: 'sessions-revoked', accessChanged: 'access-changed' };
 
 export interface AccessSignal {
@@ -26,9 +20,7 @@ export function emitTo<E extends ServerEvent>(
   payload: PayloadOf<E>,
   exceptSocketId?: string,
 ): void {
-  ctx.afterCommit(() =>
-    ctx.realtime.deliver({ rooms: userIds.map(rooms.user), event: event.name, payload, exceptSocketId }),
-  );
+  ctx.afterCommit(() => ctx.realtime.deliver({ rooms: userIds, event: event.name, payload, exceptSocketId }));
 }
 
 /** Makes these people's open apps fetch a module's data again. The event carries no content. */
@@ -40,7 +32,7 @@ export function announceChange(ctx: Context, userIds: readonly string[], topic: 
 export function announceToCompany(ctx: Context, companyId: string, topic: 'people' | 'groups'): void {
   ctx.afterCommit(() =>
     ctx.realtime.deliver({
-      rooms: [rooms.company(companyId)],
+      rooms: [companyId],
       event: moduleEvents.dataChanged.name,
       payload: { topic },
     }),

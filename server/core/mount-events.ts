@@ -1,4 +1,5 @@
 import type { Socket } from 'socket.io';
+import { z } from 'zod';
 import { accountEvents } from '@contract/core/accounts';
 import { moduleEvents } from '@contract/core/modules';
 import { refuse } from '@contract/core/refusals';
@@ -9,7 +10,7 @@ import { limits } from '@contract/limits';
 import { createRateGate } from '@server/platform/rate-gate';
 import { refusalOfError } from '@server/platform/refusal-of-error';
 import { authenticate, requireOwnPassword, type Session } from './accounts/sessions';
-import { rooms, signals, type AccessSignal } from './announce';
+import { signals, type AccessSignal } from './announce';
 import { requireAccess } from './caller';
 import type { Context } from './context';
 import type { EventHandler } from './event-handler';
@@ -23,7 +24,8 @@ function handlersByName(ctx: Context): Map<string, EventHandler> {
     for (const handler of part.events ?? []) {
       if (handler.event.module !== part.id)
         throw new Error(`The event ${handler.event.name} must declare its module (${part.id})`);
-      handlers.set(handler.event.name, handler);
+      const event = { ...handler.event, payload: z.compile(handler.event.payload) };
+      handlers.set(event.name, { ...handler, event });
     }
   }
   return handlers;
@@ -51,25 +53,23 @@ function createDispatcher(ctx: Context) {
 
 /** Keeps connected sockets in step with revocations and access changes. Returns how many there have been. */
 function followAccess({ realtime }: Context): () => number {
-  const namespace = realtime.io.sockets;
-  const socketsIn = (room: string) =>
-    [...(namespace.adapter.rooms.get(room) ?? [])].flatMap((id) => namespace.sockets.get(id) ?? []);
+  const { socketsIn } = realtime;
   let changeCount = 0;
 
   realtime.onSignal<string[]>(signals.sessionsRevoked, (sessionIds) => {
     changeCount++;
-    for (const socket of sessionIds.map(rooms.session).flatMap(socketsIn)) socket.disconnect(true);
+    for (const socket of sessionIds.flatMap(socketsIn)) socket.disconnect(true);
   });
 
   realtime.onSignal<AccessSignal>(signals.accessChanged, ({ callers, wholeCompanyId }) => {
     changeCount++;
     const changed = callers.flatMap((caller) =>
-      socketsIn(rooms.user(caller.id)).map((socket) => {
+      socketsIn(caller.id).map((socket) => {
         sessionOf(socket).caller = caller;
         return socket;
       }),
     );
-    for (const socket of wholeCompanyId ? socketsIn(rooms.company(wholeCompanyId)) : changed) {
+    for (const socket of wholeCompanyId ? socketsIn(wholeCompanyId) : changed) {
       socket.emit(moduleEvents.changed.name, { modules: sessionOf(socket).caller.modules });
     }
   });
@@ -104,7 +104,8 @@ export function mountEvents(ctx: Context): void {
 
   io.on('connection', (socket) => {
     const { id, caller, dataEpoch } = sessionOf(socket);
-    void socket.join([rooms.user(caller.id), rooms.company(caller.companyId), rooms.session(id)]);
+    // A room's name is the id of a person, a company or a session.
+    void socket.join([caller.id, caller.companyId, id]);
     socket.onAny((name: unknown, ...args: unknown[]) => {
       const acknowledge = typeof args.at(-1) === 'function' ? (args.pop() as (answer: unknown) => void) : undefined;
       void dispatch(socket, name, args[0]).then(acknowledge);

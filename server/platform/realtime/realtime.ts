@@ -1,12 +1,12 @@
 import { EventEmitter } from 'node:events';
-import { Server } from 'socket.io';
+import { Server, type Socket } from 'socket.io';
 import { limits } from '@contract/limits';
 import type { Config } from '../config';
 import type { Log } from '../log';
 import { joinCluster, type Cluster } from './cluster';
 
 interface Delivery {
-  rooms: string[];
+  rooms: readonly string[];
   event: string;
   payload: unknown;
   exceptSocketId?: string;
@@ -17,6 +17,8 @@ type Announcement = Delivery | { signal: string; payload: unknown };
 /** Reaches sockets, and the other nodes, from anywhere in the server. Payloads cross nodes as JSON. */
 export interface Realtime {
   io: Server;
+  /** On this node. */
+  socketsIn(room: string): Socket[];
   deliver(delivery: Delivery): void;
   /** Runs the listeners of `name` on every node, this one included. */
   signal(name: string, payload: unknown): void;
@@ -27,6 +29,9 @@ export interface Realtime {
   turnClientsAway(): void;
   close(): Promise<void>;
 }
+
+/** An event packet of the Socket.IO protocol, on the default namespace. */
+const encodeEvent = (event: string, payload: unknown): string => `2${JSON.stringify([event, payload])}`;
 
 export async function openRealtime({ databaseUrl }: Config, log: Log): Promise<Realtime> {
   const signals = new EventEmitter().setMaxListeners(0);
@@ -41,15 +46,22 @@ export async function openRealtime({ databaseUrl }: Config, log: Log): Promise<R
   // The handshake's HTTP request would otherwise stay in memory for as long as its socket.
   io.on('connection', ({ conn }) => Object.assign(conn, { request: null }));
 
+  function socketsIn(room: string): Socket[] {
+    const { adapter, sockets } = io.sockets;
+    const found: Socket[] = [];
+    adapter.rooms.get(room)?.forEach((id) => found.push(sockets.get(id)!));
+    return found;
+  }
+
   function apply(announcement: Announcement): void {
     if ('signal' in announcement) return void signals.emit(announcement.signal, announcement.payload);
     const { rooms, event, payload, exceptSocketId } = announcement;
-    const localRooms = rooms.filter((room) => io.sockets.adapter.rooms.has(room));
-    // To Socket.IO, no room means every socket.
-    if (localRooms.length === 0) return;
-    io.to(localRooms)
-      .except(exceptSocketId ?? [])
-      .emit(event, payload);
+    let packet: string | undefined;
+    for (const room of new Set(rooms))
+      for (const socket of socketsIn(room)) {
+        // Socket.IO's own broadcast costs more than the write, and most deliveries go to one socket.
+        if (socket.id !== exceptSocketId) socket.conn.write((packet ??= encodeEvent(event, payload)));
+      }
   }
 
   /** Closing the transport, unlike disconnecting a socket, makes a client come back, sign in and catch up. */
@@ -69,6 +81,7 @@ export async function openRealtime({ databaseUrl }: Config, log: Log): Promise<R
   return {
     io,
     isInStep,
+    socketsIn,
     deliver: announce,
     signal: (signal, payload) => announce({ signal, payload }),
     onSignal: (name, listener) => void signals.on(name, listener),
