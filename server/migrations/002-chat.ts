@@ -93,15 +93,17 @@ create index chat_messages_with_media on chat_messages (id) where media_key is n
 create index chat_messages_replies on chat_messages (chat_id, reply_to_seq) where reply_to_seq is not null;
 create index chat_messages_played on chat_messages (chat_id, played_at_rev) where played_at_rev is not null;
 
--- The distinct words of the messages in (after_seq, last_seq], so that a search skips the blocks without a hit.
+-- The search texts of the 128 messages after after_seq, a line each. They are stored apart from the signature,
+-- which most searches go no further than, and uncompressed.
 create table chat_search_blocks (
   chat_id uuid not null references chats,
   company_id uuid not null references companies,
   after_seq integer not null,
-  last_seq integer not null,
-  words text not null,
+  signature bytea not null,
+  lines text not null,
   primary key (chat_id, after_seq)
 );
+alter table chat_search_blocks alter signature set storage plain, alter lines set storage external;
 `;
 
 // A function keeps its plans, also those made while the tables were empty. Allow only look-ups by index.
@@ -126,146 +128,143 @@ end $$;
 `;
 
 /**
- * The sender's newest message that every other counted member has, and that at least one really acknowledged.
- * The lowest mark of the others is the chat's lowest, or its second lowest where the lowest is the sender's own.
+ * Moves each sender's ticks to their newest message that every other counted member has, and that at least one really
+ * acknowledged. The lowest mark of the others is the chat's lowest, or its second lowest where the lowest is the
+ * sender's own. It needs the chats locked, and selects [chat, sender, seq] for each sender whose ticks rose.
  */
-const newestTicked = (mark: 'delivered' | 'read') => /* sql */ `coalesce((
-  select m.seq from chat_messages m
-  where m.chat_id = sender.chat_id and m.sender_id = sender.user_id and m.kind <> 'system'
-    and -m.seq < -sender.${mark}_tick_seq and -m.seq >= -least(sender.sent_seq, lowest.${mark}[
-      case when lowest.${mark}[1] = greatest(sender.joined_seq, sender.${mark}_seq) then 2 else 1 end])
-    and exists (
-      select from chat_members other
-      where other.chat_id = m.chat_id and other.user_id <> m.sender_id
-        and other.start_seq < m.seq and other.${mark}_seq >= m.seq
-      offset 0)
-  order by -m.seq limit 1), sender.${mark}_tick_seq)`;
-
-const lowestTwo = (mark: 'delivered' | 'read') =>
-  /* sql */ `(array_agg(greatest(joined_seq, ${mark}_seq) order by greatest(joined_seq, ${mark}_seq)))[1:2]`;
+const raiseTicks = (mark: 'delivered' | 'read', chatIds: string) => /* sql */ `
+  with raised as (
+    update chat_members member set ${mark}_tick_seq = newest.seq
+    from (select distinct unnest(${chatIds}) as id) chat
+    cross join lateral (
+      select array(
+        select greatest(joined_seq, ${mark}_seq) from chat_members where chat_id = chat.id and state = 'active'
+        order by 1 limit 2) as marks
+      offset 0) lowest
+    cross join lateral (
+      select user_id, ${mark}_tick_seq as ticked, least(sent_seq,
+        lowest.marks[case when lowest.marks[1] = greatest(joined_seq, ${mark}_seq) then 2 else 1 end]) as reached
+      from chat_members where chat_id = chat.id and state = 'active' and sent_seq > ${mark}_tick_seq
+      offset 0) sender
+    cross join lateral (
+      select m.seq from chat_messages m
+      where sender.reached > sender.ticked and m.chat_id = chat.id and m.sender_id = sender.user_id
+        and m.kind <> 'system' and -m.seq < -sender.ticked and -m.seq >= -sender.reached
+        and exists (
+          select from chat_members other
+          where other.chat_id = m.chat_id and other.user_id <> m.sender_id
+            and other.start_seq < m.seq and other.${mark}_seq >= m.seq
+          offset 0)
+      order by -m.seq limit 1) newest
+    where member.chat_id = chat.id and member.user_id = sender.user_id
+    returning member.chat_id, member.user_id, newest.seq
+  )
+  select json_agg(json_build_array(chat_id, user_id, seq)) from raised`;
 
 const ticks = /* sql */ `
--- Call it with the chats locked. Returns [chat, sender, delivered, read] for each sender whose ticks rose,
--- with null for a mark that stayed.
-create function chat_raise_ticks(chat_ids uuid[]) returns json language plpgsql ${byIndexOnly} as $$
-declare
-  raised json;
+create function chat_raise_ticks(chat_ids uuid[], out delivered json, out read json)
+language plpgsql ${byIndexOnly} as $$
 begin
-  with due as materialized (
-    select sender.chat_id, sender.user_id,
-      nullif(${newestTicked('delivered')}, sender.delivered_tick_seq) as delivered,
-      nullif(${newestTicked('read')}, sender.read_tick_seq) as read
-    from unnest(chat_ids) chat (id)
-    cross join lateral (
-      select ${lowestTwo('delivered')} as delivered, ${lowestTwo('read')} as read
-      from chat_members where chat_id = chat.id and state = 'active') lowest
-    cross join lateral (
-      select chat_id, user_id, joined_seq, delivered_seq, read_seq, sent_seq, delivered_tick_seq, read_tick_seq
-      from chat_members
-      where chat_id = chat.id and state = 'active' and sent_seq > read_tick_seq
-      offset 0) sender
-  ), written as (
-    update chat_members member
-    set delivered_tick_seq = coalesce(due.delivered, delivered_tick_seq), read_tick_seq = coalesce(due.read, read_tick_seq)
-    from due
-    where member.chat_id = due.chat_id and member.user_id = due.user_id and coalesce(due.delivered, due.read) is not null
-    returning due.*
-  )
-  select json_agg(json_build_array(chat_id, user_id, delivered, read)) into raised from written;
-  return raised;
+  ${raiseTicks('delivered', 'chat_ids')} into delivered;
+  ${raiseTicks('read', 'chat_ids')} into read;
 end $$;
 `;
 
+const storeDrafts = /* sql */ `
+  with placed as (
+    select draft.*, chat.*, row_number() over in_chat as step, lead(draft.turn) over in_chat is null as is_last
+    from (
+      select generate_subscripts(draft_ids, 1) as turn, unnest(draft_ids) as id, unnest(draft_chats) as chat_id,
+        unnest(draft_senders) as sender_id, unnest(draft_client_ids) as client_id, unnest(draft_kinds) as kind,
+        unnest(draft_texts) as text, unnest(draft_search_texts) as search_text, unnest(draft_extras) as extras) draft
+    cross join lateral (
+      select chats.company_id, last_seq, rev, greatest(last_message_at, now) as created_at
+      from chats join chat_members member on member.chat_id = chats.id
+      where chats.id = draft.chat_id and member.user_id = draft.sender_id and member.state = 'active'
+        and chat_read_only_reason(chats, member) is null
+      offset 0) chat
+    where not exists (select from chat_messages where sender_id = draft.sender_id and client_id = draft.client_id offset 0)
+    window in_chat as (partition by draft.chat_id order by draft.turn rows current row)
+  ), inserted as (
+    insert into chat_messages (id, company_id, chat_id, sender_id, client_id, kind, text, search_text, seq, rev,
+      created_at, media_key, reply_to_seq, details)
+    select id, company_id, chat_id, sender_id, client_id, kind, text, search_text, last_seq + step, rev + step,
+      created_at, (extras ->> 'mediaKey')::uuid, (extras ->> 'replyToSeq')::integer, extras -> 'details'
+    from placed
+  ), senders as (
+    update chat_members member set sent_seq = newest.seq
+    from (select chat_id, sender_id, max(last_seq + step) as seq from placed group by 1, 2) newest
+    where member.chat_id = newest.chat_id and member.user_id = newest.sender_id
+  ), moved as (
+    update chats set last_seq = placed.last_seq + step, rev = placed.rev + step, last_message_at = placed.created_at
+    from placed
+    where placed.is_last and chats.id = placed.chat_id
+    returning chats.id, chats.pair_ids
+  )
+  select
+    (select json_agg(json_build_array(turn, last_seq + step, rev + step, nullif(created_at, now))) from placed),
+    (select json_agg(json_build_array(id, coalesce(pair_ids, array(
+      select user_id from chat_members where chat_id = moved.id and state = 'active')))) from moved)`;
+
+const storeReceipts = /* sql */ `
+  with marks as (
+    select chat_id, user_id, max(seq) as delivered, max(seq) filter (where is_read) as seen,
+      max(seq) filter (where is_read and not exists (
+        select from company_modules
+        where company_id = chat.company_id and module_id = 'chat' and options -> 'readReceipts' = 'false'
+        offset 0)) as read
+    from (
+      select unnest(receipt_chats) as chat_id, unnest(receipt_users) as user_id, unnest(receipt_seqs) as seq,
+        unnest(receipt_reads) as is_read) receipt
+    cross join lateral (select company_id from chats where id = receipt.chat_id and last_seq >= receipt.seq offset 0) chat
+    group by 1, 2
+  ), written as (
+    update chat_members member
+    set delivered_seq = greatest(delivered_seq, marks.delivered), read_seq = greatest(read_seq, marks.read),
+      seen_seq = greatest(seen_seq, marks.seen)
+    from marks
+    where member.chat_id = marks.chat_id and member.user_id = marks.user_id and member.state = 'active'
+      and (marks.delivered > delivered_seq or marks.read > read_seq or marks.seen > seen_seq)
+    returning member.chat_id, marks.read is not null as was_read, case when marks.seen = member.seen_seq then (
+      select json_build_array(chat.id, member.user_id, member.seen_seq, chat.last_seq,
+        case when member.seen_seq < chat.last_seq then chat_unread_count(chat, member, most_unread) else 0 end)
+      from chats chat where chat.id = member.chat_id) end as badge
+  )
+  select array_agg(chat_id), array_agg(chat_id) filter (where was_read), json_agg(badge) filter (where badge is not null)
+  from written`;
+
 const commit = /* sql */ `
 -- Stores a batch of messages and receipts. What is not allowed, or stored already, is left out of the answer.
-create function chat_commit(chat_ids uuid[], sends jsonb, receipts jsonb, now timestamptz, most_unread integer)
-returns json language plpgsql ${byIndexOnly} as $$
+-- They come as a list for each field, which is read several times faster than JSON.
+create function chat_commit(
+  now timestamptz, most_unread integer,
+  draft_ids uuid[], draft_chats uuid[], draft_senders uuid[], draft_client_ids uuid[], draft_kinds text[],
+  draft_texts text[], draft_search_texts text[], draft_extras jsonb[],
+  receipt_chats uuid[], receipt_users uuid[], receipt_seqs integer[], receipt_reads boolean[],
+  out stored json, out recipients json, out seen json, out delivered json, out read json, out watchers json)
+language plpgsql ${byIndexOnly} as $$
 declare
-  stored json;
-  recipients json;
-  seen json;
-  acknowledged uuid[];
-  ticks json;
-  watchers json;
+  delivered_in uuid[];
+  read_in uuid[];
 begin
   -- Each statement below takes a fresh snapshot, so it sees all that the locks' last holders wrote.
-  perform from chats where id = any(chat_ids) order by id for no key update;
+  perform from chats where id = any(draft_chats || receipt_chats) order by id for no key update;
 
-  if sends is not null then
-    with allowed as (
-      select distinct on (s."senderId", s."clientId") s.*, chat.company_id, chat.last_seq, chat.rev, chat.last_message_at
-      from rows from (jsonb_to_recordset(sends) as (
-        id uuid, "chatId" uuid, "senderId" uuid, "clientId" uuid, "createdAt" timestamptz, kind text, text text,
-        "searchText" text, "mediaKey" uuid, "replyToSeq" integer, details jsonb)) with ordinality s
-      cross join lateral (
-        select chats.company_id, last_seq, rev, last_message_at
-        from chats join chat_members member on member.chat_id = chats.id
-        where chats.id = s."chatId" and member.user_id = s."senderId" and member.state = 'active'
-          and chat_read_only_reason(chats, member) is null
-        offset 0) chat
-      where not exists (select from chat_messages where sender_id = s."senderId" and client_id = s."clientId" offset 0)
-      order by s."senderId", s."clientId", s.ordinality
-    ), inserted as (
-      insert into chat_messages (id, company_id, chat_id, sender_id, client_id, kind, text, search_text, media_key,
-        reply_to_seq, details, seq, rev, created_at)
-      select id, company_id, "chatId", "senderId", "clientId", kind, text, "searchText", "mediaKey",
-        "replyToSeq", details, last_seq + row_number() over turn, rev + row_number() over turn,
-        greatest(last_message_at, max("createdAt") over turn)
-      from allowed
-      window turn as (partition by "chatId" order by ordinality rows unbounded preceding)
-      returning id, chat_id, sender_id, seq, rev, created_at
-    ), senders as (
-      update chat_members member set sent_seq = newest.seq
-      from (select chat_id, sender_id, max(seq) as seq from inserted group by 1, 2) newest
-      where member.chat_id = newest.chat_id and member.user_id = newest.sender_id
-    ), moved as (
-      update chats set last_seq = newest.seq, rev = newest.rev, last_message_at = newest.created_at
-      from (select chat_id, max(seq) as seq, max(rev) as rev, max(created_at) as created_at from inserted group by 1) newest
-      where chats.id = newest.chat_id
-      returning chats.id, chats.pair_ids
-    )
-    select
-      (select json_agg(json_build_array(id, seq, rev, created_at)) from inserted),
-      (select json_agg(json_build_array(id, coalesce(pair_ids, array(
-        select user_id from chat_members where chat_id = moved.id and state = 'active')))) from moved)
-    into stored, recipients;
+  if cardinality(draft_ids) > 0 then
+    ${storeDrafts} into stored, recipients;
   end if;
-
-  if receipts is not null then
-    with marks as (
-      select r."chatId" as chat_id, r."userId" as user_id, max(r.seq) as delivered,
-        max(r.seq) filter (where r."isRead") as seen,
-        max(r.seq) filter (where r."isRead" and not exists (
-          select from company_modules
-          where company_id = chat.company_id and module_id = 'chat' and options -> 'readReceipts' = 'false'
-          offset 0)) as read
-      from jsonb_to_recordset(receipts) r ("chatId" uuid, "userId" uuid, seq integer, "isRead" boolean)
-      cross join lateral (select company_id from chats where id = r."chatId" and last_seq >= r.seq offset 0) chat
-      group by 1, 2
-    ), written as (
-      update chat_members member
-      set delivered_seq = greatest(delivered_seq, marks.delivered), read_seq = greatest(read_seq, marks.read),
-        seen_seq = greatest(seen_seq, marks.seen)
-      from marks
-      where member.chat_id = marks.chat_id and member.user_id = marks.user_id and member.state = 'active'
-        and (marks.delivered > delivered_seq or marks.read > read_seq or marks.seen > seen_seq)
-      returning member.chat_id, case when marks.seen = member.seen_seq then (
-        select json_build_array(chat.id, member.user_id, member.seen_seq, chat.last_seq,
-          case when member.seen_seq < chat.last_seq then chat_unread_count(chat, member, most_unread) else 0 end)
-        from chats chat where chat.id = member.chat_id) end as badge
-    )
-    select array_agg(distinct chat_id), json_agg(badge) filter (where badge is not null) into acknowledged, seen from written;
+  if cardinality(receipt_chats) > 0 then
+    ${storeReceipts} into delivered_in, read_in, seen;
   end if;
-
-  if acknowledged is not null then
-    ticks := chat_raise_ticks(acknowledged);
-    watchers := (
-      select json_agg(json_build_array(chat_id, user_id))
-      from (select chat_id, user_id from chat_members where watching_until > now and state = 'active' offset 0) watching
-      where chat_id = any(acknowledged));
+  if delivered_in is not null then
+    ${raiseTicks('delivered', 'delivered_in')} into delivered;
+    select json_agg(json_build_array(chat_id, user_id))
+    from (select chat_id, user_id from chat_members where watching_until > now and state = 'active' offset 0) watching
+    where chat_id = any(delivered_in) into watchers;
   end if;
-
-  return json_build_object('stored', stored, 'recipients', recipients, 'seen', seen, 'ticks', ticks, 'watchers', watchers);
+  if read_in is not null then
+    ${raiseTicks('read', 'read_in')} into read;
+  end if;
 end $$;
 `;
 

@@ -75,7 +75,7 @@ declare module '@server/platform/database/tables' {
     chats: ChatsTable;
     chatMembers: MembersTable;
     chatMessages: MessagesTable;
-    chatSearchBlocks: { chatId: string; companyId: string; afterSeq: number; lastSeq: number; words: string };
+    chatSearchBlocks: { chatId: string; companyId: string; afterSeq: number; signature: Uint8Array; lines: string };
   }
 }
 

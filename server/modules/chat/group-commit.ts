@@ -2,7 +2,7 @@ import { setImmediate as endOfTurn } from 'node:timers/promises';
 import { refuse } from '@contract/core/refusals';
 import type { Context } from '@server/core/context';
 import { errorCodeOf } from '@server/platform/database/errors';
-import { publishOutcome, store, type Placement, type Write } from './commit';
+import { publishReceipts, store, type Placement, type Write } from './commit';
 
 const smallestSplit = 40;
 const largestBatch = 1_000;
@@ -26,17 +26,19 @@ function createGroupCommit(ctx: Context) {
   const waiting: Waiting[] = [];
   let running: Promise<void> | undefined;
 
-  /** A long queue goes in halves, so that the database stores one while this thread sends out the other. */
-  const takeBatch = () => waiting.splice(0, Math.min(largestBatch, Math.max(smallestSplit, waiting.length / 2)));
+  /** Much work goes in even halves, so that the database stores one while this thread sends out the other. */
+  const takeBatch = (previous: Waiting[]) =>
+    waiting.splice(0, Math.min(largestBatch, Math.max(smallestSplit, (previous.length + waiting.length) / 2)));
 
   async function runBatch(batch: Waiting[]): Promise<void> {
     const writes = batch.map(({ write }) => write);
     try {
-      const outcome = await store(ctx, writes);
+      const { answer, placements } = await store(ctx, writes);
       // Once the next batch is on its way.
-      setImmediate(() =>
-        publishOutcome(ctx, writes, outcome).forEach((placement, index) => batch[index]!.resolve(placement)),
-      );
+      setImmediate(() => {
+        publishReceipts(ctx, answer);
+        for (const { write, resolve } of batch) resolve(placements.get(write));
+      });
     } catch (error) {
       if (batch.length > 1 && mayBeOneItemsFault(error)) for (const one of batch) await runBatch([one]);
       else for (const { reject } of batch) reject(error);
@@ -46,7 +48,7 @@ function createGroupCommit(ctx: Context) {
   async function runAll(): Promise<void> {
     // Lets in all that the sockets have read in this turn of the event loop.
     await endOfTurn();
-    while (waiting.length > 0) await runBatch(takeBatch());
+    for (let batch = takeBatch([]); batch.length > 0; batch = takeBatch(batch)) await runBatch(batch);
     running = undefined;
   }
 

@@ -32,17 +32,15 @@ export async function announceChat(ctx: Context, chatId: string): Promise<void> 
   emitTo(ctx, await activeMemberIds(ctx, chatId), chatEvents.changed, { chatId });
 }
 
-export type RaisedTicks = [chatId: string, senderId: string, delivered: number | null, read: number | null][] | null;
+export type RaisedTicks = Record<'delivered' | 'read', [chatId: string, senderId: string, seq: number][] | null>;
 
-export function publishTicks(ctx: Context, raised: RaisedTicks): void {
-  for (const [chatId, senderId, delivered, read] of raised ?? []) {
-    if (delivered !== null) emitTo(ctx, [senderId], chatEvents.delivered, { chatId, seq: delivered });
-    if (read !== null) emitTo(ctx, [senderId], chatEvents.read, { chatId, seq: read });
-  }
+export function publishTicks(ctx: Context, { delivered, read }: RaisedTicks): void {
+  for (const [chatId, senderId, seq] of delivered ?? []) emitTo(ctx, [senderId], chatEvents.delivered, { chatId, seq });
+  for (const [chatId, senderId, seq] of read ?? []) emitTo(ctx, [senderId], chatEvents.read, { chatId, seq });
 }
 
 /** After someone stopped counting in these locked chats: ticks that waited only for them move on. */
 export async function raiseTicks(ctx: Context, chatIds: readonly string[]): Promise<void> {
-  const query = sql<{ raised: RaisedTicks }>`select chat_raise_ticks(${uuidArray(chatIds)}) as raised`;
-  publishTicks(ctx, (await query.execute(ctx.db)).rows[0]!.raised);
+  const query = sql<RaisedTicks>`select * from chat_raise_ticks(${uuidArray(chatIds)})`;
+  publishTicks(ctx, (await query.execute(ctx.db)).rows[0]!);
 }

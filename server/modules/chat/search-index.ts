@@ -1,55 +1,76 @@
 /**
- * Search reads only the caller's own chats, so its cost does not grow with the company. Each full block of a chat's
- * messages gets a list of its distinct words, behind the send path, and a search skips the blocks without a hit.
- * What is not in a block yet is read directly, so a message is found at once and a crash loses nothing.
+ * Search reads only the caller's own chats, so its cost does not grow with the company. A chat's messages lie scattered
+ * on the disk, so each full block of them is copied into one row, behind the send path, with a signature by which a
+ * search skips it. What is not in a block yet is read directly, so a message is found at once and a crash loses nothing.
  */
 import { sql } from 'kysely';
 import { foldText } from '@contract/rules/matcher';
 import { transact, type Context } from '@server/core/context';
-import { isAnyOf } from '@server/platform/database/conditions';
+import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
+import type { Tables } from '@server/platform/database/tables';
 import { lockChats } from './access';
 import type { ChatRow } from './chat.tables';
+import { signatureOf } from './search-signature';
 
 export const indexEveryMs = 5_000;
-const blockSize = 128;
-// Short enough not to hold up the chat, or on the embedded database, everyone.
-const blocksPerTransaction = 4;
+export const blockSize = 128;
+// Short enough not to hold up these chats, or on the embedded database, everyone.
+const blocksPerTransaction = 8;
 
 export const searchTextOf = (text: string): string => foldText(text).replace(/[^\S ]/g, ' ');
 
-async function writeBlocks(ctx: Context, chat: ChatRow, afterSeq: number, lastSeq: number): Promise<void> {
-  const size = sql.lit(blockSize);
-  await sql`
-    insert into chat_search_blocks (chat_id, company_id, after_seq, last_seq, words)
-    select ${chat.id}::uuid, ${chat.companyId}::uuid, after_seq, after_seq + ${size}, array_to_string(array(
-      select distinct unnest(string_to_array(search_text collate "C", ' ')) from chat_messages
-      where chat_id = ${chat.id} and seq > after_seq and seq <= after_seq + ${size}), ' ')
-    from generate_series(${afterSeq}::integer, ${lastSeq - 1}::integer, ${size}) after_seq
-    on conflict (chat_id, after_seq) do update set words = excluded.words`.execute(ctx.db);
+/** Writes the block that follows each chat's `indexedSeq`. */
+async function writeBlocks(ctx: Context, chats: Pick<ChatRow, 'id' | 'indexedSeq'>[]): Promise<void> {
+  const { rows } = await sql<Omit<Tables['chatSearchBlocks'], 'signature'>>`
+    select block.*, (select company_id from chats where id = block.chat_id), array_to_string(array(
+      select search_text from chat_messages
+      where chat_id = block.chat_id and seq > after_seq and seq <= after_seq + ${sql.lit(blockSize)}
+      order by seq), chr(10), '') as lines
+    from unnest(${uuidArray(chats.map(({ id }) => id))}, ${chats.map(({ indexedSeq }) => indexedSeq)}::integer[])
+      block (chat_id, after_seq)`.execute(ctx.db);
+  await ctx.db
+    .insertInto('chatSearchBlocks')
+    .values(rows.map((block) => ({ ...block, signature: signatureOf(block.lines) })))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['chatId', 'afterSeq'])
+        .doUpdateSet(({ ref }) => ({ lines: ref('excluded.lines'), signature: ref('excluded.signature') })),
+    )
+    .execute();
 }
 
 /** After a text changed or went, under the chat's lock. */
-export async function reindexMessage(ctx: Context, chat: ChatRow, seq: number): Promise<void> {
-  if (seq <= chat.indexedSeq) await writeBlocks(ctx, chat, seq - 1 - ((seq - 1) % blockSize), seq);
+export async function reindexMessage(ctx: Context, { id, indexedSeq }: ChatRow, seq: number): Promise<void> {
+  if (seq <= indexedSeq) await writeBlocks(ctx, [{ id, indexedSeq: seq - 1 - ((seq - 1) % blockSize) }]);
 }
 
-/** Returns whether the chat has more full blocks. */
-function indexNextBlocks(ctx: Context, companyId: string, chatId: string): Promise<boolean> {
+const hasFullBlock = sql<boolean>`last_seq - indexed_seq >= ${sql.lit(blockSize)}`;
+
+/** Returns those of the chats that have another full block. */
+function indexNextBlocks(ctx: Context, companyId: string, chatIds: string[]): Promise<string[]> {
+  const due = sql<boolean>`${isAnyOf('id', chatIds)} and ${hasFullBlock}`;
   return transact(ctx, async (ctx) => {
-    const chat = (await lockChats(ctx, companyId, isAnyOf('id', [chatId])))[0]!;
-    const fullUpTo = chat.lastSeq - (chat.lastSeq % blockSize);
-    const indexedSeq = Math.min(fullUpTo, chat.indexedSeq + blocksPerTransaction * blockSize);
-    await writeBlocks(ctx, chat, chat.indexedSeq, indexedSeq);
-    await ctx.db.updateTable('chats').set({ indexedSeq }).where('id', '=', chatId).execute();
-    return indexedSeq < fullUpTo;
+    const chats = await lockChats(ctx, companyId, due);
+    if (chats.length === 0) return [];
+    await writeBlocks(ctx, chats);
+    const lockedIds = chats.map(({ id }) => id);
+    await ctx.db
+      .updateTable('chats')
+      .set((eb) => ({ indexedSeq: eb('indexedSeq', '+', blockSize) }))
+      .where(isAnyOf('id', lockedIds))
+      .execute();
+    return chats.filter(({ lastSeq, indexedSeq }) => lastSeq - indexedSeq >= 2 * blockSize).map(({ id }) => id);
   });
 }
 
 export async function indexFullBlocks(ctx: Context): Promise<void> {
-  const due = await ctx.db
+  const companies = await ctx.db
     .selectFrom('chats')
-    .select(['id', 'companyId'])
-    .where(sql<boolean>`last_seq - indexed_seq >= ${sql.lit(blockSize)}`)
+    .select(['companyId', sql<string[]>`array_agg(id)`.as('dueIds')])
+    .where(hasFullBlock)
+    .groupBy('companyId')
     .execute();
-  for (const { id, companyId } of due) while (await indexNextBlocks(ctx, companyId, id));
+  for (const { companyId, dueIds } of companies)
+    while (dueIds.length > 0)
+      dueIds.push(...(await indexNextBlocks(ctx, companyId, dueIds.splice(0, blocksPerTransaction))));
 }

@@ -13,6 +13,8 @@ import { openChat, selectOwnChats } from './access';
 import { counterpartId } from './chats.queries';
 import { toMessage } from './message-view';
 import { selectVisibleMessages, viewerIn } from './messages.queries';
+import { blockSize } from './search-index';
+import { bitsNeededFor } from './search-signature';
 
 type SearchQuery = PageQuery & { q: string };
 
@@ -24,26 +26,35 @@ interface Hit {
   text: string;
 }
 
+const hitColumns = sql`m.id, m.chat_id, m.seq, m.created_at, m.text`;
+
 const positionSchema = z.tuple([instantSchema, idSchema, seqSchema]);
 
 /** The newest hits of each chat, merged. Within a chat, time never falls as `seq` rises. */
 async function findHits(ctx: Context, caller: Caller, { q, limit, cursor }: SearchQuery, chatId?: string) {
   const position = cursor && decodeCursor(cursor, positionSchema);
   const isOlder = position ? sql`(m.created_at, m.chat_id, m.seq) < (${sql.join(position)})` : sql`true`;
-  // Without `offset 0`, the planner may match the words of every chat's blocks before it looks whose they are.
-  const hitsOfChat = sql<Hit>`(
-    select hit.* from (
-      select after_seq, last_seq
-      from (select * from chat_search_blocks where chat_id = chats.id and last_seq > me.start_seq offset 0) own
-      where ${matchesWords('words', q)}
-      union all select chats.indexed_seq, chats.last_seq
-      order by 1 desc) block
-    cross join lateral (
-      select m.id, m.chat_id, m.seq, m.created_at, m.text from chat_messages m
-      where m.chat_id = chats.id and m.seq > greatest(block.after_seq, me.start_seq) and m.seq <= block.last_seq
-        and m.search_text is not null and ${matchesWords('m.searchText', q)} and ${isOlder}
-      order by m.seq desc limit ${limit + 1}) hit
-    order by block.after_seq desc, hit.seq desc limit ${limit + 1})`;
+  const mayHaveHit = sql.join(
+    [sql`true`, ...bitsNeededFor(q).map((bit) => sql`get_bit(signature, ${sql.lit(bit)}) = 1`)],
+    sql` and `,
+  );
+  // Each `offset 0` keeps the planner to this order, in which it stops reading once it has enough.
+  const hitsOfChat = sql<Hit>`((
+      select ${hitColumns} from chat_messages m
+      where m.chat_id = chats.id and m.seq > greatest(chats.indexed_seq, me.start_seq)
+        and m.search_text <> '' and ${matchesWords('m.searchText', q)} and ${isOlder}
+      order by m.seq desc limit ${limit + 1}
+    ) union all (
+      select m.* from (
+        select after_seq, lines from chat_search_blocks
+        where chat_id = chats.id and after_seq > me.start_seq - ${sql.lit(blockSize)} and ${mayHaveHit}
+        order by after_seq desc offset 0) block
+      cross join lateral string_to_table(block.lines, chr(10)) with ordinality line (text, number)
+      cross join lateral (
+        select ${hitColumns} from chat_messages m
+        where m.chat_id = chats.id and m.seq = block.after_seq + line.number::integer offset 0) m
+      where line.text <> '' and ${matchesWords('line.text', q)} and m.seq > me.start_seq and ${isOlder}
+      order by block.after_seq desc, m.seq desc limit ${limit + 1}))`;
 
   const rows = await selectOwnChats(ctx, caller)
     .crossJoinLateral(hitsOfChat.as('hit'))

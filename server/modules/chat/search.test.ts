@@ -13,7 +13,7 @@ test('search finds the same before and after indexing, and follows edits and del
   const { anna, luca } = await server.company('Anna', 'Luca');
   const [annas, lucas] = await connectDevices(anna, luca);
   const chat = await startChat(anna, [luca]);
-  const old = await annas.send(chat, 'Der Frühdienstplan\nhängt im Büro');
+  const old = await annas.send(chat, 'Der Frühdienstplan\nhängt im Büro (Ehre?)');
   await Promise.all(Array.from({ length: 300 }, (_, n) => (n % 2 ? annas : lucas).send(chat, `Strasse ${n}`)));
   await lucas.send(chat, 'Neuer Dienstplan, 100% fertig');
 
@@ -22,10 +22,11 @@ test('search finds the same before and after indexing, and follows edits and del
     expect(await searchIn(luca, chat, 'buero frueh')).toEqual([old.text]);
     expect(await searchIn(luca, chat, 'büro straße')).toEqual([]);
     expect(await searchIn(luca, chat, '0%')).toHaveLength(1);
+    expect(await searchIn(luca, chat, '(ehre?)')).toEqual([old.text]);
     await server.runBackgroundWork();
   }
   const blocks = () =>
-    server.ctx.db.selectFrom('chatSearchBlocks').select('words').where('chatId', '=', chat.id).execute();
+    server.ctx.db.selectFrom('chatSearchBlocks').select('lines').where('chatId', '=', chat.id).execute();
   expect(await blocks()).toHaveLength(2);
 
   await anna.call(messageRoutes.edit, { params: placeOf(old), body: { text: 'Im Stationszimmer' } });

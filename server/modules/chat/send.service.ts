@@ -9,7 +9,6 @@ import type { Caller } from '@server/core/caller';
 import { transact, type Context } from '@server/core/context';
 import { attachMedia } from '@server/core/media/attachments';
 import { prepareImage } from '@server/core/media/images';
-import { timestamp } from '@server/platform/clock';
 import { createRateGate } from '@server/platform/rate-gate';
 import { lockOwnChat, mediaKinds, openChat, type OpenChat } from './access';
 import type { MessageDetails } from './chat.tables';
@@ -22,14 +21,13 @@ import { announceChat, publishMessages } from './publish';
 import { searchTextOf } from './search-index';
 import { prepareVoiceClip } from './voice';
 
-function draftOf(ctx: Context, sender: Caller, input: NewMessage, details: MessageDetails | null): Draft {
+function draftOf(sender: Caller, input: NewMessage, details: MessageDetails | null): Draft {
   const text = input.kind !== 'voice' && input.text?.trim() ? input.text : null;
   return {
     id: randomUUID(),
     chatId: input.chatId,
     senderId: sender.id,
     clientId: input.clientId,
-    createdAt: timestamp(ctx.clock),
     kind: input.kind,
     text,
     searchText: text && searchTextOf(text),
@@ -69,7 +67,7 @@ async function explainLeftOut(ctx: Context, sender: Caller, input: NewMessage): 
 
 /** Plain text looks the same to everyone and needs nothing looked up, so it shares its commit with others. */
 async function sendInBatch(ctx: Context, sender: Caller, input: NewMessage, socketId: string): Promise<Message> {
-  const draft = draftOf(ctx, sender, input, null);
+  const draft = draftOf(sender, input, null);
   const placement = await groupCommit(ctx).add(draft);
   if (!placement) return explainLeftOut(ctx, sender, input);
   const message = toMessage(Object.assign(draft, placement), { userId: sender.id, startSeq: 0 });
@@ -101,9 +99,9 @@ export async function sendAlone(ctx: Context, sender: Caller, input: NewMessage,
     const chat = await lockOwnChat(ctx, sender, chatId);
     if (replyToSeq !== undefined) await getMessage(ctx, sender, chat, replyToSeq);
     const mentionIds = await mentionsAmongMembers(ctx, chatId, input.mentionIds);
-    const draft = draftOf(ctx, sender, input, { ...file, mentionIds });
+    const draft = draftOf(sender, input, { ...file, mentionIds });
 
-    const [placement] = await commit(ctx, [draft]);
+    const placement = (await commit(ctx, [draft])).get(draft);
     if (!placement) return explainLeftOut(ctx, sender, input);
     if (mediaKey) await attachMedia(ctx, { key: mediaKey, companyId: sender.companyId }, mediaKinds.message, draft.id);
     await publishMessages(ctx, chatEvents.messageNew, { chatId, afterRev: chat.rev, exceptSocketId: socketId });
