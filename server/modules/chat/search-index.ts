@@ -19,15 +19,13 @@ const blocksPerTransaction = 8;
 
 export const searchTextOf = (text: string): string => foldText(text).replace(/[^\S ]/g, ' ');
 
-/** Writes the block that follows each chat's `indexedSeq`. */
-async function writeBlocks(ctx: Context, chats: Pick<ChatRow, 'id' | 'indexedSeq'>[]): Promise<void> {
+async function writeBlocks(ctx: Context, chatIds: string[], afterSeqs: number[]): Promise<void> {
   const { rows } = await sql<Omit<Tables['chatSearchBlocks'], 'signature'>>`
     select block.*, (select company_id from chats where id = block.chat_id), array_to_string(array(
       select search_text from chat_messages
       where chat_id = block.chat_id and seq > after_seq and seq <= after_seq + ${sql.lit(blockSize)}
       order by seq), chr(10), '') as lines
-    from unnest(${uuidArray(chats.map(({ id }) => id))}, ${chats.map(({ indexedSeq }) => indexedSeq)}::integer[])
-      block (chat_id, after_seq)`.execute(ctx.db);
+    from unnest(${uuidArray(chatIds)}, ${afterSeqs}::integer[]) block (chat_id, after_seq)`.execute(ctx.db);
   await ctx.db
     .insertInto('chatSearchBlocks')
     .values(rows.map((block) => ({ ...block, signature: signatureOf(block.lines) })))
@@ -41,7 +39,7 @@ async function writeBlocks(ctx: Context, chats: Pick<ChatRow, 'id' | 'indexedSeq
 
 /** After a text changed or went, under the chat's lock. */
 export async function reindexMessage(ctx: Context, { id, indexedSeq }: ChatRow, seq: number): Promise<void> {
-  if (seq <= indexedSeq) await writeBlocks(ctx, [{ id, indexedSeq: seq - 1 - ((seq - 1) % blockSize) }]);
+  if (seq <= indexedSeq) await writeBlocks(ctx, [id], [seq - 1 - ((seq - 1) % blockSize)]);
 }
 
 const hasFullBlock = sql<boolean>`last_seq - indexed_seq >= ${sql.lit(blockSize)}`;
@@ -52,8 +50,9 @@ function indexNextBlocks(ctx: Context, companyId: string, chatIds: string[]): Pr
   return transact(ctx, async (ctx) => {
     const chats = await lockChats(ctx, companyId, due);
     if (chats.length === 0) return [];
-    await writeBlocks(ctx, chats);
     const lockedIds = chats.map(({ id }) => id);
+    const afterSeqs = chats.map(({ indexedSeq }) => indexedSeq);
+    await writeBlocks(ctx, lockedIds, afterSeqs);
     await ctx.db
       .updateTable('chats')
       .set((eb) => ({ indexedSeq: eb('indexedSeq', '+', blockSize) }))

@@ -1,12 +1,20 @@
-/** A text's signature has a bit for each three letters in a row. Where one of a word's bits is off, the text lacks it. */
+/**
+ * A text's signature has a bit for each run of three letters in it, and of six, which tells compounds of the same parts
+ * apart. Where one of a word's bits is off, the text lacks that word.
+ */
 import { wordPatterns } from '@contract/rules/matcher';
 
-const bitsOfIndex = 13;
+const bitsOfIndex = 14;
+
+const scatter = (value: number) => Math.imul(value, 0x9e3779b1);
+const threeLetters = (text: string, start: number) =>
+  (text.charCodeAt(start) << 20) ^ (text.charCodeAt(start + 1) << 10) ^ text.charCodeAt(start + 2);
 
 function forEachBit(text: string, visit: (bit: number) => void): void {
-  for (let end = 2; end < text.length; end++) {
-    const letters = (text.charCodeAt(end - 2) << 20) ^ (text.charCodeAt(end - 1) << 10) ^ text.charCodeAt(end);
-    visit(Math.imul(letters, 0x9e3779b1) >>> (32 - bitsOfIndex));
+  for (let start = 0; start + 3 <= text.length; start++) {
+    const hash = scatter(threeLetters(text, start));
+    visit(hash >>> (32 - bitsOfIndex));
+    if (start >= 3) visit(scatter(hash ^ threeLetters(text, start - 3)) >>> (32 - bitsOfIndex));
   }
 }
 

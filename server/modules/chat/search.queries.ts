@@ -8,7 +8,8 @@ import { snippetOf } from '@contract/rules/matcher';
 import type { Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import { matchesWords } from '@server/platform/database/conditions';
-import { decodeCursor, encodeCursor, mapPage } from '@server/platform/database/paginate';
+import { pageOf } from '@server/platform/database/page-of';
+import { decodeCursor, mapPage } from '@server/platform/database/paginate';
 import { openChat, selectOwnChats } from './access';
 import { counterpartId } from './chats.queries';
 import { toMessage } from './message-view';
@@ -54,7 +55,7 @@ async function findHits(ctx: Context, caller: Caller, { q, limit, cursor }: Sear
         select ${hitColumns} from chat_messages m
         where m.chat_id = chats.id and m.seq = block.after_seq + line.number::integer offset 0) m
       where line.text <> '' and ${matchesWords('line.text', q)} and m.seq > me.start_seq and ${isOlder}
-      order by block.after_seq desc, m.seq desc limit ${limit + 1}))`;
+      order by block.after_seq desc fetch first ${sql.lit(limit + 1)} rows with ties))`;
 
   const rows = await selectOwnChats(ctx, caller)
     .crossJoinLateral(hitsOfChat.as('hit'))
@@ -64,11 +65,7 @@ async function findHits(ctx: Context, caller: Caller, { q, limit, cursor }: Sear
     .orderBy(sql`hit.created_at desc, hit.chat_id desc, hit.seq desc`)
     .limit(limit + 1)
     .execute();
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: last ? encodeCursor([last.createdAt, last.chatId, last.seq]) : null,
-  };
+  return pageOf(rows, limit, (last) => [last.createdAt, last.chatId, last.seq]);
 }
 
 export async function searchAllChats(
