@@ -55,6 +55,7 @@ create table chat_members (
   primary key (chat_id, user_id)
 ) with (fillfactor = 60);
 create index chat_members_by_user on chat_members (user_id);
+create index chat_members_admins on chat_members (chat_id) where is_admin;
 create index chat_members_watching on chat_members (watching_until) where watching_until is not null;
 
 -- No foreign keys: each would cost a look-up and a row lock for every message, and rows are only written

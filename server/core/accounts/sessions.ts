@@ -1,9 +1,11 @@
 import { createHash, randomBytes } from 'node:crypto';
-import type { Generated } from 'kysely';
+import { sql, type Generated } from 'kysely';
 import { refuse } from '@contract/core/refusals';
 import { limits } from '@contract/limits';
+import { batched } from '@server/platform/batched';
 import { days, timestamp } from '@server/platform/clock';
 import { isAnyOf } from '@server/platform/database/conditions';
+import { opaque, prepared } from '@server/platform/database/prepared';
 import { signals } from '../announce';
 import { callerColumns, type Caller } from '../caller';
 import type { Context } from '../context';
@@ -39,22 +41,32 @@ export async function startSession(ctx: Context, user: Pick<Caller, 'id' | 'comp
   return token;
 }
 
-/** Read afresh for every request, so that a change on one node holds on all of them at once. */
-export async function authenticate(ctx: Context, token: unknown): Promise<Session> {
-  if (typeof token !== 'string') throw refuse('no-session');
-  const row = await ctx.db
+const selectSessions = prepared((ctx: Context, { tokenHashes }: { tokenHashes: string[] }) =>
+  ctx.db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select([
       ...callerColumns,
       'users.passwordIssuedAt',
       'sessions.id as sessionId',
+      'sessions.tokenHash',
       'sessions.usedAt',
       'sessions.revoked',
     ])
     .select((eb) => eb.selectFrom('installation').select('dataEpoch').$asScalar().as('dataEpoch'))
-    .where('sessions.tokenHash', '=', hashToken(token))
-    .executeTakeFirst();
+    .where('sessions.tokenHash', '=', sql<string>`any(${opaque(tokenHashes, 'text[]')})`),
+);
+
+const createSessionLookUp = (ctx: Context) =>
+  batched(async (tokenHashes: string[]) => {
+    const rows = await selectSessions(ctx, { tokenHashes });
+    return new Map(rows.map(({ tokenHash, ...row }) => [tokenHash, row]));
+  });
+
+/** Read afresh for every request, so that a change on one node holds on all of them at once. */
+export async function authenticate(ctx: Context, token: unknown): Promise<Session> {
+  if (typeof token !== 'string') throw refuse('no-session');
+  const row = await ctx.instance(createSessionLookUp)(hashToken(token));
   if (!row) throw refuse('no-session');
 
   const { sessionId, usedAt, revoked, passwordIssuedAt, dataEpoch, ...caller } = row;

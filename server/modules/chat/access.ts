@@ -3,12 +3,15 @@ import type { Chat } from '@contract/modules/chat/chat';
 import { found, type Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import { isAnyOf } from '@server/platform/database/conditions';
+import { prepared } from '@server/platform/database/prepared';
 import type { ChatRow } from './chat.tables';
 
 export const mediaKinds = { message: 'chat-message', photo: 'chat-photo' };
 
+export type Member = Pick<Caller, 'id' | 'companyId'>;
+
 /** The one access rule: the caller's `chats`, each with their membership as `me`. */
-export const selectOwnChats = (ctx: Context, caller: Caller) =>
+export const selectOwnChats = (ctx: Context, caller: Member) =>
   ctx.db
     .selectFrom('chatMembers as me')
     .innerJoin('chats', 'chats.id', 'me.chatId')
@@ -17,18 +20,32 @@ export const selectOwnChats = (ctx: Context, caller: Caller) =>
     .where('me.state', '=', 'active')
     .where(sql<SqlBool>`me.hidden_seq is distinct from chats.last_seq`);
 
+/** By name, since a prepared `*` would fail on a running node once a migration adds a column. */
+export const chatColumns = [
+  'chats.id',
+  'chats.type',
+  'chats.name',
+  'chats.photoKey',
+  'chats.closedReason',
+  'chats.onlyAdminsWrite',
+  'chats.teamGroupId',
+  'chats.lastSeq',
+  'chats.rev',
+  'chats.lastMessageAt',
+] as const;
+
 export const readOnlyReason = sql<Chat['readOnlyReason']>`chat_read_only_reason(chats, me)`.as('readOnlyReason');
 
+const selectOpenChat = prepared((ctx: Context, { chatId, ...caller }: Member & { chatId: string }) =>
+  selectOwnChats(ctx, caller)
+    .select([...chatColumns, 'chats.companyId', 'chats.pairIds', 'chats.historyDays', 'chats.indexedSeq'])
+    .select(['me.isAdmin', 'me.startSeq', readOnlyReason])
+    .where('me.chatId', '=', chatId),
+);
+
 /** A chat with the caller's standing in it. */
-export async function openChat(ctx: Context, caller: Caller, chatId: string) {
-  return found(
-    await selectOwnChats(ctx, caller)
-      .selectAll('chats')
-      .select(['me.isAdmin', 'me.startSeq', readOnlyReason])
-      .where('me.chatId', '=', chatId)
-      .executeTakeFirst(),
-  );
-}
+export const openChat = async (ctx: Context, { id, companyId }: Caller, chatId: string) =>
+  found((await selectOpenChat(ctx, { id, companyId, chatId }))[0]);
 export type OpenChat = Awaited<ReturnType<typeof openChat>>;
 
 /**

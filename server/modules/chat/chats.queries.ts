@@ -1,14 +1,17 @@
 import { sql } from 'kysely';
+import { z } from 'zod';
 import type { Person } from '@contract/core/people';
-import type { Page, PageQuery } from '@contract/kit/fields';
+import { idSchema, type Page, type PageQuery } from '@contract/kit/fields';
+import { instantSchema } from '@contract/kit/instant';
 import type { Chat } from '@contract/modules/chat/chat';
 import { chatLimits } from '@contract/modules/chat/limits';
 import { found, type Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
-import { lookUpPeople } from '@server/core/people/people.queries';
-import { uuidArray } from '@server/platform/database/conditions';
-import { paginate } from '@server/platform/database/paginate';
-import { readOnlyReason, rightsIn, selectOwnChats } from './access';
+import { personColumns } from '@server/core/people/people.queries';
+import { pageOf } from '@server/platform/database/page-of';
+import { decodeCursor } from '@server/platform/database/paginate';
+import { opaque, prepared } from '@server/platform/database/prepared';
+import { chatColumns, readOnlyReason, rightsIn, selectOwnChats, type Member } from './access';
 import { selectMessages, toMessage } from './message-view';
 
 /** The ids of the members of `chats` that meet an SQL condition, the longest-standing first. JSON parses fastest. */
@@ -19,62 +22,79 @@ export const memberIdsWhere = (condition: string) =>
 /** The other person of a direct chat, for `selectOwnChats`. */
 export const counterpartId = sql<string | null>`(array_remove(chats.pair_ids, me.user_id))[1]`;
 
-const selectChatRows = (ctx: Context, caller: Caller) =>
-  selectOwnChats(ctx, caller)
-    .selectAll('chats')
-    .select([
-      'me.isAdmin',
-      'me.startSeq',
-      'me.playedRev',
-      'me.deliveredTickSeq as deliveredSeq',
-      'me.readTickSeq as readSeq',
-      'me.deliveredSeq as receivedSeq',
-      'me.seenSeq',
-      'me.pinned',
-      'me.muted',
-      readOnlyReason,
-      counterpartId.as('counterpartId'),
-      sql<string[]>`coalesce(to_json(chats.pair_ids), ${memberIdsWhere("state = 'active'")})`.as('memberIds'),
-      memberIdsWhere("chats.type = 'group' and state = 'active' and is_admin").as('adminIds'),
-      memberIdsWhere("chats.type = 'direct' and hidden_seq = chats.last_seq").as('hiddenFor'),
-      sql<number>`case when me.seen_seq < chats.last_seq
+const counterpart = sql<Person | null>`(
+  select json_build_object(${sql.join(personColumns.flatMap((column) => [sql.lit(column.split('.')[1]), sql.ref(column)]))})
+  from users where id = ${counterpartId})`;
+
+const selectChatRows = (ctx: Context, caller: Member) =>
+  selectOwnChats(ctx, caller).select([
+    ...chatColumns,
+    'me.isAdmin',
+    'me.startSeq',
+    'me.playedRev',
+    'me.deliveredTickSeq as deliveredSeq',
+    'me.readTickSeq as readSeq',
+    'me.deliveredSeq as receivedSeq',
+    'me.seenSeq',
+    'me.pinned',
+    'me.muted',
+    readOnlyReason,
+    counterpart.as('counterpart'),
+    sql<string[]>`coalesce(to_json(chats.pair_ids), ${memberIdsWhere("state = 'active'")})`.as('memberIds'),
+    memberIdsWhere("chats.type = 'group' and state = 'active' and is_admin").as('adminIds'),
+    memberIdsWhere("chats.type = 'direct' and hidden_seq = chats.last_seq").as('hiddenFor'),
+    sql<number>`case when me.seen_seq < chats.last_seq
         then chat_unread_count(chats, me, ${sql.lit(chatLimits.unreadCount)}) else 0 end`.as('unreadCount'),
-    ]);
+  ]);
 type Row = Awaited<ReturnType<ReturnType<typeof selectChatRows>['execute']>>[number];
 
-async function toChats(ctx: Context, caller: Caller, rows: Row[]): Promise<Chat[]> {
-  const counterpartIds = rows.flatMap((row) => row.counterpartId ?? []);
-  const people = counterpartIds.length > 0 ? await lookUpPeople(ctx, caller.companyId, counterpartIds) : [];
-  const peopleById = new Map<string | null, Person>(people.map((person) => [person.id, person]));
+const selectLastMessages = prepared((ctx: Context, { chatIds, seqs }: { chatIds: string[]; seqs: number[] }) =>
+  selectMessages(ctx).where(
+    sql<boolean>`(m.chat_id, m.seq) in (select * from unnest(${opaque(chatIds, 'uuid[]')}, ${opaque(seqs, 'integer[]')}))`,
+  ),
+);
 
+async function toChats(ctx: Context, caller: Caller, rows: Row[]): Promise<Chat[]> {
   const written = rows.filter(({ lastSeq, startSeq }) => lastSeq > startSeq);
-  const places = sql`select * from unnest(${uuidArray(written.map(({ id }) => id))}, ${written.map(({ lastSeq }) => lastSeq)}::integer[])`;
-  const lastMessages = await selectMessages(ctx)
-    .where(sql<boolean>`(m.chat_id, m.seq) in (${places})`)
-    .execute();
+  const lastMessages = await selectLastMessages(ctx, {
+    chatIds: written.map(({ id }) => id),
+    seqs: written.map(({ lastSeq }) => lastSeq),
+  });
   const lastByChat = new Map(lastMessages.map((stored) => [stored.chatId, stored]));
 
   return rows.map((row) => {
-    const counterpart = peopleById.get(row.counterpartId) ?? null;
     const last = lastByChat.get(row.id);
-    return {
-      ...row,
-      ...rightsIn(row),
-      counterpart,
-      title: counterpart?.displayName ?? row.name!,
-      photoKey: counterpart?.photoKey ?? row.photoKey,
+    return Object.assign(row, rightsIn(row), {
+      title: row.counterpart?.displayName ?? row.name!,
+      photoKey: row.counterpart?.photoKey ?? row.photoKey,
       lastMessage: last ? toMessage(last, { userId: caller.id, startSeq: row.startSeq }) : null,
-    };
+    });
   });
 }
 
-export async function listChats(ctx: Context, caller: Caller, query: PageQuery): Promise<Page<Chat>> {
-  const newestFirst = { by: ['chats.lastMessageAt', 'chats.id'], direction: 'desc' as const };
-  const { items, nextCursor } = await paginate(selectChatRows(ctx, caller), newestFirst, query);
+const selectChatsBefore = prepared(
+  (ctx: Context, { time, chatId, count, ...caller }: Member & { time: string; chatId: string; count: number }) =>
+    selectChatRows(ctx, caller)
+      .where(sql<boolean>`(chats.last_message_at, chats.id) < (${opaque(time, 'timestamptz')}, ${chatId})`)
+      .orderBy(sql`chats.last_message_at desc, chats.id desc`)
+      .limit(opaque(count, 'integer')),
+);
+
+const positionSchema = z.tuple([instantSchema, idSchema]);
+
+export async function listChats(ctx: Context, caller: Caller, { limit, cursor }: PageQuery): Promise<Page<Chat>> {
+  const { id, companyId } = caller;
+  const [time, chatId] = cursor ? decodeCursor(cursor, positionSchema) : ['infinity', id];
+  const rows = await selectChatsBefore(ctx, { id, companyId, time, chatId, count: limit + 1 });
+  const { items, nextCursor } = pageOf(rows, limit, (last) => [last.lastMessageAt, last.id]);
   return { items: await toChats(ctx, caller, items), nextCursor };
 }
 
+const selectChat = prepared((ctx: Context, { chatId, ...caller }: Member & { chatId: string }) =>
+  selectChatRows(ctx, caller).where('me.chatId', '=', chatId),
+);
+
 export async function getChat(ctx: Context, caller: Caller, chatId: string): Promise<Chat> {
-  const row = found(await selectChatRows(ctx, caller).where('me.chatId', '=', chatId).executeTakeFirst());
-  return (await toChats(ctx, caller, [row]))[0]!;
+  const [row] = await selectChat(ctx, { id: caller.id, companyId: caller.companyId, chatId });
+  return (await toChats(ctx, caller, [found(row)]))[0]!;
 }

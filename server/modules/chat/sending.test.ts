@@ -229,3 +229,21 @@ test('pin and mute are private, and typing goes only to the others', async () =>
   expect(await lucas.got('chat:activity')).toEqual([{ chatId: chat.id, userId: anna.id, activity: 'recording' }]);
   expect(await annas.got('chat:activity')).toEqual([]);
 });
+
+test('the chat list pages from the newest, also through chats of the same moment', async () => {
+  const { anna, luca, annas, chat } = await pair();
+  const groups = await Promise.all(range(1, 4).map((n) => startChat(anna, [luca], `Ward ${n}`)));
+  const groupIds = groups.map(({ id }) => id);
+  const sameMoment = { lastMessageAt: '2020-01-01T00:00:00.123Z' };
+  await server.ctx.db.updateTable('chats').set(sameMoment).where('id', 'in', groupIds).execute();
+  await annas.send(chat, 'Hallo');
+
+  const ids = [];
+  let cursor;
+  do {
+    const page = await anna.call(chatRoutes.list, { query: { limit: 2, cursor } });
+    ids.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(ids).toEqual([chat.id, ...groupIds.sort().reverse()]);
+});

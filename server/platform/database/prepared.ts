@@ -1,4 +1,4 @@
-import type { CompiledQuery } from 'kysely';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Database } from './tables';
 
 class Placeholder<Values> {
@@ -8,7 +8,11 @@ class Placeholder<Values> {
 const namesBySql = new Map<string, string>();
 
 /** A connection keeps the plan of a statement that has a name. */
-export const statementNameOf = (sql: string): string | undefined => namesBySql.get(sql);
+export const statementNameOf = (text: string): string | undefined => namesBySql.get(text);
+
+/** Hides a value from the planner, which plans each call anew while it expects to gain by knowing a list's length. */
+export const opaque = <Value>(value: Value, type: string): RawBuilder<Value> =>
+  sql<Value>`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
 
 /**
  * For the few queries that run all the time, where building and planning cost more than running. `build` runs once,
