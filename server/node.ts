@@ -58,7 +58,7 @@ export async function openNode(config: Config, clock: Clock = systemClock): Prom
       const http = await createHttpServer(config, log);
       await mountRoutes(http, ctx);
       mountEvents(ctx);
-      realtime.io.attach(http.server);
+      realtime.attach(http.server);
       stopListening = async () => {
         realtime.turnClientsAway();
         await http.close();

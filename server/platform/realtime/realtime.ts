@@ -1,9 +1,11 @@
 import { EventEmitter } from 'node:events';
+import type { Server as HttpServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
 import { limits } from '@contract/limits';
 import type { Config } from '../config';
 import type { Log } from '../log';
 import { joinCluster, type Cluster } from './cluster';
+import { writeDirectly } from './direct-writes';
 
 interface Delivery {
   rooms: readonly string[];
@@ -17,6 +19,7 @@ type Announcement = Delivery | { signal: string; payload: unknown };
 /** Reaches sockets, and the other nodes, from anywhere in the server. Payloads cross nodes as JSON. */
 export interface Realtime {
   io: Server;
+  attach(httpServer: HttpServer): void;
   /** On this node. */
   socketsIn(room: string): Socket[];
   deliver(delivery: Delivery): void;
@@ -80,6 +83,9 @@ export async function openRealtime({ databaseUrl }: Config, log: Log): Promise<R
 
   return {
     io,
+    attach(httpServer) {
+      io.attach(httpServer).engine.on('connection', writeDirectly);
+    },
     isInStep,
     socketsIn,
     deliver: announce,
