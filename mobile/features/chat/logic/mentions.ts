@@ -4,14 +4,20 @@ import type { Draft } from './drafts';
 
 const openMention = /(?:^|\s)@([^\s@]*)$/;
 
-/** What follows an "@" at the end of the text, while a name is being typed. */
-export const typedMentionOf = (text: string): string | undefined => openMention.exec(text.slice(-80))?.[1];
+/** What stands between an "@" and the cursor, while a name is being typed. */
+export const typedMentionOf = (text: string, cursor: number): string | undefined =>
+  openMention.exec(text.slice(0, cursor).slice(-80))?.[1];
 
-export const withMention = (draft: Draft, { id, displayName }: Pick<Person, 'id' | 'displayName'>): Draft => ({
-  ...draft,
-  text: `${draft.text.slice(0, draft.text.lastIndexOf('@'))}@${displayName} `,
-  mentions: { ...draft.mentions, [id]: displayName },
-});
+/** Completes the name that is being typed, and says where typing goes on. */
+export function withMention(
+  draft: Draft,
+  cursor: number,
+  { id, displayName }: Pick<Person, 'id' | 'displayName'>,
+): { draft: Draft; cursor: number } {
+  const head = `${draft.text.slice(0, draft.text.lastIndexOf('@', cursor - 1))}@${displayName} `;
+  const text = head + draft.text.slice(cursor).replace(/^ /, '');
+  return { draft: { ...draft, text, mentions: { ...draft.mentions, [id]: displayName } }, cursor: head.length };
+}
 
 /** Those whose name still stands in the text. */
 export const mentionIdsIn = ({ text, mentions = {} }: Draft): string[] =>

@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
+import type { Person } from '@contract/core/people';
 import type { Chat } from '@contract/modules/chat/chat';
 import { chatLimits } from '@contract/modules/chat/limits';
 import { isTextTooLong } from '@contract/modules/chat/message';
@@ -17,6 +18,7 @@ import type { ComposerHandle } from '../sheets/message-menu';
 import { sendPhotos } from '../sheets/PhotoSheet';
 import { QuoteBlock } from '../timeline/QuoteBlock';
 import { MentionList } from './MentionList';
+import { useCursor } from './use-cursor';
 import { useKeyboardHabits } from './use-keyboard-habits';
 
 /** The microphone takes the send button's place only after the second tap of a double tap has passed. */
@@ -33,7 +35,9 @@ export function Composer({ chat, ref }: { chat: Chat; ref: Ref<ComposerHandle> }
   const [hasJustSent, setJustSent] = useState(false);
   const isTooLong = isTextTooLong(draft.text.trim());
   const canSend = draft.text.trim() !== '' && !isTooLong;
-  const typedMention = chat.type === 'group' ? typedMentionOf(draft.text) : undefined;
+  const cursor = useCursor(draft.text);
+  const hasMentions = chat.type === 'group';
+  const typedMention = hasMentions ? typedMentionOf(draft.text, cursor.position) : undefined;
   const showMicrophone = options.voice && draft.text.trim() === '' && !isEditing && !hasJustSent;
 
   function send(): void {
@@ -42,6 +46,12 @@ export function Composer({ chat, ref }: { chat: Chat; ref: Ref<ComposerHandle> }
     setJustSent(true);
   }
   const habits = useKeyboardHabits(input, draft.text, send);
+
+  function mention(person: Pick<Person, 'id' | 'displayName'>): void {
+    const completed = withMention(draft, cursor.position, person);
+    change(completed.draft);
+    cursor.moveTo(completed.cursor);
+  }
 
   useImperativeHandle(ref, () => ({ reply: composing.reply, edit: composing.edit }));
 
@@ -61,7 +71,7 @@ export function Composer({ chat, ref }: { chat: Chat; ref: Ref<ComposerHandle> }
     <Column gap="sm">
       {typedMention !== undefined && (
         <View {...habits.keepsFocus}>
-          <MentionList chat={chat} typed={typedMention} onPick={(person) => change(withMention(draft, person))} />
+          <MentionList chat={chat} typed={typedMention} onPick={mention} />
         </View>
       )}
       {subject && (
@@ -95,6 +105,7 @@ export function Composer({ chat, ref }: { chat: Chat; ref: Ref<ComposerHandle> }
             onChangeText={(text) => change({ ...draft, text })}
             style={styles.input}
             {...habits.input}
+            {...(hasMentions && cursor.input)}
           />
           {options.photos && !isEditing && (
             <View style={styles.attach}>
