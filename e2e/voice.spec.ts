@@ -121,9 +121,10 @@ test('acceptance check 4: a hold of 20 seconds keeps the screen on and sends 0:2
   await expect(listener.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');
   await expect(listener.getByRole('img', { name: 'Not played yet' })).toBeHidden();
   await expect(sender.getByRole('img', { name: 'Listened to' })).toBeVisible();
+  expect(await sender.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('/unsent/')))).toEqual([]);
 });
 
-test('a draft and a queued clip survive reloads, and keep their place between texts', async ({ people, phone }) => {
+test('a running recording and a queued clip survive reloads, and keep their place', async ({ people, phone }) => {
   const { anna, path, messages } = people;
   const page = await phone(anna, path, { ...allowed, serviceWorkers: 'allow' });
   await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
@@ -136,11 +137,13 @@ test('a draft and a queued clip survive reloads, and keep their place between te
   const finger = await holdMicrophone(page);
   await finger.slide(0, -90);
   await finger.lift();
-  await recordedAtLeast(page, 2);
-  await tap(page, 'Stop and listen');
-  await expect(button(page, 'Play voice message')).toBeVisible();
+  await recordedAtLeast(page, 5);
 
+  // As a killed page does, it gets no chance to tidy up.
+  await page.evaluate(() => addEventListener('visibilitychange', (event) => event.stopImmediatePropagation(), true));
   await page.reload();
+  await tap(page, 'Play voice message');
+  await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');
   await tap(page, 'Send voice message');
   await fill(page, 'Message', 'After');
   await tap(page, 'Send');
@@ -153,6 +156,7 @@ test('a draft and a queued clip survive reloads, and keep their place between te
   await expect
     .poll(async () => (await messages()).map(({ text, kind }) => text ?? kind))
     .toEqual(['Before', 'voice', 'After']);
+  expect((await messages())[1].durationSec).toBeGreaterThanOrEqual(2);
 });
 
 test('a tap, a slide to the left and a refused microphone send nothing; taps alone do', async ({ people, phone }) => {
@@ -169,6 +173,7 @@ test('a tap, a slide to the left and a refused microphone send nothing; taps alo
   await button(page, 'Record a voice message').tap();
   await tap(page, 'Hands-free');
   await recordedAtLeast(page, 1);
+  await tap(page, 'Stop and listen');
   await tap(page, 'Send voice message');
   await expect(button(page, 'Play voice message')).toBeVisible();
 

@@ -3,7 +3,7 @@ import type { LocalFile } from '@/api/local-file';
 /** Why a microphone did not open. After `just-allowed` the next try works. */
 export type MicrophoneProblem = 'denied' | 'just-allowed' | 'insecure' | 'unavailable';
 
-/** A running recording of mono AAC in MP4. */
+/** A running recording, in mono. */
 export interface Recording {
   /** `amplitude` is from 0 to 1. `isLive` turns false when the system takes the microphone away. */
   read(): { elapsedMs: number; amplitude: number; isLive: boolean };
@@ -13,10 +13,19 @@ export interface Recording {
   discard(): Promise<void>;
 }
 
+/** Takes all that is recorded so far. The file lasts until this has resolved. */
+export type OnPartial = (file: LocalFile, elapsedMs: number) => Promise<unknown>;
+
 export interface Microphone {
-  /** Fetches whatever recording needs, while there may still be a connection. */
+  /** Phones never call `onPartial`: their file cannot be played before it is closed. */
+  open(maxMs: number, onPartial: OnPartial): Promise<Recording | MicrophoneProblem>;
+}
+
+export interface ClipEncoder {
+  /** Fetches whatever encoding needs, while there may still be a connection. */
   warmUp(): void;
-  open(maxMs: number): Promise<Recording | MicrophoneProblem>;
+  /** A recording in `clipFormat`: mono AAC in MP4, which every platform plays. */
+  encode(uri: string): Promise<Uint8Array<ArrayBuffer>>;
 }
 
 export interface SoundProgress {
@@ -38,9 +47,12 @@ export type OpenSound = (uri: string, title: string, onProgress: (progress: Soun
 
 export const clipFormat = { extension: 'm4a', mimeType: 'audio/mp4', bitRate: 48_000 } as const;
 
-export const clipFileAt = (uri: string, size: number): LocalFile => ({
+/** The type of what a browser has recorded in its own format. The outbox encodes it before it goes up. */
+export const unencodedType = 'audio/*';
+
+export const clipFileAt = (uri: string, size: number, mimeType: string = clipFormat.mimeType): LocalFile => ({
   uri,
   size,
   name: `voice.${clipFormat.extension}`,
-  mimeType: clipFormat.mimeType,
+  mimeType,
 });

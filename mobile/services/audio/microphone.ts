@@ -54,8 +54,6 @@ function follow(recorder: AudioRecorder, giveBack: () => Promise<void>): Recordi
 }
 
 export const microphone: Microphone = {
-  warmUp() {},
-
   async open(maxMs) {
     if (!(await getRecordingPermissionsAsync()).granted)
       return (await requestRecordingPermissionsAsync()).granted ? 'just-allowed' : 'denied';

@@ -1,85 +1,80 @@
-import { clipFileAt, clipFormat, type Microphone, type Recording } from './audio-devices';
+import type { LocalFile } from '@/api/local-file';
+import { clipFileAt, unencodedType, type Microphone, type OnPartial, type Recording } from './audio-devices';
 
 // Nobody answers a permission question faster.
 const quickestAnswerMs = 600;
-const warmUpDelayMs = 1_500;
+const sliceMs = 2_000;
+// Above the clips' own rate, since this is encoded once more.
+const audioBitsPerSecond = 64_000;
 
-const loadEncoder = () => import('./aac-writer');
 const ignore = () => undefined;
 const stopTracks = (stream: MediaStream) => stream.getTracks().forEach((track) => track.stop());
 
-let audioContext: Promise<AudioContext> | undefined;
+/** One for the page, kept suspended between recordings, so that the next starts at once. */
+let audioContext: AudioContext | undefined;
 
-/** One for the page, kept suspended between recordings, so that the next starts at once and offline too. */
-function loadContext(): Promise<AudioContext> {
-  return (audioContext ??= (async () => {
-    const context = new AudioContext();
-    try {
-      await Promise.all([context.suspend(), context.audioWorklet.addModule('/microphone-tap.js')]);
-      return context;
-    } catch (error) {
-      audioContext = undefined;
-      void context.close();
-      throw error;
-    }
-  })());
-}
-
-function record(stream: MediaStream, context: AudioContext, maxMs: number): Recording {
+/** The sound passes through the context, which makes it mono and whose clock counts what was really recorded. */
+function record(stream: MediaStream, context: AudioContext, onPartial: OnPartial): Recording {
   const source = context.createMediaStreamSource(stream);
-  const tap = new AudioWorkletNode(context, 'microphone-tap', { channelCount: 1, channelCountMode: 'explicit' });
-  // Samples wait in this chain while the encoder loads, and are then encoded as they come, not all at the end.
-  const opened = loadEncoder().then(({ openAacWriter }) => openAacWriter(context.sampleRate, clipFormat.bitRate));
-  let written: Promise<unknown> = opened;
-  let elapsedMs = 0;
-  let amplitude = 0;
-  let hasFailed = false;
-  let uri: string | undefined;
+  const analyser = context.createAnalyser();
+  const mono = new MediaStreamAudioDestinationNode(context, { channelCount: 1 });
+  source.connect(analyser).connect(mono);
+  const recorder = new MediaRecorder(mono.stream, { audioBitsPerSecond });
+  const stopped = new Promise((resolve) => (recorder.onstop = resolve));
+  recorder.start(sliceMs);
 
-  tap.port.onmessage = ({ data }: MessageEvent<Float32Array>) => {
-    if (elapsedMs >= maxMs) return;
-    elapsedMs += (data.length / context.sampleRate) * 1000;
-    amplitude = Math.hypot(...data) / Math.sqrt(data.length);
-    written = written.then(async () => (await opened).add(data));
-    written.catch(() => (hasFailed = true));
+  const startedAt = context.currentTime;
+  const elapsedMs = () => (context.currentTime - startedAt) * 1000;
+  const samples = new Float32Array(analyser.fftSize);
+  const slices: Blob[] = [];
+  let whole: LocalFile | undefined;
+  let isFree = false;
+
+  function soFar(): LocalFile {
+    const blob = new Blob(slices, { type: slices[0]?.type });
+    return clipFileAt(URL.createObjectURL(blob), blob.size, unencodedType);
+  }
+
+  recorder.ondataavailable = ({ data }) => {
+    slices.push(data);
+    if (isFree) return;
+    const partial = soFar();
+    void onPartial(partial, elapsedMs()).finally(() => URL.revokeObjectURL(partial.uri));
   };
-  source.connect(tap).connect(context.destination);
 
   function free(): void {
-    if (!tap.port.onmessage) return;
-    tap.port.onmessage = null;
+    if (isFree) return;
+    isFree = true;
+    recorder.stop();
     source.disconnect();
-    tap.disconnect();
+    analyser.disconnect();
     stopTracks(stream);
     void context.suspend();
   }
 
   return {
     read() {
-      const isLive = !hasFailed && stream.active && context.state === 'running';
-      return { elapsedMs, amplitude, isLive };
+      analyser.getFloatTimeDomainData(samples);
+      return {
+        elapsedMs: elapsedMs(),
+        amplitude: Math.hypot(...samples) / Math.sqrt(samples.length),
+        isLive: recorder.state === 'recording' && stream.active && context.state === 'running',
+      };
     },
     async stop() {
       free();
-      await written;
-      const blob = new Blob([await (await opened).finish()], { type: clipFormat.mimeType });
-      return clipFileAt((uri = URL.createObjectURL(blob)), blob.size);
+      await stopped;
+      return (whole = soFar());
     },
     async discard() {
       free();
-      if (uri) URL.revokeObjectURL(uri);
-      else void written.finally(async () => (await opened).cancel()).catch(ignore);
+      if (whole) URL.revokeObjectURL(whole.uri);
     },
   };
 }
 
 export const microphone: Microphone = {
-  warmUp() {
-    if (isSecureContext)
-      setTimeout(() => void Promise.all([loadEncoder(), loadContext()]).catch(ignore), warmUpDelayMs);
-  },
-
-  async open(maxMs) {
+  async open(_maxMs, onPartial) {
     if (!isSecureContext) return 'insecure';
     const permission = await navigator.permissions.query({ name: 'microphone' }).then(({ state }) => state, ignore);
     const askedAt = performance.now();
@@ -90,9 +85,8 @@ export const microphone: Microphone = {
         stopTracks(stream);
         return 'just-allowed';
       }
-      const context = await loadContext();
-      await context.resume();
-      return record(stream, context, maxMs);
+      await (audioContext ??= new AudioContext()).resume();
+      return record(stream, audioContext, onPartial);
     } catch (error) {
       if (stream) stopTracks(stream);
       return (error as Error).name === 'NotAllowedError' ? 'denied' : 'unavailable';

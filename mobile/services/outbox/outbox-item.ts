@@ -22,6 +22,7 @@ export interface OutboxItem<Payload = unknown> {
 }
 
 export type OutboxEvent =
+  | { type: 'encoded'; bytes: Uint8Array<ArrayBuffer>; mimeType: string }
   | { type: 'uploaded'; mediaKey: string }
   | { type: 'upload-lost' }
   | { type: 'refused'; failure: RefusalBody }
@@ -30,7 +31,7 @@ export type OutboxEvent =
   | { type: 'discarded' };
 
 /**
- *              uploaded, upload-lost
+ *         encoded, uploaded, upload-lost
  *                    ┌───┐
  *                    ▼   │        sent, discarded
  *    added ───────▶ queued ─────────────────────────▶ gone
@@ -42,6 +43,8 @@ export type OutboxEvent =
  */
 export function nextState(item: OutboxItem, event: OutboxEvent): OutboxItem | 'gone' {
   switch (event.type) {
+    case 'encoded':
+      return { ...item, file: { ...item.file!, mimeType: event.mimeType, size: event.bytes.length } };
     case 'uploaded':
       return { ...item, mediaKey: event.mediaKey };
     case 'upload-lost':

@@ -3,6 +3,8 @@ import { refuse } from '@contract/core/refusals';
 import { Refusal } from '@contract/kit/refusal';
 import { isRefusal, mayPass } from '@/api/errors';
 import type { LocalFile } from '@/api/local-file';
+import { clipFormat, unencodedType } from '../audio/audio-devices';
+import { clipEncoder } from '../audio/clip-encoder';
 import type { MediaCache } from '../media-cache';
 import { newId } from '../new-id';
 import type { PersonStorage } from '../storage/person-storage';
@@ -40,9 +42,19 @@ export function createOutbox({ storage, media, send, retryMs }: OutboxOptions) {
 
   const nextOf = (lane: string) => items.getState().find((item) => item.lane === lane && !item.failure);
 
-  async function upload(item: OutboxItem, file: Omit<LocalFile, 'uri'>): Promise<void> {
+  async function requireFileUri(item: OutboxItem): Promise<string> {
     const uri = await fileUriOf(item);
     if (!uri) throw refuse('file-empty');
+    return uri;
+  }
+
+  async function encode(item: OutboxItem): Promise<void> {
+    const bytes = await clipEncoder.encode(await requireFileUri(item));
+    await apply(item.id, { type: 'encoded', bytes, mimeType: clipFormat.mimeType });
+  }
+
+  async function upload(item: OutboxItem, file: Omit<LocalFile, 'uri'>): Promise<void> {
+    const uri = await requireFileUri(item);
     const cancel = new AbortController();
     uploads.set(item.id, cancel);
     try {
@@ -60,6 +72,7 @@ export function createOutbox({ storage, media, send, retryMs }: OutboxOptions) {
   /** Takes an item one step on. It throws only for a failure that may pass. */
   async function advance(item: OutboxItem): Promise<void> {
     try {
+      if (item.file?.mimeType === unencodedType) return await encode(item);
       if (item.file && !item.mediaKey) return await upload(item, item.file);
       await send(item);
       await apply(item.id, { type: 'sent' });
@@ -80,7 +93,8 @@ export function createOutbox({ storage, media, send, retryMs }: OutboxOptions) {
       retryFactor = 1;
     } catch {
       clearTimeout(retryTimer);
-      if (!isClosed) retryTimer = setTimeout(flush, retryMs * retryFactor);
+      // Another browser tab may have queued something earlier, or discarded this.
+      if (!isClosed) retryTimer = setTimeout(() => void reload().then(flush, flush), retryMs * retryFactor);
       retryFactor = Math.min(longestRetryFactor, retryFactor * 2);
     } finally {
       busyLanes.delete(lane);

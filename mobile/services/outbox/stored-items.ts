@@ -54,6 +54,7 @@ export function createStoredItems(storage: PersonStorage) {
         // Read again, so that an item which another tab has finished does not come back.
         const stored = await shelf.read(id);
         const next = stored ? nextState(stored, event) : 'gone';
+        if (stored && event.type === 'encoded') await storage.files.write(pathOf(stored), event.bytes, event.mimeType);
         await (next === 'gone' ? shelf.remove(id) : shelf.write(id, next));
         show(next === 'gone' ? others(id) : [...others(id), next]);
         if (next === 'gone' && stored?.file) await storage.files.remove(pathOf(stored));

@@ -2,7 +2,6 @@ import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedba
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useWorkspace } from '@/lib/session/use-workspace';
-import { microphone } from '@/services/audio/microphone';
 import { recorderOf, type Recorder } from '../logic/recorder';
 import { gripOf, type Clip, type RecorderState } from '../logic/recorder-state';
 
@@ -18,7 +17,6 @@ function feel(now: RecorderState, before: RecorderState): Promise<void> | undefi
 export function useRecorder(chatId: string, onSend: (clip: Clip) => Promise<void>): Recorder {
   const recorder = recorderOf(useWorkspace(), chatId);
   useEffect(() => recorder.deliverTo(onSend), [recorder, onSend]);
-  useEffect(() => microphone.warmUp(), []);
   useEffect(
     () => recorder.state.subscribe((now, before) => void feel(now, before)?.catch(() => undefined)),
     [recorder],

@@ -1,7 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { chatClientEvents } from '@contract/modules/chat/events';
 import { chatLimits } from '@contract/modules/chat/limits';
+import type { LocalFile } from '@/api/local-file';
 import type { Recording } from '@/services/audio/audio-devices';
+import { clipEncoder } from '@/services/audio/clip-encoder';
 import { microphone } from '@/services/audio/microphone';
 import { stayAwake } from '@/services/audio/stay-awake';
 import type { Workspace } from '@/services/workspace/workspace';
@@ -26,6 +28,7 @@ function createRecorder(workspace: Workspace, chatId: string) {
   let running: { recording: Recording; stopWatching(): void } | undefined;
   /** A recording whose draft could not be stored, and which so holds the only copy. */
   let unsaved: Recording | undefined;
+  let hasPartialDraft = false;
 
   function dispatch(event: RecorderEvent): void {
     const before = state.getState();
@@ -71,13 +74,27 @@ function createRecorder(workspace: Workspace, chatId: string) {
     };
   }
 
+  const clipOf = (file: LocalFile, elapsedMs: number): Clip => ({
+    file,
+    durationMs: Math.round(elapsedMs),
+    waveform: waveformOf(meter.getState().amplitudes),
+  });
+
+  /** If the page is closed while the microphone runs, this is the draft that its next start finds. */
+  function keepPartial(file: LocalFile, elapsedMs: number): Promise<unknown> {
+    hasPartialDraft = true;
+    return draft.write(clipOf(file, elapsedMs)).catch(() => undefined);
+  }
+
   async function open(): Promise<void> {
     playerOf(workspace).stop();
     meter.setState(silence);
-    const recording = await microphone.open(longestMs).catch(() => 'unavailable' as const);
+    hasPartialDraft = false;
+    const recording = await microphone.open(longestMs, keepPartial).catch(() => 'unavailable' as const);
     if (typeof recording === 'string') return dispatch({ type: 'ended', hint: recording });
     running = { recording, stopWatching: watch(recording) };
     dispatch({ type: 'opened' });
+    clipEncoder.warmUp();
   }
 
   const isDelivered = (clip: Clip) =>
@@ -90,25 +107,24 @@ function createRecorder(workspace: Workspace, chatId: string) {
     const { recording, stopWatching } = running!;
     running = undefined;
     stopWatching();
+    let isKept = false;
     try {
       measure(recording);
-      const { elapsedMs, amplitudes } = meter.getState();
+      const { elapsedMs } = meter.getState();
       if (outcome === 'drop') return { type: 'ended' };
       if (elapsedMs < shortestMs) return { type: 'ended', hint: 'too-short' };
 
-      const clip = {
-        file: await recording.stop(),
-        durationMs: Math.round(elapsedMs),
-        waveform: waveformOf(amplitudes),
-      };
+      const clip = clipOf(await recording.stop(), elapsedMs);
       if (clip.file.size === 0) return { type: 'ended', hint: 'failed' };
       if (outcome === 'send' && (await isDelivered(clip))) return { type: 'ended' };
 
+      isKept = true;
       const stored = await draft.write(clip).catch(() => void (unsaved = recording));
       const reason = outcome === 'send' ? 'not-sent' : outcome === 'keep' ? undefined : outcome;
       return { type: 'kept', clip: stored ?? clip, reason };
     } finally {
       if (unsaved !== recording) await recording.discard().catch(() => undefined);
+      if (hasPartialDraft && !isKept) await draft.remove().catch(() => undefined);
     }
   }
 
