@@ -1,7 +1,7 @@
 import { accountRoutes } from '@contract/core/accounts';
 import { notificationRoutes } from '@contract/core/notifications';
 import { userAdminRoutes } from '@contract/core/people';
-import { chatRoutes } from '@contract/modules/chat/routes';
+import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
 import { sendCard } from '@test/cards';
 import { signIn } from '../scripts/lib/api-client';
 import { expect, seen, tap, test } from './fixtures';
@@ -78,6 +78,8 @@ test('in the background the system notifies, a tap opens the chat, and sign-out 
 
   await write(luca, anna, 'Bist du da?');
   await expect.poll(inTray).toEqual(['Luca Rossi (2 new): Bist du da?']);
+  await luca.call(messageRoutes.edit, { params: { id: chat.id, seq: 2 }, body: { text: 'Bist du hier?' } });
+  await expect.poll(inTray).toEqual(['Luca Rossi (2 new): Bist du hier?']);
   await (await signIn(anna.url, anna.login)).call(accountRoutes.signOutOthers);
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect.poll(inTray).toEqual([]);

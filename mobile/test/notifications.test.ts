@@ -100,6 +100,22 @@ test('in the background a chat has one system notification, also when it is on s
   expect(banners).toEqual([]);
 });
 
+test('an edit corrects the notification without a sound, or takes it away where none may be raised', async () => {
+  const { luca, phone, write } = await setUp({ inFront: false });
+  const edit = (message, text) => luca.call(messageRoutes.edit, { params: placeOf(message), body: { text } });
+  const [earlier, latest] = [await write('Earlier'), await write('Room 12')];
+  await edit(earlier, 'Not the latest');
+  await edit(latest, 'Room 21');
+  await poll(() => [...tray.shown.values()]).toMatchObject([
+    { title: 'Luca (2 new)', body: 'Room 21', isSilent: true },
+  ]);
+
+  phone.workspace.inFront.setState(true);
+  await edit(latest, 'Room 22');
+  await poll(inTray).toEqual([]);
+  expect(tray.history).toEqual(['Earlier', 'Room 12', 'Room 21']);
+});
+
 test('nothing is left of a deleted message, of a hidden module, or after sign-out', async () => {
   const { admin, luca, phone, write, tell } = await setUp({ inFront: false });
   await write('Earlier');

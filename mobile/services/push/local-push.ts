@@ -1,20 +1,10 @@
 import { createStore } from 'zustand/vanilla';
+import { createSignal } from '../signal';
 import type { Workspace } from '../workspace/workspace';
 import type { Push, PushNotification } from './push';
 import { systemTray } from './system-tray';
 
 export type StaleTest = (notification: PushNotification) => boolean;
-
-function createSignal<Value>() {
-  const listeners = new Set<(value: Value) => void>();
-  return {
-    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
-    on(listener: (value: Value) => void): () => void {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
-}
 
 /** Push without a vendor: parts raise notifications from what their socket and their catch-up bring. */
 function createLocalPush({ me }: Workspace) {
@@ -31,6 +21,9 @@ function createLocalPush({ me }: Workspace) {
       if (notification.module === null || me.getState().modules.includes(notification.module))
         raised.emit(notification);
     },
+
+    /** What the system shows, also from an earlier start. */
+    inTray: (): Promise<PushNotification[]> => systemTray.list().catch(() => []),
 
     /** Takes back those that still show although they are read, deleted or hidden. */
     withdraw: withdrawn.emit,

@@ -13,6 +13,8 @@ export interface PushNotification {
   subject: { storedId: string } | { chatId: string; seq: number };
   /** Found while catching up, and so not worth a banner. */
   wasMissed: boolean;
+  /** Only corrects the words of the one that it replaces, without a sound. */
+  isSilent?: boolean;
 }
 
 /** `unavailable` where the browser or the address has no system notifications. */

@@ -31,7 +31,7 @@ export const systemTray: SystemTray = {
   },
 
   async show(notification, channel) {
-    const { id, module, title, body } = notification;
+    const { id, module, title, body, isSilent } = notification;
     const channelId = module ?? 'account';
     // Does nothing on iOS, where a trigger with only a channel means "now" as well.
     await Notifications.setNotificationChannelAsync(channelId, {
@@ -41,7 +41,13 @@ export const systemTray: SystemTray = {
     });
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { packed: JSON.stringify(notification) } },
+      content: {
+        title,
+        body,
+        sound: !isSilent,
+        interruptionLevel: isSilent ? 'passive' : 'active',
+        data: { packed: JSON.stringify(notification) },
+      },
       trigger: { channelId },
     });
   },

@@ -22,8 +22,8 @@ export const systemTray: SystemTray = {
 
   async show(notification) {
     if ((await permission()) !== 'granted') return;
-    const { id, title, body } = notification;
-    const options = { tag: id, renotify: true, body, icon: '/icon-192.png', data: notification };
+    const { id, title, body, isSilent } = notification;
+    const options = { tag: id, renotify: !isSilent, silent: isSilent, body, icon: '/icon-192.png', data: notification };
     await (await worker())?.showNotification(title, options);
   },
 

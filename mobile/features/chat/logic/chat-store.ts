@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import type { Chat } from '@contract/modules/chat/chat';
 import type { Message } from '@contract/modules/chat/message';
 import { isUnread } from '@contract/modules/chat/rules';
+import { createSignal } from '@/services/signal';
 import type { Workspace } from '@/services/workspace/workspace';
 import { createChatArchive } from './chat-archive';
 import { newThread, reduceThread, type Thread, type ThreadEvent } from './thread';
@@ -14,15 +14,14 @@ export interface ChatState {
   openChatId?: string;
 }
 
-type IncomingListener = (messages: Message[], chat: Chat) => void;
-
 const emptyState: ChatState = { threads: {}, source: 'nothing' };
 
 function createChatStore(workspace: Workspace) {
   const state = createStore<ChatState>(() => emptyState);
   const threadOf = (chatId: string): Thread | undefined => state.getState().threads[chatId];
   const archive = createChatArchive(workspace, threadOf);
-  const listeners = new Set<IncomingListener>();
+  const incoming = createSignal<Message[]>();
+  const edited = createSignal<Message>();
 
   const put = (thread: Thread) =>
     state.setState(({ threads }) => ({ threads: { ...threads, [thread.chat.id]: thread } }));
@@ -35,7 +34,7 @@ function createChatStore(workspace: Workspace) {
       const message = messages.get(seq);
       if (message && isUnread(message, chat, workspace.userId)) news.push(message);
     }
-    if (news.length > 0) listeners.forEach((listener) => listener(news, chat));
+    if (news.length > 0) incoming.emit(news);
   }
 
   /** Applies events to a chat as one change, and stores the result. */
@@ -46,14 +45,17 @@ function createChatStore(workspace: Workspace) {
     const after = events.reduce((thread, event) => reduceThread(thread, event, workspace.userId), before);
     if (after === before) return;
     put(after);
+    const messages = events
+      .flatMap((event) => ('messages' in event ? event.messages : []))
+      .flatMap(({ seq }) => after.messages.get(seq) ?? []);
     archive.save(chatId, {
       wipes: after.generation !== before.generation,
-      messages: events
-        .flatMap((event) => ('messages' in event ? event.messages : []))
-        .flatMap(({ seq }) => after.messages.get(seq) ?? []),
+      messages,
       playedSeqs: events.flatMap((event) => (event.type === 'played' ? event.seq : [])),
     });
     announce(before, after);
+    for (const message of messages)
+      if (message.editedAt !== before.messages.get(message.seq)?.editedAt) edited.emit(message);
   }
 
   return {
@@ -63,10 +65,9 @@ function createChatStore(workspace: Workspace) {
     flush: archive.flush,
 
     /** Others' unread messages, once each, as they arrive live or by catching up. */
-    onIncoming(listener: IncomingListener): () => void {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    onIncoming: incoming.on,
+    /** Messages that arrive with an edit which was not in memory. */
+    onEdited: edited.on,
 
     drop(chatId: string): void {
       state.setState(({ threads: { [chatId]: _dropped, ...threads } }) => ({ threads }));
