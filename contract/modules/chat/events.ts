@@ -6,13 +6,15 @@
  *    `GET /chats/:id` answers 404, since a new message moves a chat between pages).
  * 2. For each, `catchUpOf(point, chat)` says what to do:
  *    - `reload`: drop its messages and fetch the newest page. The `chat` from before that fetch is the new point.
- *    - `changes`: fetch every page of `GET /chats/:id/changes?afterRev=`. The last page's `chat` is the new point.
+ *    - `changes`: fetch every page of `GET /chats/:id/changes?afterRev=`. The first page's `chat` is the new point.
+ *      `playedSinceRev` is the `rev` of the point before events moved it, since they show no gap in played marks.
  * 3. Once that is stored, emit `message:delivered` with the chat's `lastSeq`.
  *
  * Live, each step of a chat's `rev` is one `message:new`, `message:changed` or send acknowledgement:
  * - Store the message with `newerMessage`; match a queued one by `senderId` and `clientId`.
  * - If its `rev` is the point's plus one, move the point, and for a new message emit `message:delivered`.
  * - If it is higher still, or the chat is unknown, do steps 2 and 3 for that chat. Such gaps are normal.
+ *   What arrives meanwhile moves the point afterwards, or a busy chat would be fetched again and again.
  *
  * Receipts and marks are safe to repeat and only rise, so keep the higher value wherever it comes from.
  */

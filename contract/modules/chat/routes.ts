@@ -98,9 +98,9 @@ export const messageRoutes = defineRoutes('chat', {
   changes: {
     method: 'GET',
     path: '/chats/:id/changes',
-    summary: 'New, changed and newly played messages, by `rev`, and the chat as it is now',
+    summary: 'What changed after `afterRev` or was played since `playedSinceRev` (by default the same), and the chat',
     access: 'person',
-    query: pageQuerySchema.extend({ afterRev: seqTextSchema.default(0) }),
+    query: pageQuerySchema.extend({ afterRev: seqTextSchema.default(0), playedSinceRev: seqTextSchema.optional() }),
     response: pageSchema(messageSchema).extend({ chat: chatSchema }),
   },
   search: {

@@ -99,12 +99,12 @@ export async function listChanges(
   ctx: Context,
   caller: Caller,
   chatId: string,
-  { afterRev, ...query }: QueryOf<typeof messageRoutes.changes>,
+  { afterRev, playedSinceRev = afterRev, ...query }: QueryOf<typeof messageRoutes.changes>,
 ): Promise<ResponseOf<typeof messageRoutes.changes>> {
   const chat = await getChat(ctx, caller, chatId);
-  // Playing a clip does not raise the chat's rev, so one played at `afterRev` may be news too.
+  // Playing a clip does not raise the chat's rev, so one played at `playedSinceRev` may be news too.
   const changed = selectVisibleMessages(ctx, chat).where(
-    sql<boolean>`(m.rev > ${afterRev} or m.played_at_rev >= ${afterRev}
+    sql<boolean>`(m.rev > ${afterRev} or m.played_at_rev >= ${playedSinceRev}
       and (${caller.id} = any(m.played_by) or m.sender_id = ${caller.id} and m.listened_by is not null))`,
   );
   const { items, nextCursor } = await paginate(changed, { by: ['m.rev'], direction: 'asc' }, query);

@@ -1,5 +1,5 @@
 import pLimit, { type LimitFunction } from 'p-limit';
-import type { Message } from '@contract/modules/chat/message';
+import type { Message, Quote } from '@contract/modules/chat/message';
 import { newerMessage } from '@contract/modules/chat/rules';
 import type { Workspace } from '@/services/workspace/workspace';
 import { mediaRefsOf } from './message-media';
@@ -16,6 +16,14 @@ interface Unwritten {
 
 const pageSize = 100;
 const pageOf = (seq: number) => Math.floor(seq / pageSize);
+
+const contentsOf = (message: Message) => (message.quote ? [message, message.quote] : [message]);
+
+/** What was deleted between two versions of a message: itself, or its source, which this device may not hold. */
+function deletedOf(before: Message, after: Message): (Message | Quote)[] {
+  if (after.deleted) return [before];
+  return before.quote && !after.quote ? [before.quote] : [];
+}
 
 /**
  * Chats on disk: a small file for each chat, and its messages in pages, which may have holes. A chat's file holds
@@ -39,11 +47,11 @@ export function createChatArchive({ storage, media }: Workspace, threadOf: (chat
   }
 
   const readPage = async (chatId: string, page: number) => (await pages.read(`messages/${chatId}/${page}`)) ?? [];
-  const removeMedia = (messages: Message[]) => Promise.all(messages.flatMap(mediaRefsOf).map(media.remove));
+  const removeMedia = (contents: (Message | Quote)[]) => Promise.all(contents.flatMap(mediaRefsOf).map(media.remove));
 
   async function wipeMessages(chatId: string): Promise<void> {
     const names = await namesIn(`messages/${chatId}/`);
-    for (const name of names) await removeMedia((await pages.read(name)) ?? []);
+    for (const name of names) await removeMedia(((await pages.read(name)) ?? []).flatMap(contentsOf));
     if (names.length > 0) await pages.remove(`messages/${chatId}/`);
   }
 
@@ -52,7 +60,7 @@ export function createChatArchive({ storage, media }: Workspace, threadOf: (chat
     const bySeq = new Map(stored.map((message) => [message.seq, message]));
     for (const message of messages)
       if (pageOf(message.seq) === page) bySeq.set(message.seq, newerMessage(bySeq.get(message.seq), message));
-    await removeMedia(stored.filter(({ seq }) => bySeq.get(seq)!.deleted));
+    await removeMedia(stored.flatMap((message) => deletedOf(message, bySeq.get(message.seq)!)));
     const merged = [...bySeq.values()].map((each) => (playedSeqs.includes(each.seq) ? asPlayed(each) : each));
     if (threadOf(chatId)) await pages.write(`messages/${chatId}/${page}`, merged);
   }

@@ -1,4 +1,3 @@
-import { accountEvents } from '@contract/core/accounts';
 import { moduleEvents } from '@contract/core/modules';
 import { chatEvents } from '@contract/modules/chat/events';
 import type { PayloadOf, ServerEvent } from '@contract/kit/event';
@@ -27,8 +26,6 @@ function start(workspace: Workspace): () => void {
   }
 
   const stoppers = [
-    connection.on(accountEvents.ready, sync.noteInterruption),
-    connection.status.subscribe((status) => status === 'offline' && sync.noteInterruption()),
     inFront.subscribe(readOpenChat),
     store.state.subscribe((now, before) => {
       if (now.openChatId !== before.openChatId || now.source !== before.source) readOpenChat();

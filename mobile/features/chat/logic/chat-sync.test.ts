@@ -1,8 +1,11 @@
-import { expect, test } from 'vitest';
+import sharp from 'sharp';
+import { expect, test, vi } from 'vitest';
+import { chatClientEvents } from '@contract/modules/chat/events';
 import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
 import { openChatApp, openChatApps, sendBursts } from '@test/chat-app';
 import { connectDevice, connectDevices, deactivate, placeOf, startChat, switchChat } from '@test/chat-devices';
 import { useServer } from '@test/test-server';
+import { chatSyncOf } from './chat-sync';
 import { loadMessages } from './history';
 
 const server = useServer();
@@ -57,6 +60,51 @@ test('after every action, applying events equals fetching anew, and so does catc
   await expect.poll(() => filesOf(annas)).toEqual([]);
 });
 
+test('a played mark that a dying connection has swallowed is fetched, though later changes were not missed', async () => {
+  const { anna, luca } = await server.company('Anna', 'Luca');
+  const chat = await startChat(anna, [luca]);
+  const [annas, listener] = [await openChatApp(anna), await connectDevice(luca)];
+  await annas.sendClip(chat);
+  await annas.send(chat, 'Listen');
+  await expect.poll(annas.queued).toEqual([]);
+  await chatSyncOf(annas.workspace).refresh(chat.id);
+
+  annas.network.set('deaf');
+  await listener.emit('message:played', { chatId: chat.id, seq: 1 });
+  const edit = { params: { id: chat.id, seq: 2 }, body: { text: 'Please listen' } };
+  chatSyncOf(annas.workspace).receive(await anna.call(messageRoutes.edit, edit));
+  annas.network.set('cut');
+  annas.network.set('open');
+  await expect.poll(() => annas.messages(chat)[0].played).toBe(true);
+});
+
+test('one fetch closes a gap, however much arrives while its answer is on its way', async () => {
+  const { anna, luca } = await server.company('Anna', 'Luca');
+  const chat = await startChat(anna, [luca]);
+  const [sender, lucas] = [await connectDevice(anna), await openChatApp(luca)];
+  await lucas.expectInStep();
+  const { api, connection } = lucas.workspace;
+  const { call } = api;
+  const calls = vi.spyOn(api, 'call').mockImplementationOnce(async (...input) => {
+    const answer = await call(...input);
+    for (const text of ['Three', 'Four']) await sender.send(chat, text);
+    await expect.poll(() => lucas.texts(chat)).toEqual(['Two', 'Three', 'Four']);
+    return answer;
+  });
+
+  // The socket that sends a message gets no event for it.
+  await connection.ask(chatClientEvents.send, {
+    chatId: chat.id,
+    clientId: crypto.randomUUID(),
+    kind: 'text',
+    text: 'One',
+  });
+  await sender.send(chat, 'Two');
+  await expect.poll(() => lucas.chat(chat).receivedSeq).toBe(4);
+  await lucas.expectInStep();
+  expect(calls).toHaveBeenCalledTimes(1);
+});
+
 test('chats open offline on a cold start, and a new message rewrites one page and its chat', async () => {
   const { anna, luca, marc, reto } = await server.company('Anna', 'Luca', 'Marc', 'Reto');
   const chat = await startChat(anna, [luca, marc, reto]);
@@ -96,6 +144,24 @@ test('a deleted message leaves the disk with its file, also from a page that is 
   for (const seq of [1, 2]) await anna.call(messageRoutes.remove, { params: { id: chat.id, seq } });
   annas.network.set('open');
   await expect.poll(leftovers).toEqual([false, false]);
+});
+
+test('a deleted photo leaves a device that has only seen it in a quote', async () => {
+  const { anna, luca } = await server.company('Anna', 'Luca');
+  const chat = await startChat(anna, [luca]);
+  const sender = await connectDevice(anna);
+  const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } }).jpeg();
+  const mediaKey = await anna.upload(await picture.toBuffer(), 'door.jpg');
+  const photo = await sender.send(chat, undefined, { kind: 'image', mediaKey });
+  await sendBursts([anna], chat, 50);
+  await sender.send(chat, 'This one', { replyToSeq: photo.seq });
+  const lucas = await openChatApp(luca);
+  await expect.poll(() => lucas.texts(chat)).toHaveLength(50);
+  const thumbnail = { key: mediaKey, owner: 'chat', size: 'thumbnail' };
+  await lucas.workspace.media.open(thumbnail);
+
+  await anna.call(messageRoutes.remove, { params: placeOf(photo) });
+  await expect.poll(() => lucas.workspace.media.find(thumbnail)).toBeUndefined();
 });
 
 test('after more than a thousand changes, the newest page replaces what was stored', async () => {

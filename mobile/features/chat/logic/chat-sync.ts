@@ -6,6 +6,7 @@ import type { Message } from '@contract/modules/chat/message';
 import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
 import { catchUpOf } from '@contract/modules/chat/rules';
 import { mayPass } from '@/api/errors';
+import { nextTurn } from '@/services/next-turn';
 import type { Workspace } from '@/services/workspace/workspace';
 import { chatStoreOf } from './chat-store';
 import { oneAtATime } from './one-at-a-time';
@@ -20,17 +21,16 @@ function createChatSync(workspace: Workspace) {
   const { api, connection } = workspace;
   const store = chatStoreOf(workspace);
   const receipts = createReceipts(workspace);
-  /** Requests and interruptions are numbered, so that a slow answer cannot undo what came after it. */
+  /** Requests are numbered, so that a slow answer cannot undo what came after it. */
   let clock = 0;
-  let connectedAt = 0;
   let startedAt = Infinity;
   const fetchedAt = new Map<string, number>();
-  const caughtUpAt = new Map<string, number>();
+  /** By chat: the highest `rev` that arrived with a gap before it. */
+  const awaitedRevs = new Map<string, number>();
   let restored = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  /** Whether no event of this chat can have been missed since it was caught up. */
-  const isFollowed = (chatId: string) => (caughtUpAt.get(chatId) ?? 0) > connectedAt;
+  const hasReached = (chatId: string, rev: number) => (store.threadOf(chatId)?.point?.rev ?? 0) >= rev;
   const isLatest = (chatId: string, askedAt: number) => askedAt > startedAt && askedAt >= (fetchedAt.get(chatId) ?? 0);
 
   /** Failures need no word to the person: the next connect catches up, and while connected, a retry does. */
@@ -62,7 +62,6 @@ function createChatSync(workspace: Workspace) {
   }
 
   async function reload(chat: Chat, askedAt: number): Promise<void> {
-    caughtUpAt.delete(chat.id);
     const isEmpty = chat.lastSeq === chat.startSeq;
     const messages = isEmpty ? [] : (await api.call(messageRoutes.list, { params: { id: chat.id } })).items;
     take(chat, askedAt, { type: 'reloaded', messages, point: pointOf(chat) });
@@ -70,13 +69,15 @@ function createChatSync(workspace: Workspace) {
 
   async function fetchChanges(chatId: string, point: Point, askedAt: number): Promise<void> {
     const messages: Message[] = [];
+    let reached: Point | undefined;
     for (let cursor: string | undefined; ;) {
-      const query = { afterRev: point.rev, limit: limits.pageSize, cursor };
+      const query = { afterRev: point.rev, playedSinceRev: point.fetchedRev, limit: limits.pageSize, cursor };
       const { items, nextCursor, chat } = await api.call(messageRoutes.changes, { params: { id: chatId }, query });
       if (catchUpOf(point, chat) === 'reload') return reload(chat, askedAt);
       messages.push(...items);
-      if (!nextCursor)
-        return take(chat, askedAt, { type: 'messages', messages }, { type: 'reached', point: pointOf(chat) });
+      // The first page's, since a clip that is played meanwhile may lie behind the cursor.
+      reached ??= pointOf(chat);
+      if (!nextCursor) return take(chat, askedAt, { type: 'messages', messages }, { type: 'reached', point: reached });
       cursor = nextCursor;
     }
   }
@@ -93,7 +94,6 @@ function createChatSync(workspace: Workspace) {
       if (error instanceof Refusal && error.status === 404) return drop(chatId, askedAt);
       throw error;
     }
-    caughtUpAt.set(chatId, askedAt);
     settle(chatId);
   });
 
@@ -119,10 +119,7 @@ function createChatSync(workspace: Workspace) {
       missing.delete(chat.id);
       take(chat, askedAt);
       if (catchUpOf(store.threadOf(chat.id)?.point, chat) !== 'none') behind.push(chat.id);
-      else {
-        caughtUpAt.set(chat.id, Math.max(askedAt, caughtUpAt.get(chat.id) ?? 0));
-        settle(chat.id);
-      }
+      else settle(chat.id);
     }
     if (isOnePage) missing.forEach((chatId) => drop(chatId, askedAt));
     else behind.push(...missing);
@@ -133,17 +130,19 @@ function createChatSync(workspace: Workspace) {
     await Promise.all(behind.map((chatId) => (chatId === openChatId ? refresh(chatId) : inTurn(refresh, chatId))));
   }
 
+  /** A gap may close by itself: an acknowledgement comes just after the events of its batch, or a fetch is under way. */
+  const closeGap = oneAtATime(async (chatId) => {
+    await nextTurn();
+    if (!hasReached(chatId, awaitedRevs.get(chatId)!)) await refresh(chatId);
+  });
+
   /** Takes a message from an event, an acknowledgement or an action's answer. */
   function receive(message: Message): void {
     const { chatId, rev, seq } = message;
-    const point = store.threadOf(chatId)?.point;
-    const stored: ThreadEvent = { type: 'messages', messages: [message] };
-    if (point && isFollowed(chatId) && rev <= point.rev + 1) {
-      store.dispatch(chatId, stored, { type: 'reached', point: { ...point, rev, lastSeq: seq } });
-      return settle(chatId);
-    }
-    store.dispatch(chatId, stored);
-    inBackground(refresh(chatId));
+    store.dispatch(chatId, { type: 'messages', messages: [message] }, { type: 'stepped', step: { rev, lastSeq: seq } });
+    if (hasReached(chatId, rev)) return settle(chatId);
+    awaitedRevs.set(chatId, Math.max(rev, awaitedRevs.get(chatId) ?? 0));
+    inBackground(closeGap(chatId));
   }
 
   return {
@@ -166,12 +165,8 @@ function createChatSync(workspace: Workspace) {
       return chat;
     },
 
-    noteInterruption(): void {
-      connectedAt = ++clock;
-    },
-
     start(): void {
-      const ownStart = (startedAt = connectedAt = ++clock);
+      const ownStart = (startedAt = ++clock);
       restored = store.restore(() => startedAt === ownStart);
     },
 

@@ -20,9 +20,12 @@ export const outgoingMessage: OutboxKind<Outgoing> = {
   describe: (outgoing) => outgoing.text || contentPreviewOf(outgoing),
 
   async send(workspace, item) {
-    const { chatId, kind, text, waveform, replyToSeq, mentionIds } = item.payload;
+    const { chatId, kind, text, waveform, replyToSeq = 0, mentionIds } = item.payload;
+    const startSeq = chatStoreOf(workspace).threadOf(chatId)?.chat.startSeq ?? 0;
     const { message } = await workspace.connection.ask(chatClientEvents.send, {
-      ...{ chatId, kind, text, waveform, replyToSeq, mentionIds },
+      ...{ chatId, kind, text, waveform, mentionIds },
+      // Someone who has joined anew since writing this no longer sees its source, and could never send it.
+      replyToSeq: replyToSeq > startSeq ? replyToSeq : undefined,
       clientId: item.id,
       mediaKey: item.mediaKey,
     });

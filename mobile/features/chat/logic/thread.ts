@@ -4,7 +4,13 @@ import type { Message } from '@contract/modules/chat/message';
 import { isUnread, newerMessage, type SyncPoint } from '@contract/modules/chat/rules';
 
 /** Up to here nothing is missing: each message that the device holds is at least this new. */
-export type Point = SyncPoint & Pick<Chat, 'lastSeq'>;
+export interface Point extends SyncPoint, Pick<Chat, 'lastSeq'> {
+  /** The `rev` that came with `playedRev`. Events leave it, since a missed played mark makes no gap among them. */
+  fetchedRev: number;
+}
+
+/** One change to a chat, whose message is held. */
+type Step = Pick<Point, 'rev' | 'lastSeq'>;
 
 type UnreadFigure = Pick<Chat, 'seenSeq' | 'lastSeq' | 'unreadCount'>;
 
@@ -13,6 +19,8 @@ export interface Thread {
   chat: Chat;
   /** Missing until its messages were first fetched. */
   point?: Point;
+  /** What has arrived beyond a gap, by rising `rev`. The point takes these steps once the gap has closed. */
+  ahead: readonly Step[];
   /** By `seq`: what has arrived or been scrolled to since the app started. The rest is on disk or on the server. */
   messages: ReadonlyMap<number, Message>;
   /** Rises when the messages were thrown away, which outdates whatever was still loading. */
@@ -28,17 +36,25 @@ export type ThreadEvent =
   | { type: 'messages'; messages: readonly Message[] }
   | { type: 'reloaded'; messages: readonly Message[]; point: Point }
   | { type: 'reached'; point: Point }
+  | { type: 'stepped'; step: Step }
   | { type: 'marks'; marks: Partial<Pick<Chat, 'deliveredSeq' | 'readSeq' | 'receivedSeq' | 'seenSeq'>> }
   | { type: 'counted'; figure: UnreadFigure }
   | { type: 'played'; seq: number };
 
-export const pointOf = ({ startSeq, lastSeq, rev, playedRev }: Chat): Point => ({ startSeq, lastSeq, rev, playedRev });
+export const pointOf = ({ startSeq, lastSeq, rev, playedRev }: Chat): Point => ({
+  startSeq,
+  lastSeq,
+  rev,
+  playedRev,
+  fetchedRev: rev,
+});
 
 const figureOf = ({ seenSeq, lastSeq, unreadCount }: UnreadFigure): UnreadFigure => ({ seenSeq, lastSeq, unreadCount });
 
 export const newThread = (chat: Chat, point?: Point): Thread => ({
   chat,
   point,
+  ahead: [],
   messages: new Map(),
   generation: 0,
   counted: figureOf(chat),
@@ -59,6 +75,7 @@ function raised<Key extends string, Target extends Record<Key, number>>(
 }
 
 const marks = ['deliveredSeq', 'readSeq', 'receivedSeq', 'seenSeq'] as const;
+const pointNumbers = ['rev', 'lastSeq', 'playedRev', 'fetchedRev'] as const;
 
 function withLastMessage(chat: Chat, message: Message): Chat {
   const moved = raised(chat, { rev: message.rev, lastSeq: message.seq }, ['rev', 'lastSeq']);
@@ -94,6 +111,14 @@ function withChat(thread: Thread, fetched: Chat): Thread {
   return withFigure({ ...thread, chat: lastMessage ? withLastMessage(chat, lastMessage) : chat }, fetched);
 }
 
+function advanced(thread: Thread, from: Point, steps: readonly Step[]): Thread {
+  const point = steps.reduce<Point>(
+    (at, step) => (step.rev === at.rev + 1 ? raised(at, step, ['rev', 'lastSeq']) : at),
+    from,
+  );
+  return { ...thread, point, ahead: steps.filter(({ rev }) => rev > point.rev) };
+}
+
 function recounted(thread: Thread, viewerId: string): Thread {
   const { chat, counted, messages } = thread;
   let count = Math.min(counted.unreadCount, Math.max(0, counted.lastSeq - chat.seenSeq));
@@ -113,11 +138,15 @@ function applied(thread: Thread, event: ThreadEvent): Thread {
       return withMessages(thread, event.messages);
     case 'reloaded':
       return withMessages(
-        { ...thread, point: event.point, messages: new Map(), generation: thread.generation + 1 },
+        { ...thread, point: event.point, ahead: [], messages: new Map(), generation: thread.generation + 1 },
         event.messages,
       );
     case 'reached':
-      return { ...thread, point: thread.point && raised(thread.point, event.point, ['rev', 'lastSeq', 'playedRev']) };
+      return thread.point ? advanced(thread, raised(thread.point, event.point, pointNumbers), thread.ahead) : thread;
+    case 'stepped': {
+      const steps = [...thread.ahead, event.step].sort((a, b) => a.rev - b.rev);
+      return thread.point ? advanced(thread, thread.point, steps) : thread;
+    }
     case 'marks': {
       const chat = raised(thread.chat, event.marks, marks);
       return chat === thread.chat ? thread : { ...thread, chat };
