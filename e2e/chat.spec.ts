@@ -9,6 +9,15 @@ import { expect, fill, seen, tap, test } from './fixtures';
 
 const desktop = { viewport: { width: 1200, height: 800 }, isMobile: false, hasTouch: false };
 
+async function choosePhoto(page, width, height) {
+  const buffer = await sharp({ create: { width, height, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Choose from library');
+  await (await chooser).setFiles({ name: 'door.jpg', mimeType: 'image/jpeg', buffer });
+}
+
 test('acceptance check 3: one tap sends one message, and its ticks change while the chat stays open', async ({
   company,
   phone,
@@ -143,24 +152,49 @@ test('messages are answered, reacted to, edited and deleted, by long press or ri
   await expect(listRow(annas, 'Luca Rossi')).toContainText('Draft: For later');
 });
 
-test('a photo with a caption waits offline, arrives shrunk, and opens in the viewer', async ({ company, phone }) => {
+test('a quote jumps to its source, also to one that is not loaded', async ({ company, phone }) => {
+  const { anna, luca } = await company('Anna Keller', 'Luca Rossi');
+  const chat = await startChat(anna, [luca]);
+  const socket = await anna.connect();
+  const send = (text, replyToSeq) =>
+    socket.emitWithAck('message:send', {
+      chatId: chat.id,
+      clientId: crypto.randomUUID(),
+      kind: 'text',
+      text,
+      replyToSeq,
+    });
+  await Promise.all(Array.from({ length: 190 }, (_, n) => send(`Line ${n + 1}.`, n === 169 ? 5 : undefined)));
+  await send('See above', 170);
+  socket.close();
+
+  const page = await phone(anna, `/chat/${chat.id}`);
+  const row = (seq) => page.getByTestId(`message-${seq}`);
+  await tap(row(191), /Line 170\./);
+  await expect(row(170)).toBeInViewport();
+  await expect(row(191)).not.toBeInViewport();
+  await tap(row(170), /Line 5\./);
+  await expect(row(5)).toBeInViewport();
+});
+
+test('a photo with a caption waits offline, shows its upload, and arrives shrunk', async ({ company, phone }) => {
   const { anna, luca } = await company('Anna Keller', 'Luca Rossi');
   const chat = await startChat(anna, [luca]);
   const [annas, lucas] = await Promise.all([anna, luca].map((person) => phone(person, `/chat/${chat.id}`)));
-  const buffer = await sharp({ create: { width: 3000, height: 1500, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
   await expect(seen(annas, 'No messages yet')).toBeVisible();
   annas.network.set('cut');
   await tap(annas, 'Add a photo');
-  const chooser = annas.waitForEvent('filechooser');
-  await tap(annas, 'Choose from library');
-  await (await chooser).setFiles({ name: 'door.jpg', mimeType: 'image/jpeg', buffer });
+  await choosePhoto(annas, 3000, 1500);
   await fill(annas, 'Caption', 'The broken door');
   await tap(annas.getByRole('dialog'), 'Send');
   await expect(ticksOf(annas, 'The broken door', 'Waiting to send')).toBeVisible();
 
+  const finishUpload = annas.network.holdUploads();
+  const progress = annas.getByRole('progressbar', { name: 'Uploading' });
   annas.network.set('open');
+  await expect(progress).toHaveAttribute('aria-valuenow', '100');
+  finishUpload();
+  await expect(progress).toBeHidden();
   await tap(lucas, 'Open photo');
   await expect(lucas.getByRole('dialog').getByRole('img', { name: 'The broken door' }).last()).toHaveJSProperty(
     'naturalWidth',
@@ -176,10 +210,12 @@ test('a group is made, run and left, with mentions and live message info', async
   await tap(annas, 'Next');
   await fill(annas, 'Group name', 'Ward 2');
   await tap(annas, 'Create group');
-  await field(annas).fill('Over to @lu');
+  await field(annas).fill('Over to now');
+  for (const key of ['ArrowLeft', 'ArrowLeft', 'ArrowLeft', '@', 'l', 'u']) await annas.keyboard.press(key);
   await tap(annas, /^Luca Rossi/);
+  await annas.keyboard.type('for ');
   await annas.getByRole('button', { name: 'Send', exact: true }).tap();
-  await expect(listRow(lucas, 'Ward 2')).toHaveAccessibleName(/Over to @Luca Rossi.*Mentions you/);
+  await expect(listRow(lucas, 'Ward 2')).toHaveAccessibleName(/Over to @Luca Rossi for now.*Mentions you/);
 
   await chooseFromMenu(annas, bubble(annas, 'Over to'), 'Message info');
   await expect(seen(annas, 'Received by 1 of 2')).toBeVisible();
@@ -197,6 +233,13 @@ test('a group is made, run and left, with mentions and live message info', async
   await tap(annas, /Reto/, 'checkbox');
   await tap(annas, 'Add');
   await expect(seen(lucas, 'Anna Keller added Reto Meier')).toBeVisible();
+  const groupPhoto = lucas.locator('img[src^="blob:"]').filter({ visible: true });
+  await tap(annas, 'Change photo');
+  await choosePhoto(annas, 200, 200);
+  await expect(seen(lucas, 'Anna Keller changed the group’s photo')).toBeVisible();
+  await expect(groupPhoto).toHaveJSProperty('naturalWidth', 200);
+  await tap(annas, 'Remove photo');
+  await expect(groupPhoto).toHaveCount(0);
   await tap(annas, 'Only admins write', 'switch');
   await expect(seen(lucas, 'Only this group’s admins can write here')).toBeVisible();
 

@@ -8,6 +8,7 @@ import { connect, createServer } from 'node:net';
 export async function startProxy(serverUrl) {
   const sockets = new Set();
   let mode = 'open';
+  let heldUploads;
 
   const server = createServer({ noDelay: true }, (device) => {
     if (mode === 'cut') return device.destroy();
@@ -23,6 +24,11 @@ export async function startProxy(serverUrl) {
         to.end();
       });
     };
+    device.on('data', (chunk) => {
+      if (!heldUploads || !chunk.includes('multipart/form-data')) return;
+      upstream.cork();
+      heldUploads.push(upstream);
+    });
     forward(device, upstream, () => mode !== 'swallow');
     forward(upstream, device, () => mode === 'open');
   });
@@ -35,6 +41,14 @@ export async function startProxy(serverUrl) {
     set(next) {
       mode = next;
       if (mode === 'cut') dropAll();
+    },
+    /** Uploads stay on their way, while all else passes, until the returned function is called. */
+    holdUploads() {
+      heldUploads = [];
+      return () => {
+        heldUploads.forEach((upstream) => upstream.uncork());
+        heldUploads = undefined;
+      };
     },
     close() {
       server.close();

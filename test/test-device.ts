@@ -4,6 +4,8 @@ import { createBlobFileStore } from '@/services/storage/blob-file-store';
 import { openWorkspace } from '@/services/workspace/open-workspace';
 import { startProxy } from './tcp-proxy';
 
+const emptyDisk = () => ({ values: new Map(), blobs: new Map() });
+
 /** Storage that outlives the app. Once `alive()` is false, the killed app's writes no longer land. */
 function storageOn({ values, blobs }, alive) {
   return {
@@ -23,14 +25,14 @@ function storageOn({ values, blobs }, alive) {
 }
 
 /** The app's real services for one person on one device, behind a `network` of its own (see `startProxy`). */
-export async function openDevice(person, parts = [], { timeoutMs = 10_000 } = {}) {
+export async function openDevice(person, parts = [], { timeoutMs = 10_000, disk = emptyDisk() } = {}) {
   const network = await startProxy(person.url);
   let me = await person.call(accountRoutes.me);
   let launch = 0;
 
   const device = {
     network,
-    disk: { values: new Map(), blobs: new Map() },
+    disk,
     workspace: undefined,
     endedWith: undefined,
 

@@ -105,18 +105,30 @@ test('a double tap is one message, the same text again is a second, and a text t
   expect(drafts.of(chat.id).text).toHaveLength(10_001);
 });
 
-test('text, voice and text that were queued offline keep their order, though the clock jumps back', async () => {
-  const { chat, annas, lucas } = await pair();
+test('text, voice and text that were queued offline keep their order, with a slow upload and a wrong clock', async () => {
+  const { luca, chat, annas, lucas } = await pair();
   await goOffline(annas);
+  const now = Date.now();
+  onTestFinished(() => void vi.useRealTimers());
+  vi.setSystemTime(now + 3_600_000);
   await annas.send(chat, 'First');
-  const clock = vi.spyOn(Date, 'now').mockReturnValue(Date.now() - 3_600_000);
-  onTestFinished(() => clock.mockRestore());
-  await annas.sendClip(chat);
+  vi.setSystemTime(now - 3_600_000);
+  const clipId = await annas.sendClip(chat);
   await annas.send(chat, 'Third');
-  clock.mockRestore();
+  vi.useRealTimers();
 
+  const finishUpload = annas.network.holdUploads();
+  const progress = () => annas.workspace.outbox.uploadProgress.getState();
   annas.network.set('open');
-  for (const app of [annas, lucas]) await expect.poll(() => app.texts(chat)).toEqual(['First', 'voice', 'Third']);
+  await expect.poll(progress).toEqual({ [clipId]: 1 });
+  await lucas.send(chat, 'Meanwhile');
+  await expect.poll(() => lucas.ticks(chat)).toEqual(['delivered']);
+  expect(await storedTexts(luca, chat)).toEqual(['First', 'Meanwhile']);
+
+  finishUpload();
+  for (const app of [annas, lucas])
+    await expect.poll(() => app.texts(chat)).toEqual(['First', 'Meanwhile', 'voice', 'Third']);
+  expect(progress()).toEqual({});
 });
 
 test('250 messages that arrive while an open chat is offline appear once and in order', async () => {
@@ -166,6 +178,21 @@ test('an app that is killed before the acknowledgement does not send the message
   expect(await storedTexts(anna, chat)).toEqual(['Once']);
 });
 
+test('two browser tabs share one outbox: each message goes out once and in order, and a discarded one never', async () => {
+  const { anna, chat, annas } = await pair();
+  const tabs = [annas, await openChatApp(anna, { disk: annas.disk })];
+  await Promise.all(tabs.map(goOffline));
+  await tabs[0].sendClip(chat);
+  const mistakeId = await tabs[0].send(chat, 'A mistake');
+  await tabs[1].send(chat, 'From the other tab');
+  await expect.poll(() => tabs.map((tab) => tab.queued().length)).toEqual([3, 3]);
+  await tabs[1].workspace.outbox.discard(mistakeId);
+
+  tabs.forEach((tab) => tab.network.set('open'));
+  await expect.poll(() => tabs.flatMap((tab) => tab.queued())).toEqual([]);
+  expect(await storedTexts(anna, chat)).toEqual(['voice', 'From the other tab']);
+});
+
 test('when the network swallows traffic, the clock stays until a timeout, and the retry succeeds', async () => {
   const { chat, annas, lucas } = await pair({ timeoutMs: 1_000 });
   annas.network.set('swallow');
@@ -191,6 +218,21 @@ test.each([
 
   await clear(lucas, chat);
   await expect.poll(() => [lucas, tablet].map(badgeOf)).toEqual([0, 0]);
+});
+
+test('a drafted reply is sent without its quote when its writer has joined the group anew', async () => {
+  const { anna, luca, marc } = await server.company('Anna', 'Luca', 'Marc');
+  const chat = await startChat(anna, [luca, marc]);
+  const lucas = await openChatApp(luca);
+  await lucas.send(chat, 'Who has the key?');
+  await expect.poll(lucas.queued).toEqual([]);
+  textDraftsOf(lucas.workspace).set(chat.id, { text: 'Found it', replyToSeq: 2 });
+  await anna.call(chatRoutes.removeMember, { params: { id: chat.id, userId: luca.id } });
+  await anna.call(chatRoutes.addMembers, { params: { id: chat.id }, body: { memberIds: [luca.id] } });
+  await lucas.expectInStep();
+
+  await sendDraft(lucas.workspace, chat.id);
+  await expect.poll(() => lucas.texts(chat)).toEqual(['Found it']);
 });
 
 test('a message that was queued for someone who has left fails with the reason', async () => {

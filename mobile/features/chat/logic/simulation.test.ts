@@ -6,6 +6,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
+import { messageRights } from '@contract/modules/chat/rules';
 import { fetchEverything, openChatApp } from '@test/chat-app';
 import { placeOf, startChat } from '@test/chat-devices';
 import { useServer } from '@test/test-server';
@@ -84,7 +85,10 @@ test(
         if (message) await app.person.call(messageRoutes.react, { params: placeOf(message), body });
       },
       async edit(app, chat) {
-        const message = app.messages(chat).findLast(({ senderId }) => senderId === app.person.id);
+        const inAMinute = new Date(Date.now() + 60_000);
+        const message = app
+          .messages(chat)
+          .findLast((each) => messageRights(each, chat, app.person.id, inAMinute).canEdit);
         if (message)
           await app.person.call(messageRoutes.edit, { params: placeOf(message), body: { text: `Edit ${sentCount}` } });
       },
@@ -106,6 +110,12 @@ test(
       },
     };
 
+    /** A stopping server would give each stream that has lost bytes ten seconds to say goodbye. */
+    async function restartServer() {
+      const resetting = setInterval(() => apps.forEach((app) => app.hasLostBytes && app.network.dropAll()), 100);
+      await server.restart().finally(() => clearInterval(resetting));
+    }
+
     let restarts = 0;
     for (const { action, device, choice } of fc.sample(fc.noBias(stepArbitrary), { seed, numRuns: 3 * messageCount })) {
       const app = pick(apps, device);
@@ -119,7 +129,7 @@ test(
       if (sentCount === messageCount) break;
       if (sentCount >= ((restarts + 1) * messageCount) / (serverRestarts + 1)) {
         restarts++;
-        await server.restart();
+        await restartServer();
       }
     }
 
@@ -146,7 +156,7 @@ test(
       app.network.set('cut');
       app.kill();
       await app.start();
-      await app.expectInStep();
+      await app.expectInStep(patienceMs);
     }
   },
 );
