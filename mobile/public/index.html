@@ -25,6 +25,19 @@
         display: flex;
         flex: 1;
       }
+      :focus-visible {
+        outline-offset: 2px;
+      }
+      /* An em here is the browser's font size, so this is large text on a phone. */
+      @media (max-width: 17em) {
+        #root {
+          hyphens: auto;
+        }
+      }
+      /* Whatever takes the focus scrolls clear of the floating header and the main action. */
+      div {
+        scroll-padding-block: min(88px, 20%);
+      }
       /* A field shows its focus with its own line or rim. */
       input:focus,
       textarea:focus {

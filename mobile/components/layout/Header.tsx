@@ -1,7 +1,9 @@
-import { router } from 'expo-router';
+import { DrawerActions } from '@react-navigation/native';
+import { router, useNavigation } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommonT } from '@/lib/i18n/locales';
+import { onNextEscape } from '@/lib/keyboard';
 import { useParts } from '@/lib/parts/use-parts';
 import { useMe } from '@/lib/session/use-workspace';
 import { space } from '@/theme';
@@ -23,6 +25,16 @@ export const headerHeight = 48;
 
 /** After a deep link there may be nothing to go back to. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+
+function DrawerButton({ onOpen }: { onOpen(): void }) {
+  const t = useCommonT();
+  const navigation = useNavigation();
+  function open() {
+    onOpen();
+    onNextEscape(() => navigation.dispatch(DrawerActions.closeDrawer()));
+  }
+  return <IconButton icon="menu" label={t('openMenu')} onPress={open} />;
+}
 
 function MenuButtons() {
   const t = useCommonT();
@@ -47,12 +59,7 @@ export function Header({ title, subtitle, leading, onTitlePress, actions }: Head
     <Row gap="sm">
       <Glass strength="high" floating style={styles.pill}>
         {!isInMenu && <IconButton icon="chevron-back" label={t('back')} onPress={goBack} />}
-        {isInMenu &&
-          (openMenu ? (
-            <IconButton icon="menu" label={t('openMenu')} onPress={openMenu} />
-          ) : (
-            <View style={{ width: space.lg }} />
-          ))}
+        {isInMenu && (openMenu ? <DrawerButton onOpen={openMenu} /> : <View style={{ width: space.lg }} />)}
         <Title onPress={onTitlePress} style={styles.title}>
           {leading}
           <Column gap="none" grow>

@@ -42,6 +42,9 @@ function SystemModal({ label, onClose, children }: Props) {
   );
 }
 
+// Even at -1, a browser's dialog would give the scrim its first focus.
+const neverFocused: object = Platform.OS === 'web' ? { tabIndex: null } : { focusable: false };
+
 /** The layer under every dialog, sheet and viewer. It is open while mounted; Back, Escape and the scrim close it. */
 export function Overlay({ label, onClose, justify = 'center', children }: Props) {
   const { colors } = useTheme();
@@ -56,7 +59,7 @@ export function Overlay({ label, onClose, justify = 'center', children }: Props)
     <Frame label={label} onClose={onClose}>
       <GestureHandlerRootView>
         <FadeIn style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
+          <Pressable aria-hidden {...neverFocused} onPress={onClose} style={styles.fill} />
         </FadeIn>
         <KeyboardAvoidingView behavior="padding" style={[styles.stage, { justifyContent: justify }]}>
           <IsHostedContext value={false}>{children}</IsHostedContext>
