@@ -103,3 +103,14 @@ export async function signInOnScreen(page, { companyCode, username, password }) 
   await page.getByLabel('Password', { exact: true }).fill(password);
   await tap(page, 'Sign in');
 }
+
+/** The next POST to this route reaches the server, and its answer never comes back. */
+export async function loseNextAnswer(page, { path }) {
+  let isLost = false;
+  await page.route(`**${path}*`, async (route) => {
+    if (isLost || route.request().method() !== 'POST') return route.fallback();
+    isLost = true;
+    await route.fetch();
+    await route.abort();
+  });
+}

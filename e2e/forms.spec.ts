@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { submissionRoutes } from '@contract/modules/forms/routes';
-import { expect, fill, seen, tap, test } from './fixtures';
+import { submissionRoutes, templateRoutes } from '@contract/modules/forms/routes';
+import { expect, fill, loseNextAnswer, seen, tap, test } from './fixtures';
 
 test('acceptance checks 8 and 9: an expense is validated, submitted once and rejected with a comment', async ({
   company,
@@ -56,4 +56,21 @@ test('acceptance checks 8 and 9: an expense is validated, submitted once and rej
   await tap(approver, /Anna Keller: Expenses/);
   await expect(seen(approver, 'Please take the tram')).toBeVisible();
   await expect(approver.getByRole('button', { name: 'Approve', exact: true })).toBeHidden();
+});
+
+test('a correction after a lost answer is not passed off as sent', async ({ company, phone }) => {
+  const { admin, anna, marc } = await company('Anna Keller', { displayName: 'Marc Dubois', isApprover: true });
+  const fields = [{ type: 'amount', label: 'Amount', required: true, options: [] }];
+  const { id } = await admin.call(templateRoutes.create, {
+    body: { title: 'Expenses', fields, approverIds: [marc.id] },
+  });
+  const page = await phone(anna, `/forms/${id}`);
+  await loseNextAnswer(page, submissionRoutes.submit);
+  await fill(page, 'Amount (CHF)', '45');
+  await tap(page, 'Submit');
+  await expect(page.getByRole('alert')).toContainText('You are offline');
+  await fill(page, 'Amount (CHF)', '54');
+  await tap(page, 'Submit');
+  await expect(seen(page, 'CHF 45.00')).toBeVisible();
+  await expect(seen(page, /Your earlier try had already arrived/)).toBeVisible();
 });

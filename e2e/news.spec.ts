@@ -1,6 +1,6 @@
 import { groupRoutes } from '@contract/core/groups';
 import { newsAdminRoutes } from '@contract/modules/news/routes';
-import { expect, fill, seen, tap, test } from './fixtures';
+import { expect, fill, loseNextAnswer, seen, tap, test } from './fixtures';
 
 test('a post reaches only its target group, live, and reads offline', async ({ company, phone }) => {
   const { admin, anna, luca } = await company('Anna Keller', 'Luca');
@@ -10,10 +10,14 @@ test('a post reaches only its target group, live, and reads offline', async ({ c
 
   await tap(editor, 'Write a post');
   await fill(editor, 'Title', 'Handover at <b>13:45</b>');
-  await fill(editor, 'Text', 'From Monday on.');
+  await fill(editor, 'Text', 'From Sunday on.');
   await tap(editor, /Who sees it/);
   await tap(editor, /Care/, 'checkbox');
   await tap(editor, 'Done');
+  await loseNextAnswer(editor, newsAdminRoutes.publish);
+  await tap(editor, 'Publish');
+  await expect(editor.getByRole('alert')).toContainText('You are offline');
+  await fill(editor, 'Text', `From Monday on (${annas.network.url}/planner).`);
   await tap(editor, 'Publish');
 
   await tap(annas, /Handover at <b>13:45<\/b> From Monday/);
@@ -23,6 +27,8 @@ test('a post reaches only its target group, live, and reads offline', async ({ c
   await expect(annas.getByRole('textbox', { name: 'Your comment' })).toHaveValue('');
   await expect(seen(annas, 'Thank you')).toBeVisible();
   expect((await admin.call(newsAdminRoutes.list)).items).toMatchObject([{ likeCount: 1, commentCount: 1 }]);
+  await tap(annas, /\/planner$/, 'link');
+  await expect(annas.getByRole('heading', { name: 'Planner' })).toBeVisible();
   await expect(seen(await phone(luca), 'No news yet')).toBeVisible();
 
   await annas.route('**/api/**', (route) => route.abort());
@@ -32,15 +38,25 @@ test('a post reaches only its target group, live, and reads offline', async ({ c
 });
 
 test('leaving the editor asks before typed text is lost', async ({ company, phone }) => {
-  const page = await phone((await company()).admin, '/admin/news');
+  const page = await phone((await company()).admin, '/admin/news', { viewport: { width: 1000, height: 800 } });
   await tap(page, 'Write a post');
   await fill(page, 'Title', 'Half a thought');
   await tap(page, 'Publish');
-  await expect(page.getByRole('alert')).toHaveText('Required');
-  await tap(page, 'Back');
-  await tap(page, 'Cancel');
-  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Half a thought');
-  await tap(page, 'Back');
+  await expect(page.getByRole('alert').first()).toHaveText('Required');
+  for (const [name, role] of [
+    ['Back', 'button'],
+    ['Planner', 'link'],
+  ]) {
+    await tap(page, name, role);
+    await tap(page, 'Cancel');
+    await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Half a thought');
+  }
+  const question = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await question).dismiss();
+
+  await tap(page, 'Planner', 'link');
   await tap(page, 'Discard');
-  await expect(seen(page, 'Tap + to write the first post.')).toBeVisible();
+  await expect(page.locator('textarea')).toHaveCount(0);
+  await expect(page.getByRole('heading', { name: 'Planner' })).toBeVisible();
 });

@@ -2,9 +2,11 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { sourceFiles } from '../scripts/lib/files';
 import { expect, seen, tap } from './fixtures';
 import { test } from './sample-company';
+import { spiltTexts } from './spilt-text';
 
-// To look at every screen: SCREENSHOTS=folder THEME=dark APP_LANGUAGE=fr WIDTH=1280 npx playwright test sample-company
-const { SCREENSHOTS, THEME = 'light', APP_LANGUAGE = 'de', WIDTH = '360' } = process.env;
+// To look at every screen:
+// SCREENSHOTS=folder THEME=dark APP_LANGUAGE=fr WIDTH=1280 TEXT_SIZE=100 npx playwright test sample-company
+const { SCREENSHOTS, THEME = 'light', APP_LANGUAGE = 'de', WIDTH = '360', TEXT_SIZE = '200' } = process.env;
 
 const routeFolder = 'mobile/app/(staff)/(screens)';
 const routes = sourceFiles(routeFolder)
@@ -52,7 +54,10 @@ async function pathOf(route, person) {
 
 test.describe.configure({ mode: 'default' });
 
-test('every screen opens, fits a small phone, and has no serious fault in axe', async ({ server, phone }) => {
+test('every screen opens, fits a small phone at twice the text size, and has no serious fault in axe', async ({
+  server,
+  phone,
+}) => {
   test.setTimeout(600_000);
   for (const username of new Set(routes.map(viewerOf))) {
     const person = await server.as(username);
@@ -61,6 +66,8 @@ test('every screen opens, fits a small phone, and has no serious fault in axe', 
       language: APP_LANGUAGE,
       viewport: { width: Number(WIDTH), height: 780 },
     });
+    const browserSettings = await page.context().newCDPSession(page);
+    await browserSettings.send('Page.setFontSizes', { fontSizes: { standard: Math.round(0.16 * Number(TEXT_SIZE)) } });
     for (const route of routes.filter((candidate) => viewerOf(candidate) === username)) {
       await page.goto(await pathOf(route, person));
       await expect(page.getByRole('heading', { level: 1 }), route).toBeVisible();
@@ -78,7 +85,12 @@ test('every screen opens, fits a small phone, and has no serious fault in axe', 
         )
         .toEqual([]);
       expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), route).toBe(Number(WIDTH));
+      expect.soft(await page.evaluate(spiltTexts), route).toEqual([]);
     }
+    const titleSize = await page
+      .getByRole('heading', { level: 1 })
+      .evaluate((title) => getComputedStyle(title).fontSize);
+    expect(titleSize === '17px', 'the title has its usual size').toBe(TEXT_SIZE === '100');
     await page.close();
   }
 });

@@ -6,6 +6,9 @@ export const textScale = PixelRatio.getFontScale() * browserTextScale;
 /** From here on, words get the room that decoration and second columns would take. */
 export const hasLargeText = textScale > 1.35;
 
+/** How many lines hold what `usualLines` do at the usual size. */
+export const linesFor = (usualLines: number): number => Math.ceil(usualLines * textScale);
+
 const usualSizes = {
   heading: { fontSize: 23, lineHeight: 28, fontWeight: '700' },
   subheading: { fontSize: 20, lineHeight: 26, fontWeight: '500' },
@@ -21,8 +24,12 @@ const usualSizes = {
 
 export type TypeVariant = keyof typeof usualSizes;
 
+const largestFontSize = 34;
+/** Large type grows less than small, or a heading's words would not fit a phone. */
+export const mostScaleOf = (variant: TypeVariant): number => largestFontSize / usualSizes[variant].fontSize;
+
 /** `mostScale` does in a browser what `maxFontSizeMultiplier` does on a phone. */
-export function typeStyle(variant: TypeVariant, mostScale = Infinity): TextStyle {
+export function typeStyle(variant: TypeVariant, mostScale = mostScaleOf(variant)): TextStyle {
   const usual = usualSizes[variant];
   const scale = Math.min(browserTextScale, mostScale);
   return { ...usual, fontSize: usual.fontSize * scale, lineHeight: usual.lineHeight * scale };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { instantOf, wallClockOf, type WallClock } from '@contract/rules/wall-clock';
 import { useMe } from '@/lib/session/use-workspace';
-import { Column, DateField, Row } from '../ui';
+import { DateField, FieldRow } from '../ui';
 import { useField } from './use-field';
 
 interface Props {
@@ -27,19 +27,16 @@ export function FormDateTime({ name, dateLabel, timeLabel, onChanged }: Props) {
   }
 
   return (
-    <Row gap="lg" align="flex-start">
-      <Column style={{ flex: 3 }}>
-        <DateField
-          mode="date"
-          label={dateLabel}
-          error={error}
-          value={wall.date}
-          onChange={(date) => change({ ...wall, date })}
-        />
-      </Column>
-      <Column style={{ flex: 2 }}>
-        <DateField mode="time" label={timeLabel} value={wall.time} onChange={(time) => change({ ...wall, time })} />
-      </Column>
-    </Row>
+    <FieldRow leastWidths={[150, 100]}>
+      <DateField
+        mode="date"
+        label={dateLabel}
+        error={error}
+        value={wall.date}
+        onChange={(date) => change({ ...wall, date })}
+      />
+
+      <DateField mode="time" label={timeLabel} value={wall.time} onChange={(time) => change({ ...wall, time })} />
+    </FieldRow>
   );
 }

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { OfflineError } from '@/api/errors';
+import { mayPass, OfflineError } from '@/api/errors';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { showSuccess } from '@/lib/toast';
@@ -14,25 +14,36 @@ interface Outcome {
   leave?(): void;
 }
 
-/**
- * A screen's form that needs a connection. Offline it says so at once and keeps what was typed. Every try
- * carries the same `clientId`, so the server stores it once.
- */
+export interface Attempt {
+  /** The same for every try, so that the server stores the record once. */
+  clientId: string;
+  /** An earlier try may have arrived though its answer did not. The server then keeps that, not what was typed since. */
+  mayBeStored: boolean;
+}
+
+/** A screen's form that needs a connection. Offline it says so at once and keeps what was typed. */
 export function useOnlineForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<Input>,
-  send: (values: Output, clientId: string) => Promise<Outcome>,
+  send: (values: Output, attempt: Attempt) => Promise<Outcome>,
+  { hasOtherChanges = false } = {},
 ) {
   const { connection } = useWorkspace();
   const [clientId] = useState(newId);
+  const mayBeStored = useRef(false);
   const form = useZodForm(schema, defaultValues, async (values): Promise<void> => {
     if (connection.status.getState() === 'offline') {
       connection.wake();
       throw new OfflineError();
     }
-    finish(await send(values, clientId));
+    try {
+      finish(await send(values, { clientId, mayBeStored: mayBeStored.current }));
+    } catch (error) {
+      mayBeStored.current ||= mayPass(error);
+      throw error;
+    }
   });
-  const allowLeaving = useLeaveGuard(form.hasUnsavedChanges);
+  const allowLeaving = useLeaveGuard(form.hasUnsavedChanges || hasOtherChanges);
 
   function finish({ message, leave = goBack }: Outcome): void {
     allowLeaving();

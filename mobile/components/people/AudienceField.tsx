@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { groupRoutes, type GroupSummary } from '@contract/core/groups';
+import { useAllPages } from '@/lib/hooks/use-all-pages';
 import { useRouteList, type PagedList } from '@/lib/hooks/use-route';
 import { useCommonT } from '@/lib/i18n/locales';
 import { present } from '@/lib/overlays';
@@ -8,12 +9,7 @@ import { Button, ChoiceRow, PickerField, Sheet, Text } from '../ui';
 
 /** All of the company's groups. */
 export function useGroups(): PagedList<GroupSummary> {
-  const groups = useRouteList(groupRoutes.list, { query: { limit: 200 } }, { offline: true });
-  const { loadMore, error } = groups;
-  useEffect(() => {
-    if (!error) loadMore?.();
-  }, [loadMore, error]);
-  return groups;
+  return useAllPages(useRouteList(groupRoutes.list, { query: { limit: 200 } }, { offline: true }));
 }
 
 /** "Everyone", or the groups' names. */

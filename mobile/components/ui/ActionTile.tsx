@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
-import { space, type Tone } from '@/theme';
+import { hasLargeText, space, type Tone } from '@/theme';
 import { CountBadge } from './CountBadge';
 import { Column, Row } from './Flex';
 import { Glass } from './Glass';
@@ -17,11 +18,13 @@ interface Props {
   onPress(): void;
 }
 
+const corner = 20;
+
 /** Two fit side by side in a wrapping `Row`. */
 export function ActionTile({ icon, tone, title, caption, badge = 0, onPress }: Props) {
   return (
     <Tappable onPress={onPress} shrinks style={styles.cell}>
-      <Glass corner={20} style={styles.tile}>
+      <Glass corner={corner} style={styles.tile}>
         <Row justify="space-between" align="flex-start">
           <IconTile icon={icon} tone={tone} size={36} round />
           <CountBadge count={badge} />
@@ -39,7 +42,16 @@ export function ActionTile({ icon, tone, title, caption, badge = 0, onPress }: P
   );
 }
 
+/** A tile for what waits for the person, shown only while something does. */
+export function CountTile({
+  count,
+  href,
+  ...tile
+}: Omit<Props, 'badge' | 'onPress'> & { count: number; href: string }) {
+  return count > 0 && <ActionTile {...tile} badge={count} onPress={() => router.navigate(href)} />;
+}
+
 const styles = StyleSheet.create({
-  cell: { flexBasis: '40%', flexGrow: 1, alignSelf: 'stretch' },
+  cell: { flexBasis: hasLargeText ? '100%' : '40%', flexGrow: 1, alignSelf: 'stretch', borderRadius: corner },
   tile: { flexGrow: 1, padding: space.md, gap: space.sm },
 });

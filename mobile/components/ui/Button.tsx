@@ -1,6 +1,8 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
-import { radius, space, touchTarget, useTheme, type Theme } from '@/theme';
+import { space, textScale, touchTarget, useTheme, type Theme } from '@/theme';
+import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { inkOf, Text, type Ink } from './Text';
@@ -20,7 +22,7 @@ interface Props {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
-  /** Shares a row equally with its neighbours. */
+  /** Shares a `ButtonRow` equally with its neighbours. */
   grow?: boolean;
 }
 
@@ -33,7 +35,7 @@ export function Button({ label, onPress, kind = 'accent', icon, busy, disabled, 
       aria-busy={busy}
       disabled={disabled}
       onPress={() => busy || onPress()}
-      style={[styles.button, look, grow && { flex: 1 }]}
+      style={[styles.button, look, grow && styles.growing]}
     >
       {icon && !busy && <Icon name={icon} size={18} ink={ink} />}
       <Text variant="button" ink={ink} centered style={[styles.label, busy && { opacity: 0 }]}>
@@ -44,18 +46,30 @@ export function Button({ label, onPress, kind = 'accent', icon, busy, disabled, 
   );
 }
 
+/** Growing buttons side by side, or one below the other where their words need the room. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return (
+    <Row wrap align="stretch">
+      {children}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     minHeight: touchTarget + 2,
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     gap: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.pill,
+    // A pill for two lines too, but no oval that would cut into a third.
+    borderRadius: 30,
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  growing: { flexGrow: 1, flexShrink: 1, flexBasis: 124 * textScale },
   label: { flexShrink: 1 },
 });

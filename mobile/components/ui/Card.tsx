@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { space } from '@/theme';
+import { radius, space } from '@/theme';
 import { Glass } from './Glass';
 import { Tappable } from './Tappable';
 
@@ -13,7 +13,7 @@ interface Props {
 export function Card({ children, onPress, style }: Props) {
   const card = <Glass style={[styles.card, style]}>{children}</Glass>;
   return onPress ? (
-    <Tappable onPress={onPress} shrinks>
+    <Tappable onPress={onPress} shrinks style={styles.target}>
       {card}
     </Tappable>
   ) : (
@@ -21,4 +21,4 @@ export function Card({ children, onPress, style }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: space.lg, gap: space.md } });
+const styles = StyleSheet.create({ card: { padding: space.lg, gap: space.md }, target: { borderRadius: radius.card } });

@@ -14,7 +14,7 @@ export function CountBadge({ count, urgent, style }: Props) {
   if (count <= 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: urgent ? colors.badge : colors.accent }, style]}>
-      <Text variant="chip" ink="onAccent" bold>
+      <Text variant="chip" ink="onAccent" bold maxFontSizeMultiplier={1.4}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -6,7 +6,7 @@ import { FieldFrame } from './FieldFrame';
 const inputStyle = {
   flex: 1,
   minWidth: 0,
-  height: touchTarget,
+  minHeight: touchTarget,
   border: 0,
   padding: 0,
   background: 'none',

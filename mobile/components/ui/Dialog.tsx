@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { commonT, useCommonT } from '@/lib/i18n/locales';
 import type { IconName } from '@/lib/icon-name';
 import { present } from '@/lib/overlays';
-import { space } from '@/theme';
-import { Button } from './Button';
+import { hasLargeText, space } from '@/theme';
+import { Button, ButtonRow } from './Button';
 import { FadeIn } from './FadeIn';
-import { Column, Row } from './Flex';
+import { Column } from './Flex';
 import { Glass } from './Glass';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
@@ -37,7 +37,7 @@ export function Dialog({ title, message, icon, confirmLabel, danger, children, o
         <Glass strength="high" floating style={styles.panel}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Column align="center">
-              {icon && <IconTile icon={icon} tone={danger ? 'danger' : 'accent'} size={72} round />}
+              {icon && !hasLargeText && <IconTile icon={icon} tone={danger ? 'danger' : 'accent'} size={72} round />}
               <Text variant="title" role="heading" aria-level={2} centered>
                 {title}
               </Text>
@@ -48,7 +48,7 @@ export function Dialog({ title, message, icon, confirmLabel, danger, children, o
               )}
             </Column>
             {children}
-            <Row align="stretch">
+            <ButtonRow>
               {onConfirm && <Button grow kind="outline" label={t('cancel')} onPress={onClose} />}
               <Button
                 grow
@@ -57,7 +57,7 @@ export function Dialog({ title, message, icon, confirmLabel, danger, children, o
                 busy={busy}
                 onPress={onConfirm ?? onClose}
               />
-            </Row>
+            </ButtonRow>
           </ScrollView>
         </Glass>
       </FadeIn>
@@ -85,5 +85,5 @@ export const confirmDiscard = (): Promise<boolean> =>
 const styles = StyleSheet.create({
   frame: { width: '100%', maxWidth: 440, maxHeight: '88%', paddingHorizontal: space.lg },
   panel: { flexShrink: 1 },
-  content: { padding: space.xl, gap: space.lg },
+  content: { padding: hasLargeText ? space.lg : space.xl, gap: space.lg },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
-import { radius, space, type Tone } from '@/theme';
+import { hasLargeText, linesFor, radius, space, type Tone } from '@/theme';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -17,7 +17,7 @@ export interface ListRowProps extends Pick<
   subtitle?: ReactNode;
   icon?: IconName;
   tone?: Tone;
-  /** In place of the icon, such as an avatar. */
+  /** In place of the icon, such as an avatar. Large text moves it above the title, and leaves an icon out. */
   leading?: ReactNode;
   /** Shown inside the tappable area, in place of the chevron. */
   trailing?: ReactNode;
@@ -42,13 +42,14 @@ export function ListRow({
 }: ListRowProps) {
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {!hasLargeText && (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
       <Column gap="none" grow>
-        <Text variant="rowTitle" ink={tone === 'danger' ? 'danger' : 'text'} numberOfLines={3}>
+        {hasLargeText && leading}
+        <Text variant="rowTitle" ink={tone === 'danger' ? 'danger' : 'text'} numberOfLines={linesFor(3)}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text ink="secondary" numberOfLines={5}>
+          <Text ink="secondary" numberOfLines={linesFor(5)}>
             {subtitle}
           </Text>
         )}

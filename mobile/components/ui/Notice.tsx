@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
-import { radius, space, useTheme, type Tone } from '@/theme';
+import { hasLargeText, radius, space, textScale, useTheme, type Tone } from '@/theme';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -24,6 +25,8 @@ export function Notice({
   return (
     <Row
       gap="sm"
+      wrap
+      justify="flex-end"
       role={tone === 'danger' ? 'alert' : undefined}
       style={{
         padding: space.md,
@@ -33,9 +36,11 @@ export function Notice({
         borderColor: border,
       }}
     >
-      <Icon name={icon} ink={tone} />
-      <Text grow>{text}</Text>
+      {!hasLargeText && <Icon name={icon} ink={tone} />}
+      <Text style={styles.words}>{text}</Text>
       {action}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * textScale } });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
-import { space, touchTarget } from '@/theme';
+import { linesFor, space, touchTarget } from '@/theme';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -18,7 +18,7 @@ export function PickerField({ value, placeholder, icon = 'chevron-down', onPress
   return (
     <FieldFrame {...frame}>
       <Tappable aria-label={`${frame.label}: ${value || placeholder}`} onPress={onPress} style={styles.value}>
-        <Text variant="message" ink={value ? 'text' : 'secondary'} numberOfLines={2} grow>
+        <Text variant="message" ink={value ? 'text' : 'secondary'} numberOfLines={linesFor(2)} grow>
           {value || placeholder}
         </Text>
         <Icon name={icon} size={18} ink="secondary" />

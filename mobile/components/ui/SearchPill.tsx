@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { limits } from '@contract/limits';
 import { useCommonT } from '@/lib/i18n/locales';
-import { space, touchTarget, typeScale, useTheme } from '@/theme';
+import { hasLargeText, space, touchTarget, typeScale, useTheme } from '@/theme';
 import { Glass } from './Glass';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -10,7 +10,7 @@ import { IconButton } from './IconButton';
 interface Props {
   value: string;
   onChange(value: string): void;
-  /** The placeholder and the spoken label. */
+  /** The spoken label, and the placeholder unless large text would cut it off. */
   label?: string;
   autoFocus?: boolean;
 }
@@ -25,7 +25,7 @@ export function SearchPill({ value, onChange, label, autoFocus }: Props) {
       <TextInput
         role="searchbox"
         aria-label={label ?? t('search')}
-        placeholder={label ?? t('search')}
+        placeholder={label && !hasLargeText ? label : t('search')}
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChange}

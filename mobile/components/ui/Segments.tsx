@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radius, space, themedStyles, touchTarget } from '@/theme';
+import { radius, space, textScale, themedStyles, touchTarget } from '@/theme';
 import { CountBadge } from './CountBadge';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -19,19 +19,24 @@ export interface ChoiceProps<Value extends string> {
 interface Props<Value extends string> extends ChoiceProps<Value> {
   /** Separate pills that wrap, for filters, in place of one track. */
   loose?: boolean;
+  /** Makes it a field with this spoken label, in place of tabs. */
+  fieldLabel?: string;
 }
 
-export function Segments<Value extends string>({ choices, value, onChange, loose }: Props<Value>) {
+export function Segments<Value extends string>({ choices, value, onChange, loose, fieldLabel }: Props<Value>) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={loose ? styles.looseRow : styles.track}>
+    <View
+      role={fieldLabel ? 'radiogroup' : 'tablist'}
+      aria-label={fieldLabel}
+      style={loose ? styles.looseRow : styles.track}
+    >
       {choices.map((choice) => {
         const isChosen = choice.value === value;
         return (
           <Tappable
             key={choice.value}
-            role="tab"
-            aria-selected={isChosen}
+            {...(fieldLabel ? { role: 'radio', 'aria-checked': isChosen } : { role: 'tab', 'aria-selected': isChosen })}
             onPress={() => onChange(choice.value)}
             style={[styles.target, !loose && styles.shared]}
           >
@@ -56,6 +61,7 @@ export function Segments<Value extends string>({ choices, value, onChange, loose
 const useStyles = themedStyles(({ colors, tones }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: textScale > 1 ? 'wrap' : 'nowrap',
     paddingHorizontal: space.xs,
     borderRadius: radius.card,
     backgroundColor: colors.fill,
@@ -63,7 +69,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderColor: colors.cardBorder,
   },
   looseRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  target: { minHeight: touchTarget, paddingVertical: space.xs },
+  target: { maxWidth: '100%', minHeight: touchTarget, paddingVertical: space.xs, borderRadius: radius.card },
   shared: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonT } from '@/lib/i18n/locales';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, space, themedStyles, wideWindow } from '@/theme';
 import { FadeIn } from './FadeIn';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
@@ -22,11 +22,16 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
   const t = useCommonT();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // On a desktop, the bottom edge is far from where one looks.
+  const isWide = useWindowDimensions().width >= wideWindow;
   return (
-    <Overlay label={title} onClose={onClose} justify="flex-end">
-      <FadeIn rise={48} style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom + space.md }]}>
+    <Overlay label={title} onClose={onClose} justify={isWide ? 'center' : 'flex-end'}>
+      <FadeIn
+        rise={isWide ? 8 : 48}
+        style={[styles.sheet, isWide && styles.floating, tall && styles.tall, { paddingBottom: bottom + space.md }]}
+      >
         <Row style={styles.head}>
-          <Text variant="title" role="heading" aria-level={2} numberOfLines={2} grow>
+          <Text variant="title" role="heading" aria-level={2} numberOfLines={2} maxFontSizeMultiplier={1.4} grow>
             {title}
           </Text>
           <IconButton icon="close" ink="secondary" label={t('close')} onPress={onClose} />
@@ -53,6 +58,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopLeftRadius: radius.row,
     borderTopRightRadius: radius.row,
   },
+  floating: { borderRadius: radius.row },
   tall: { height: '90%' },
   head: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
   content: { paddingHorizontal: space.lg },

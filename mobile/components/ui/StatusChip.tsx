@@ -10,7 +10,7 @@ export function StatusChip({ label, tone = 'neutral', icon }: { label: string; t
   return (
     <Row gap="xs" style={[styles.chip, { backgroundColor: fill, borderColor: border }]}>
       {icon && <Icon name={icon} size={12} ink={tone} />}
-      <Text variant="chip" ink={tone}>
+      <Text variant="chip" ink={tone} style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -18,5 +18,6 @@ export function StatusChip({ label, tone = 'neutral', icon }: { label: string; t
 }
 
 const styles = StyleSheet.create({
-  chip: { paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.pill, borderWidth: 1 },
+  label: { flexShrink: 1 },
+  chip: { maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.row, borderWidth: 1 },
 });

@@ -1,5 +1,14 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { typeScale, typeStyle, useTheme, type Theme, type Tone, type TypeVariant } from '@/theme';
+import {
+  hasLargeText,
+  mostScaleOf,
+  typeScale,
+  typeStyle,
+  useTheme,
+  type Theme,
+  type Tone,
+  type TypeVariant,
+} from '@/theme';
 
 export type Ink = 'text' | 'secondary' | 'onAccent' | Tone;
 
@@ -19,6 +28,8 @@ export function Text({ variant = 'body', ink = 'text', centered, bold, grow, sty
   const color = inkOf(useTheme(), ink);
   return (
     <NativeText
+      maxFontSizeMultiplier={mostScaleOf(variant)}
+      android_hyphenationFrequency={hasLargeText ? 'normal' : 'none'}
       style={[
         rest.maxFontSizeMultiplier ? typeStyle(variant, rest.maxFontSizeMultiplier) : variants[variant],
         { color },

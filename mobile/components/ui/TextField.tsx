@@ -1,5 +1,5 @@
 import { useState, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useCommonT } from '@/lib/i18n/locales';
 import { space, touchTarget, typeScale, useTheme } from '@/theme';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     fontSize: typeScale.message.fontSize,
   },
-  tall: { minHeight: 96, textAlignVertical: 'top' },
+  // A phone's field grows with its text by itself.
+  tall: { minHeight: 96, textAlignVertical: 'top', ...Platform.select({ web: { fieldSizing: 'content' } }) },
 });

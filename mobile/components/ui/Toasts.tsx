@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToasts } from '@/lib/toast';
-import { space } from '@/theme';
+import { linesFor, space } from '@/theme';
 import { FadeIn } from './FadeIn';
 import { Column } from './Flex';
 import { Glass } from './Glass';
@@ -35,7 +35,7 @@ export function Toasts() {
                     {title}
                   </Text>
                 )}
-                <Text numberOfLines={title ? 2 : 4}>{text}</Text>
+                <Text numberOfLines={title ? 2 : linesFor(4)}>{text}</Text>
               </Column>
             </Glass>
           </Tappable>

@@ -1,6 +1,6 @@
 export { showActions, type MenuAction } from './ActionMenu';
-export { ActionTile } from './ActionTile';
-export { Button } from './Button';
+export { ActionTile, CountTile } from './ActionTile';
+export { Button, ButtonRow } from './Button';
 export { Card } from './Card';
 export { ChoiceRow } from './ChoiceRow';
 export { CountBadge } from './CountBadge';
@@ -8,7 +8,9 @@ export { DateField } from './DateField';
 export { confirm, confirmDiscard, Dialog } from './Dialog';
 export { EmptyState, type EmptyStateProps } from './EmptyState';
 export { ErrorState } from './ErrorState';
+export { FieldRow } from './FieldRow';
 export { Column, Row } from './Flex';
+export { FormSwitch } from './FormSwitch';
 export { FormText } from './FormText';
 export { Glass } from './Glass';
 export { Icon } from './Icon';

@@ -1,5 +1,6 @@
 import { moduleLabelsSchema, moduleRoutes } from '@contract/core/modules';
-import { Button, Column, confirmDiscard, FormText, Notice, Sheet, Text } from '@/components/ui';
+import { FormSheet } from '@/components/forms';
+import { FormText, Text } from '@/components/ui';
 import { useRouteAction } from '@/lib/hooks/use-route';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { i18n } from '@/lib/i18n/define-texts';
@@ -17,31 +18,24 @@ export function RenameSheet({
 }) {
   const t = useT();
   const { mutateAsync } = useRouteAction(moduleRoutes.update);
-  const { control, submit, isSubmitting, failure, hasUnsavedChanges } = useZodForm(
+  const form = useZodForm(
     moduleLabelsSchema,
     Object.fromEntries(languageChoices.map(({ value }) => [value, labels[value] ?? ''])),
     (names) => mutateAsync({ params: { id }, body: { labels: names } }).then(onClose),
   );
   return (
-    <Sheet
-      title={t('rename')}
-      onClose={async () => (!hasUnsavedChanges || (await confirmDiscard())) && onClose()}
-      footer={<Button label={commonT('save')} busy={isSubmitting} onPress={submit} />}
-    >
-      <Column>
-        <Text ink="secondary">{t('renameHint')}</Text>
-        {languageChoices.map(({ value, label }) => (
-          <FormText
-            key={value}
-            control={control}
-            name={value}
-            label={label}
-            placeholder={value === i18n.language ? declaration.title() : undefined}
-            onSubmitEditing={submit}
-          />
-        ))}
-        <Notice tone="danger" text={failure} />
-      </Column>
-    </Sheet>
+    <FormSheet title={t('rename')} submitLabel={commonT('save')} form={form} onClose={onClose}>
+      <Text ink="secondary">{t('renameHint')}</Text>
+      {languageChoices.map(({ value, label }) => (
+        <FormText
+          key={value}
+          control={form.control}
+          name={value}
+          label={label}
+          placeholder={value === i18n.language ? declaration.title() : undefined}
+          onSubmitEditing={form.submit}
+        />
+      ))}
+    </FormSheet>
   );
 }

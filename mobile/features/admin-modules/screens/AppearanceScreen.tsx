@@ -7,6 +7,7 @@ import { ScrollScreen, useLeaveGuard } from '@/components/layout';
 import { MediaImage } from '@/components/media/MediaImage';
 import {
   Button,
+  ButtonRow,
   Column,
   Icon,
   IconTile,
@@ -132,7 +133,7 @@ function Logo() {
       <RowGroup>
         <ListRow icon="business-outline" leading={logo || undefined} title={name} subtitle={t('logoHint')} />
       </RowGroup>
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           grow
           kind="tinted"
@@ -144,7 +145,7 @@ function Logo() {
         {logoKey && (
           <Button kind="outline" label={commonT('remove')} onPress={() => update.run({ body: { logoKey: null } })} />
         )}
-      </Row>
+      </ButtonRow>
     </Section>
   );
 }

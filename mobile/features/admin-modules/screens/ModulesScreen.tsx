@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { Loaded, ScrollScreen } from '@/components/layout';
 import { useAudienceText } from '@/components/people/AudienceField';
 import { pickPeople } from '@/components/people/PeoplePicker';
-import { Button, Icon, ListRow, Row, RowGroup, StatusChip, Switch } from '@/components/ui';
+import { Button, ButtonRow, Icon, ListRow, RowGroup, StatusChip, Switch } from '@/components/ui';
 import { commonT } from '@/lib/i18n/locales';
+import { hasLargeText } from '@/theme';
 import { useModuleChange } from '../hooks/use-module-change';
 import { useModules, type ShownModule } from '../hooks/use-modules';
 import { useT } from '../locales';
@@ -21,7 +22,7 @@ function ModuleRow({ module }: { module: ShownModule }) {
       tone={enabled ? declaration.tone : 'neutral'}
       title={title}
       subtitle={declaration.description()}
-      trailing={<Icon name="chevron-forward" size={16} ink="secondary" />}
+      trailing={!hasLargeText && <Icon name="chevron-forward" size={16} ink="secondary" />}
       onPress={() => router.push(`/admin/modules/${id}`)}
       accessory={<Switch label={title} value={enabled} onChange={(value) => change(module, { enabled: value })} />}
     >
@@ -49,7 +50,7 @@ export function ModulesScreen() {
 
   return (
     <ScrollScreen title={t('modules')}>
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           grow
           kind="tinted"
@@ -58,7 +59,7 @@ export function ModulesScreen() {
           onPress={() => router.push('/admin/modules/order')}
         />
         <Button grow kind="tinted" icon="eye-outline" label={t('previewAs')} onPress={preview} />
-      </Row>
+      </ButtonRow>
       <Loaded query={modules}>
         {(list) => (
           <RowGroup>

@@ -14,6 +14,8 @@ import { lettersPage, type Login } from '../logic/letters';
 // A print dialog becomes very slow with more pages.
 const lettersPerPrint = 200;
 
+const isLoopback = (url: string) => /\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/.test(url);
+
 export const confirmUnprinted = () =>
   confirm({
     icon: 'print-outline',
@@ -93,6 +95,7 @@ export function Letters({ logins }: { logins: Login[] }) {
         icon="key-outline"
         text={t('shownOnce', { count: logins.length, days: limits.issuedPasswordDays })}
       />
+      {isLoopback(api.serverUrl) && <Notice text={t('localAddress', { address: api.serverUrl })} />}
       {starts.map((start) => (
         <Button
           key={start}

@@ -2,13 +2,12 @@ import { Controller } from 'react-hook-form';
 import { newUserSchema, type NewUser, type User } from '@contract/core/people';
 import { useLeaveGuard } from '@/components/layout';
 import { AudienceField } from '@/components/people/AudienceField';
-import { Button, FormText, Notice, RowGroup, Select, SwitchRow } from '@/components/ui';
+import { Button, FieldRow, FormSwitch, FormText, Notice, RowGroup, Select } from '@/components/ui';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { isLanguage, languageChoices } from '@/lib/i18n/languages';
 import { commonT } from '@/lib/i18n/locales';
 import { useMe } from '@/lib/session/use-workspace';
 import { useT } from '../locales';
-import { FieldPair } from './FieldPair';
 
 interface Props {
   /** Absent for a new account. */
@@ -49,7 +48,7 @@ export function UserForm({ user, onSave, onSaved }: Props) {
 
   return (
     <>
-      <FieldPair>
+      <FieldRow>
         {text('displayName')}
         {!user && (
           <FormText
@@ -63,12 +62,12 @@ export function UserForm({ user, onSave, onSaved }: Props) {
             onSubmitEditing={submit}
           />
         )}
-      </FieldPair>
-      <FieldPair>
+      </FieldRow>
+      <FieldRow>
         {text('department')}
         {text('role')}
-      </FieldPair>
-      <FieldPair>
+      </FieldRow>
+      <FieldRow>
         <FormText
           control={control}
           name="workPhone"
@@ -78,8 +77,8 @@ export function UserForm({ user, onSave, onSaved }: Props) {
           onSubmitEditing={submit}
         />
         {text('location')}
-      </FieldPair>
-      <FieldPair>
+      </FieldRow>
+      <FieldRow>
         <Controller
           control={control}
           name="language"
@@ -101,21 +100,15 @@ export function UserForm({ user, onSave, onSaved }: Props) {
             <AudienceField label={t('field.groups')} emptyLabel={t('noGroup')} value={value} onChange={onChange} />
           )}
         />
-      </FieldPair>
+      </FieldRow>
       <RowGroup>
         {(['isApprover', 'isAdmin'] as const).map((name) => (
-          <Controller
+          <FormSwitch
             key={name}
             control={control}
             name={name}
-            render={({ field: { value = false, onChange } }) => (
-              <SwitchRow
-                title={t(`right.${name}`)}
-                subtitle={t(`rightHint.${name}`)}
-                value={value}
-                onChange={onChange}
-              />
-            )}
+            title={t(`right.${name}`)}
+            subtitle={t(`rightHint.${name}`)}
           />
         ))}
       </RowGroup>

@@ -34,6 +34,8 @@ export default {
   leave: 'Quitter',
   printLetters_one: 'Imprimer la lettre d’accès',
   printLetters_other: 'Imprimer {{count}} lettres d’accès',
+  localAddress:
+    'Les lettres indiquent {{address}}, qui ne s’ouvre que sur cet ordinateur. Pour le personnel, il faut les imprimer depuis l’adresse accessible à ses téléphones.',
   printRange: 'Imprimer les lettres {{from}}–{{to}}',
   shownOnce_one:
     'Le mot de passe n’est affiché que maintenant. Valable {{days}} jours, il est remplacé à la première connexion.',

@@ -34,6 +34,8 @@ export default {
   leave: 'Sair',
   printLetters_one: 'Imprimir carta de acesso',
   printLetters_other: 'Imprimir {{count}} cartas de acesso',
+  localAddress:
+    'As cartas indicam {{address}}, que só abre neste computador. Para o pessoal, devem ser impressas a partir do endereço acessível aos seus telemóveis.',
   printRange: 'Imprimir cartas {{from}}–{{to}}',
   shownOnce_one: 'A palavra-passe só é mostrada agora. É válida por {{days}} dias e é substituída no primeiro acesso.',
   shownOnce_other:

@@ -2,7 +2,7 @@ import { Controller } from 'react-hook-form';
 import { companyChangesSchema, companyRoutes } from '@contract/core/companies';
 import type { ResponseOf } from '@contract/kit/route';
 import { goBack, Loaded, ScrollScreen, useLeaveGuard } from '@/components/layout';
-import { Button, FormText, ListRow, Notice, RowGroup, Select } from '@/components/ui';
+import { Button, FieldRow, FormText, ListRow, Notice, RowGroup, Select } from '@/components/ui';
 import { useRouteAction, useRouteQuery } from '@/lib/hooks/use-route';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { i18n } from '@/lib/i18n/define-texts';
@@ -10,7 +10,6 @@ import { languageChoices } from '@/lib/i18n/languages';
 import { commonT } from '@/lib/i18n/locales';
 import { useMe } from '@/lib/session/use-workspace';
 import { showSuccess } from '@/lib/toast';
-import { FieldPair } from '../components/FieldPair';
 import { LongSelect } from '../components/LongSelect';
 import { useT } from '../locales';
 
@@ -54,7 +53,7 @@ function CompanyForm({ timeZones, countries }: ResponseOf<typeof companyRoutes.c
       <RowGroup>
         <ListRow icon="key-outline" tone="gold" title={company.code} subtitle={t('companyCodeHint')} />
       </RowGroup>
-      <FieldPair>
+      <FieldRow>
         <FormText control={control} name="name" label={commonT('name')} onSubmitEditing={submit} />
         <Controller
           control={control}
@@ -69,11 +68,11 @@ function CompanyForm({ timeZones, countries }: ResponseOf<typeof companyRoutes.c
             />
           )}
         />
-      </FieldPair>
-      <FieldPair>
+      </FieldRow>
+      <FieldRow>
         {longSelect('timeZone', timeZones)}
         {longSelect('country', countries)}
-      </FieldPair>
+      </FieldRow>
       <Notice tone="danger" text={failure} />
       <Button label={commonT('save')} busy={isSubmitting} onPress={submit} />
     </>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { userAdminRoutes } from '@contract/core/people';
 import { ListScreen } from '@/components/layout';
-import { Button, Row, SearchPill, Segments } from '@/components/ui';
+import { Button, ButtonRow, SearchPill, Segments } from '@/components/ui';
 import { useDebounced } from '@/lib/hooks/use-debounced';
 import { useRouteList } from '@/lib/hooks/use-route';
 import { commonT } from '@/lib/i18n/locales';
@@ -32,7 +32,7 @@ export function UsersScreen() {
       mainAction={{ icon: 'person-add', label: t('newPerson'), onPress: () => router.push('/admin/users/new') }}
       header={
         <>
-          <Row align="stretch">
+          <ButtonRow>
             <Button
               grow
               kind="tinted"
@@ -47,7 +47,7 @@ export function UsersScreen() {
               label={t('reissue')}
               onPress={() => router.push('/admin/users/reissue')}
             />
-          </Row>
+          </ButtonRow>
           <SearchPill value={typed} onChange={setTyped} label={t('searchAccounts')} />
           <Segments loose choices={choices} value={filter} onChange={setFilter} />
         </>

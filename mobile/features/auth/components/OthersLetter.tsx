@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { confirmSignOut } from '@/components/confirm-sign-out';
-import { Button, Card, Row, Text } from '@/components/ui';
+import { Button, ButtonRow, Card, Text } from '@/components/ui';
 import { commonT } from '@/lib/i18n/locales';
 import { useMe, useWorkspace } from '@/lib/session/use-workspace';
 import { useT } from '../locales';
@@ -21,10 +21,10 @@ export function OthersLetter() {
   return (
     <Card>
       <Text>{t('othersLetter', { username: credentials.username, name: user.displayName })}</Text>
-      <Row>
+      <ButtonRow>
         <Button grow kind="outline" label={commonT('cancel')} onPress={() => setLetter()} />
         <Button grow label={commonT('signOut')} onPress={() => confirmSignOut(workspace)} />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

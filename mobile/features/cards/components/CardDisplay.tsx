@@ -1,10 +1,11 @@
 import type { Ref } from 'react';
-import { useWindowDimensions, type View } from 'react-native';
-import { Button, Column, Row, Text } from '@/components/ui';
+import type { View } from 'react-native';
+import { Button, Column, Row } from '@/components/ui';
 import { textActionsFor } from '@/lib/parts/use-parts';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import type { Printable } from '../wording';
 import { CardFace } from './CardFace';
+import { EnlargedMessage } from './EnlargedMessage';
 import { OpeningEnvelope } from './Envelope';
 
 // Above what follows, since the envelope slides out over it.
@@ -21,19 +22,14 @@ interface Props {
 export function CardDisplay({ card, authorId, isSealed = false, ref }: Props) {
   const workspace = useWorkspace();
   const actions = authorId === workspace.userId ? [] : textActionsFor(workspace, card.message, authorId);
-  // The lettering on a card cannot follow the system's text size.
-  const hasLargeText = useWindowDimensions().fontScale > 1.1;
+
   return (
     <Column gap="xs" style={frame}>
       <OpeningEnvelope look={card} isSealed={isSealed}>
         <CardFace card={card} ref={ref} />
       </OpeningEnvelope>
 
-      {hasLargeText && (
-        <Text variant="message" centered aria-hidden>
-          {card.message}
-        </Text>
-      )}
+      <EnlargedMessage message={card.message} />
       {actions.length > 0 && (
         <Row justify="center" wrap>
           {actions.map((action) => (

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row, StatusChip, Tappable, Text } from '@/components/ui';
-import { space } from '@/theme';
+import { linesFor, space } from '@/theme';
 
 interface Props {
   /** A `CardFace` or a `SealedEnvelope`. */
@@ -23,7 +23,7 @@ export function CardTile({ children, title, caption, chip, onPress }: Props) {
     >
       <View aria-hidden>{children}</View>
       <Column gap="xs">
-        <Text variant="button" numberOfLines={1}>
+        <Text variant="button" numberOfLines={linesFor(1)}>
           {title}
         </Text>
         <Row gap="xs" wrap style={styles.status}>

@@ -9,7 +9,7 @@ import { letterInputSchema, type LetterInput } from '@contract/modules/cards/sch
 import { countCharacters } from '@contract/modules/cards/text';
 import { ScrollScreen, useLeaveGuard } from '@/components/layout';
 import { AudienceField } from '@/components/people/AudienceField';
-import { Button, Column, FormText, IconButton, Notice, Row, Select } from '@/components/ui';
+import { Button, FieldRow, FormText, IconButton, Notice, Select } from '@/components/ui';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useMe } from '@/lib/session/use-workspace';
@@ -19,10 +19,10 @@ import { useRecipientsText } from '../hooks/use-picked';
 import { useT } from '../locales';
 import { phrasesFor } from '../wording';
 import { CardFace } from './CardFace';
+import { CardPeopleField } from './CardPeopleField';
 import { DeliveryOptions, hasSigners } from './DeliveryOptions';
 import { DesignStrip } from './DesignStrip';
 import { counterOf } from './NoteDialog';
-import { PeopleField } from './PeopleField';
 import { PhraseList } from './PhraseList';
 
 interface Props {
@@ -104,27 +104,24 @@ export function Composer({ title, catalogue: { items, values }, initial, isEdit,
       actions={<IconButton kind="accent" size={48} icon={icon} label={label} onPress={submit} />}
     >
       {!hasSigners(invited) && (
-        <Row align="flex-start" gap="lg">
-          <Column style={{ flex: 3 }}>
-            <PeopleField
-              label={t('to')}
-              error={errorOf('toIds')}
-              value={draft.toIds}
-              excludeIds={draft.signerIds}
-              onChange={(toIds) => change({ toIds })}
-            />
-          </Column>
+        <FieldRow leastWidths={[150, 100]}>
+          <CardPeopleField
+            label={t('to')}
+            error={errorOf('toIds')}
+            value={draft.toIds}
+            excludeIds={draft.signerIds}
+            onChange={(toIds) => change({ toIds })}
+          />
+
           {(options.wholeGroups || draft.toGroupIds.length > 0) && (
-            <Column style={{ flex: 2 }}>
-              <AudienceField
-                label={t('wholeGroups')}
-                emptyLabel={t('none')}
-                value={draft.toGroupIds}
-                onChange={(toGroupIds) => change({ toGroupIds })}
-              />
-            </Column>
+            <AudienceField
+              label={t('wholeGroups')}
+              emptyLabel={t('none')}
+              value={draft.toGroupIds}
+              onChange={(toGroupIds) => change({ toGroupIds })}
+            />
           )}
-        </Row>
+        </FieldRow>
       )}
       <DesignStrip designs={items} value={design.id} onChange={(id) => change({ design: id })} />
       <CardFace card={preview} style={{ maxWidth: previewWidth, alignSelf: 'center' }} />

@@ -8,7 +8,7 @@ import { useMe } from '@/lib/session/use-workspace';
 import { space } from '@/theme';
 import { useCardOptions } from '../hooks/use-card-options';
 import { useT } from '../locales';
-import { PeopleField } from './PeopleField';
+import { CardPeopleField } from './CardPeopleField';
 
 interface Props {
   draft: LetterInput;
@@ -71,7 +71,7 @@ export function DeliveryOptions({ draft, invited, isLater, onLaterChange, errorO
           />
           {isGroupCard && (
             <Column style={{ paddingBottom: space.lg }}>
-              <PeopleField
+              <CardPeopleField
                 label={t('signers')}
                 error={errorOf('signerIds')}
                 value={draft.signerIds}

@@ -51,7 +51,13 @@ export function DesignStrip({ designs, value, onChange }: Props) {
             <Column style={{ padding: ring, borderWidth: ring, borderRadius: radius.tile + 2 * ring, borderColor }}>
               <DesignSwatch look={{ design: design.id, artwork: design.artwork }} width={swatchWidth} />
             </Column>
-            <Text variant="caption" ink={isChosen ? 'text' : 'secondary'} bold={isChosen} centered>
+            <Text
+              variant="caption"
+              ink={isChosen ? 'text' : 'secondary'}
+              bold={isChosen}
+              maxFontSizeMultiplier={1.2}
+              centered
+            >
               {occasion}
             </Text>
           </Tappable>

@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 import { Glass, Tappable, Text } from '@/components/ui';
-import { radius, space } from '@/theme';
+import { hasLargeText, radius, space } from '@/theme';
 import { useT } from '../locales';
 
 export function PhraseList({ phrases, onChoose }: { phrases: string[]; onChoose(phrase: string): void }) {
@@ -19,7 +19,7 @@ export function PhraseList({ phrases, onChoose }: { phrases: string[]; onChoose(
           <Glass
             strength="low"
             corner={radius.row}
-            style={{ flexGrow: 1, width: 220, padding: space.md, justifyContent: 'center' }}
+            style={{ flexGrow: 1, width: hasLargeText ? 300 : 220, padding: space.md, justifyContent: 'center' }}
           >
             <Text>{phrase}</Text>
           </Glass>

@@ -12,6 +12,7 @@ import { space } from '@/theme';
 import { useT } from '../locales';
 import { namesOf, printable } from '../wording';
 import { CardFace } from './CardFace';
+import { EnlargedMessage } from './EnlargedMessage';
 
 /** The sender withdraws the offer, a recipient their consent, and an admin takes it down for good. */
 function useTakeDown({ id, fromId, canTakeDown }: WallCard): (() => void) | false {
@@ -68,6 +69,7 @@ export function WallEntry({ card }: { card: WallCard }) {
         }
       />
       <CardFace card={face} />
+      <EnlargedMessage message={card.message} />
       <Row justify="space-between" gap="xs" wrap>
         {hasCards && (
           <Button

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { wallRoutes } from '@contract/modules/cards/routes';
 import { Button, Row, Section } from '@/components/ui';
 import { useRouteQuery } from '@/lib/hooks/use-route';
+import { hasLargeText, textScale } from '@/theme';
 import { useCardOptions } from '../hooks/use-card-options';
 import { useT } from '../locales';
 import { cardLinks } from '../navigation';
@@ -24,11 +25,11 @@ export function WallSection() {
 
   return (
     <Section title={t('onTheWall')} action={<Button kind="text" label={t('seeAll')} onPress={openWall} />}>
-      <Row gap="none" align="flex-start" style={{ marginHorizontal: -tileInset }}>
+      <Row wrap gap="none" align="flex-start" style={{ marginHorizontal: -tileInset }}>
         {cards.map((card) => {
           const face = printable(card, namesOf(card.recipients, card.recipientCount));
           return (
-            <View key={card.id} style={{ width: `${100 / shown}%`, maxWidth: 220 }}>
+            <View key={card.id} style={{ width: hasLargeText ? '100%' : `${100 / shown}%`, maxWidth: 220 * textScale }}>
               <CardTile
                 title={t('for', { name: face.toName })}
                 caption={t('from', { name: face.fromName })}

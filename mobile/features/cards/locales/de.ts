@@ -115,7 +115,7 @@ export default {
   designsHint: 'Gesendete Karten behalten ihr Aussehen.',
   addDesign: 'Motiv hinzufügen',
   picture: 'Bild',
-  pictureHint: 'Hochformat, etwa 5 : 7. Andere Formate werden zugeschnitten.',
+  pictureHint: 'Hochformat, etwa 5:7. Andere Formate werden zugeschnitten.',
   changePicture: 'Anderes Bild wählen',
   occasion: 'Anlass',
   textArea: 'Textfeld',

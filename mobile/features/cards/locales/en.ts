@@ -116,7 +116,7 @@ export default {
   designsHint: 'Cards that were sent keep their look.',
   addDesign: 'Add a design',
   picture: 'Picture',
-  pictureHint: 'Upright, about 5 : 7. Other shapes are cropped.',
+  pictureHint: 'Upright, about 5:7. Other shapes are cropped.',
   changePicture: 'Choose another picture',
   occasion: 'Occasion',
   textArea: 'Text area',

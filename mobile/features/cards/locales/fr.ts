@@ -115,7 +115,7 @@ export default {
   designsHint: 'Les cartes déjà envoyées gardent leur aspect.',
   addDesign: 'Ajouter un motif',
   picture: 'Image',
-  pictureHint: 'En hauteur, environ 5 : 7. Les autres formats sont recadrés.',
+  pictureHint: 'En hauteur, environ 5:7. Les autres formats sont recadrés.',
   changePicture: 'Choisir une autre image',
   occasion: 'Occasion',
   textArea: 'Zone de texte',

@@ -115,7 +115,7 @@ export default {
   designsHint: 'I biglietti già inviati mantengono il loro aspetto.',
   addDesign: 'Aggiungi un motivo',
   picture: 'Immagine',
-  pictureHint: 'Verticale, circa 5 : 7. Gli altri formati vengono ritagliati.',
+  pictureHint: 'Verticale, circa 5:7. Gli altri formati vengono ritagliati.',
   changePicture: 'Scegli un’altra immagine',
   occasion: 'Occasione',
   textArea: 'Area del testo',

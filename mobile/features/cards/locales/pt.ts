@@ -115,7 +115,7 @@ export default {
   designsHint: 'Os cartões já enviados mantêm o aspeto.',
   addDesign: 'Adicionar um modelo',
   picture: 'Imagem',
-  pictureHint: 'Vertical, cerca de 5 : 7. Outros formatos são cortados.',
+  pictureHint: 'Vertical, cerca de 5:7. Outros formatos são cortados.',
   changePicture: 'Escolher outra imagem',
   occasion: 'Ocasião',
   textArea: 'Área de texto',

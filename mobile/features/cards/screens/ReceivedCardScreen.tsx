@@ -7,11 +7,11 @@ import { goBack, ScrollScreen } from '@/components/layout';
 import { showPerson } from '@/components/people/PersonRow';
 import {
   Button,
+  ButtonRow,
   confirm,
   IconButton,
   ListRow,
   Notice,
-  Row,
   RowGroup,
   Section,
   showActions,
@@ -65,7 +65,7 @@ function Thanks({ card }: { card: AppreciationCard }) {
     );
   if (card.from.status !== 'active' && card.signatureCount === 0) return null;
   return (
-    <Row align="stretch">
+    <ButtonRow>
       <Button
         grow
         icon="heart"
@@ -74,7 +74,7 @@ function Thanks({ card }: { card: AppreciationCard }) {
         onPress={() => thank.run({ params, body: {} }, show)}
       />
       <Button grow kind="tinted" label={t('writeALine')} onPress={writeLine} />
-    </Row>
+    </ButtonRow>
   );
 }
 

@@ -1,6 +1,7 @@
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { documentRoutes, type StoredDocument } from '@contract/modules/documents/documents';
-import { FormText, SwitchRow } from '@/components/ui';
+import { FormSheet } from '@/components/forms';
+import { FormSwitch, FormText } from '@/components/ui';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useMe, useWorkspace } from '@/lib/session/use-workspace';
@@ -9,7 +10,6 @@ import { useT } from '../locales';
 import { change, changedFrom } from '../logic/change';
 import { DayField } from './DayField';
 import { FormAudience } from './FormAudience';
-import { FormSheet } from './FormSheet';
 
 export function DocumentSheet({ document, onClose }: { document: StoredDocument; onClose(): void }) {
   const t = useT();
@@ -26,24 +26,26 @@ export function DocumentSheet({ document, onClose }: { document: StoredDocument;
   const { control } = form;
   const isRequired = useWatch({ control, name: 'requiresReading' });
 
-  const switchFor = (field: 'requiresReading' | 'alwaysOnDevice', title: string, subtitle: string) => (
-    <Controller
-      control={control}
-      name={field}
-      render={({ field: { value, onChange } }) => (
-        <SwitchRow {...{ title, subtitle, onChange }} value={Boolean(value)} />
-      )}
-    />
-  );
-
   return (
     <FormSheet title={t('editDocument')} submitLabel={common('save')} form={form} onClose={onClose}>
       <FormText control={control} name="name" label={common('name')} />
       <FormAudience control={control} />
       <DayField control={control} name="validUntil" label={t('validUntil')} hint={t('validUntilHint')} />
-      {switchFor('requiresReading', t('requiredReading'), t('requiredReadingHint'))}
+      <FormSwitch
+        control={control}
+        name="requiresReading"
+        title={t('requiredReading')}
+        subtitle={t('requiredReadingHint')}
+      />
       {isRequired && <DayField control={control} name="dueOn" label={t('dueOn')} />}
-      {isAdmin && switchFor('alwaysOnDevice', t('alwaysOnDevice'), t('alwaysOnDeviceHint'))}
+      {isAdmin && (
+        <FormSwitch
+          control={control}
+          name="alwaysOnDevice"
+          title={t('alwaysOnDevice')}
+          subtitle={t('alwaysOnDeviceHint')}
+        />
+      )}
     </FormSheet>
   );
 }

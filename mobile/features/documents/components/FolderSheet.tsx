@@ -1,4 +1,5 @@
 import { folderRoutes, type Folder } from '@contract/modules/documents/folders';
+import { FormSheet } from '@/components/forms';
 import { FormText } from '@/components/ui';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { useCommonT } from '@/lib/i18n/locales';
@@ -6,7 +7,6 @@ import { useWorkspace } from '@/lib/session/use-workspace';
 import { useT } from '../locales';
 import { change, changedFrom } from '../logic/change';
 import { FormAudience } from './FormAudience';
-import { FormSheet } from './FormSheet';
 
 /** Edits a `folder`, or creates one in `parentId`. */
 export function FolderSheet({ folder, parentId, onClose }: { folder?: Folder; parentId?: string; onClose(): void }) {

@@ -83,9 +83,10 @@ export function HistorySheet({ document, onClose }: { document: StoredDocument; 
             leading={<FileIcon mimeType={version.mimeType} />}
             title={[t('version', { version: version.version }), version.note].filter(Boolean).join(' · ')}
             subtitle={`${version.uploaderName} · ${formatDateTime(version.uploadedAt)}`}
-            trailing={index === 0 ? <StatusChip tone="success" label={t('current')} /> : undefined}
+
             onPress={index === 0 ? undefined : () => open(version)}
           >
+            {index === 0 && <StatusChip tone="success" label={t('current')} />}
             {version.restoredFrom && <StatusChip label={t('restoredFrom', { version: version.restoredFrom })} />}
           </ListRow>
         )}

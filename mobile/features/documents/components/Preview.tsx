@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
-import { openURL } from 'expo-linking';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 import { readableFormatOf } from '@contract/modules/documents/formats';
 import { lazyComponent } from '@/components/lazy-component';
 import { Zoomable } from '@/components/media/Zoomable';
@@ -10,7 +9,7 @@ import { useCommonT } from '@/lib/i18n/locales';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { showError } from '@/lib/toast';
 import { shareFile } from '@/services/files/share-file';
-import { useTheme } from '@/theme';
+import { textScale, useTheme } from '@/theme';
 import { mediaRefOf } from '../logic/library';
 import { readRange } from '../viewers/read-range';
 import type { Reading, ViewerFailure, ViewerProps } from '../viewers/viewer-props';
@@ -22,7 +21,12 @@ const WordViewer = lazyComponent(async () => (await import('../viewers/WordViewe
 const TextViewer = lazyComponent(async () => (await import('../viewers/TextViewer')).default);
 
 /** On phones a viewer is a web view, which scrolls and zooms its own content. */
-const webView: ViewerProps['dom'] = { scrollEnabled: false, bounces: false, style: { backgroundColor: 'transparent' } };
+const webView: ViewerProps['dom'] = {
+  scrollEnabled: false,
+  bounces: false,
+  textZoom: 100,
+  style: { backgroundColor: 'transparent' },
+};
 
 interface Props {
   file: PreviewFile;
@@ -83,6 +87,7 @@ export function Preview({ file, startPage = 1, query = '' }: Props) {
     label: file.name,
     size: file.sizeBytes,
     zoom,
+    fontSize: 16 * textScale,
     textColor: colors.text,
     linkColor: tones.accent.text,
     read: async (start, end) => readRange(await locate(), start, end),
@@ -108,7 +113,9 @@ export function Preview({ file, startPage = 1, query = '' }: Props) {
             onZoom={async (pinched) => setZoom(pinched)}
           />
         )}
-        {format === 'word' && <WordViewer {...viewer} onLink={async (url) => void openURL(url).catch(showError)} />}
+        {format === 'word' && (
+          <WordViewer {...viewer} onLink={async (url) => void Linking.openURL(url).catch(showError)} />
+        )}
         {format === 'text' && <TextViewer {...viewer} />}
       </View>
       <ReadingBar

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { documentRoutes } from '@contract/modules/documents/documents';
 import { isRefusal } from '@/api/errors';
-import { Button, Column, IconButton, ListRow, ProgressBar, Row, RowGroup, Text } from '@/components/ui';
+import { Button, ButtonRow, Column, IconButton, ListRow, ProgressBar, RowGroup, Text } from '@/components/ui';
 import { errorText } from '@/lib/i18n/error-text';
 import { useCommonT } from '@/lib/i18n/locales';
 import { present } from '@/lib/overlays';
@@ -33,12 +33,12 @@ function Remedies({ upload }: { upload: Upload }) {
     return <Button kind="tinted" label={common('retry')} onPress={() => retry(upload)} />;
   const documentId = error.body.params?.documentId;
   return (
-    <Row gap="sm" align="stretch">
+    <ButtonRow>
       <Button grow kind="outline" label={t('keepBoth')} onPress={() => retry(upload, { ...target, keepBoth: true })} />
       {documentId && (
         <Button grow kind="tinted" label={t('replace')} onPress={() => replace(String(documentId)).catch(showError)} />
       )}
-    </Row>
+    </ButtonRow>
   );
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { audienceSchema } from '@contract/kit/fields';
 import type { LocalFile } from '@/api/local-file';
+import { FormSheet } from '@/components/forms';
 import { Column, ListRow, Text } from '@/components/ui';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { formatBytes } from '@/lib/i18n/format';
@@ -9,7 +10,6 @@ import { useT } from '../locales';
 import { createUploads } from '../logic/uploads';
 import { FileIcon } from './FileIcon';
 import { FormAudience } from './FormAudience';
-import { FormSheet } from './FormSheet';
 
 const filesShown = 4;
 const schema = z.object({ targetGroupIds: audienceSchema });

@@ -1,13 +1,13 @@
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { documentRoutes, type StoredDocument } from '@contract/modules/documents/documents';
-import { FormText, ListRow, SwitchRow } from '@/components/ui';
+import { FormSheet } from '@/components/forms';
+import { FormSwitch, FormText, ListRow } from '@/components/ui';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { formatBytes } from '@/lib/i18n/format';
 import { useT } from '../locales';
 import type { VersionDetails } from '../logic/uploads';
 import { DayField } from './DayField';
 import { FileIcon } from './FileIcon';
-import { FormSheet } from './FormSheet';
 
 interface Props {
   document: StoredDocument;
@@ -40,13 +40,7 @@ export function VersionSheet({ document, file, publish, onClose }: Props) {
       <FormText control={control} name="note" label={t('whatChanged')} multiline />
       <DayField control={control} name="validUntil" label={t('validUntil')} />
       {requiresReading && (
-        <Controller
-          control={control}
-          name="askAgain"
-          render={({ field: { value, onChange } }) => (
-            <SwitchRow title={t('askAgain')} subtitle={t('askAgainHint')} value={Boolean(value)} onChange={onChange} />
-          )}
-        />
+        <FormSwitch control={control} name="askAgain" title={t('askAgain')} subtitle={t('askAgainHint')} />
       )}
       {asksAgain && <DayField control={control} name="dueOn" label={t('dueOn')} />}
     </FormSheet>

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { StoredDocument } from '@contract/modules/documents/documents';
 import { documentOptionsSchema } from '@contract/modules/documents/options';
 import { isRefusal } from '@/api/errors';
@@ -89,10 +89,10 @@ export function DocumentScreen() {
       {({ paddingTop, paddingBottom }) =>
         shown ? (
           <Column key={version} grow gap="sm" style={{ paddingTop, paddingBottom: paddingBottom - space.sm }}>
-            <Column gap="sm" style={inset}>
+            <ScrollView style={{ flexGrow: 0, maxHeight: '35%' }} contentContainerStyle={[inset, { gap: space.sm }]}>
               <UploadList replacing={id} />
               <Warnings document={document} shown={shown.document} />
-            </Column>
+            </ScrollView>
             <Preview
               file={{ ...shown.document, name: document.name, uri: shown.uri }}
               query={q}

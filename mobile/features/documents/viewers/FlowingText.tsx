@@ -3,7 +3,6 @@ import useLatestCallback from 'use-latest-callback';
 import { toBytes, type ViewerProps } from './viewer-props';
 
 const restMs = 200;
-const fontSize = 16;
 
 const styleSheet = `
   .flowing-text { position: absolute; inset: 0; overflow: auto; padding: 8px 20px 24px; overflow-wrap: anywhere; }
@@ -59,7 +58,7 @@ export function FlowingText({ toBlocks, ...props }: ViewerProps & { toBlocks(byt
         }}
         style={{
           color: props.textColor,
-          font: `${fontSize * props.zoom}px/1.5 Roboto, system-ui, sans-serif`,
+          font: `${props.fontSize * props.zoom}px/1.5 Roboto, system-ui, sans-serif`,
           ['--link' as string]: props.linkColor,
         }}
       />

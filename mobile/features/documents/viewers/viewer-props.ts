@@ -14,6 +14,7 @@ export interface ViewerProps {
   label: string;
   size: number;
   zoom: number;
+  fontSize: number;
   textColor: string;
   linkColor: string;
   read(start: number, end: number): Promise<string | Uint8Array>;

@@ -1,7 +1,7 @@
 import { submissionRoutes } from '@contract/modules/forms/routes';
 import { decisionSchema, type Decision } from '@contract/modules/forms/schemas';
 import { useOnlineForm } from '@/components/forms';
-import { Button, FormText, Notice, Row } from '@/components/ui';
+import { Button, ButtonRow, FormText, Notice } from '@/components/ui';
 import { useRouteAction } from '@/lib/hooks/use-route';
 import { useT } from '../locales';
 
@@ -32,10 +32,10 @@ export function DecisionForm({ id }: { id: string }) {
         style={{ minHeight: 64 }}
       />
       <Notice tone="danger" text={form.failure} />
-      <Row align="stretch">
+      <ButtonRow>
         <Button kind="danger" icon="close" label={t('reject')} {...buttonFor('rejected')} />
         <Button icon="checkmark" label={t('approve')} {...buttonFor('approved')} />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

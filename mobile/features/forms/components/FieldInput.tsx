@@ -6,7 +6,7 @@ import type { Field } from '@contract/modules/forms/schemas';
 import { photoKeysOf } from '@contract/modules/forms/values';
 import { FieldGroup, useField } from '@/components/forms';
 import { choosePhotos } from '@/components/media/choose-photos';
-import { Button, Column, DateField, FormText, Row, Select } from '@/components/ui';
+import { Button, DateField, FieldRow, FormText, Select } from '@/components/ui';
 import { errorText } from '@/lib/i18n/error-text';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useWorkspace } from '@/lib/session/use-workspace';
@@ -36,20 +36,22 @@ function PickedInput({ name, label, options }: Props & { options?: string[] }) {
 function RangeInput({ name, label }: Props) {
   const t = useT();
   const { value, onChange, error } = useField(name, { start: '', end: '' });
+  // The end follows the start, so that its calendar opens in the right month, and one day takes one choice.
+  const withSide = (side: 'start' | 'end', date: string) =>
+    side === 'start' && date > value.end ? { start: date, end: date } : { ...value, [side]: date };
   return (
     <FieldGroup label={label} error={error}>
-      <Row gap="lg" align="flex-start">
+      <FieldRow leastWidths={[130, 130]}>
         {(['start', 'end'] as const).map((side) => (
-          <Column key={side} grow>
-            <DateField
-              mode="date"
-              label={t(`range.${side}`)}
-              value={value[side]}
-              onChange={(date) => onChange({ ...value, [side]: date })}
-            />
-          </Column>
+          <DateField
+            key={side}
+            mode="date"
+            label={t(`range.${side}`)}
+            value={value[side]}
+            onChange={(date) => onChange(withSide(side, date))}
+          />
         ))}
-      </Row>
+      </FieldRow>
     </FieldGroup>
   );
 }

@@ -1,8 +1,7 @@
-import { Controller } from 'react-hook-form';
 import { templateRoutes } from '@contract/modules/forms/routes';
 import { choiceFieldTypes, fieldTypes, templateDraftSchema, type TemplateDraft } from '@contract/modules/forms/schemas';
-import { DangerButton, Form, PromptsEditor, useOnlineForm } from '@/components/forms';
-import { FormText, SwitchRow } from '@/components/ui';
+import { DangerButton, Form, PromptsEditor, useOnlineForm, useSaveRecord } from '@/components/forms';
+import { FormSwitch, FormText } from '@/components/ui';
 import { useRouteAction } from '@/lib/hooks/use-route';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useT } from '../locales';
@@ -13,11 +12,10 @@ import { ApproversField } from './ApproversField';
 export function TemplateBuilder({ id, draft }: { id?: string; draft: TemplateDraft }) {
   const t = useT();
   const common = useCommonT();
-  const create = useRouteAction(templateRoutes.create);
-  const update = useRouteAction(templateRoutes.update);
+  const save = useSaveRecord(templateRoutes, id);
   const remove = useRouteAction(templateRoutes.remove);
-  const form = useOnlineForm(templateDraftSchema, draft, async (body, clientId) => {
-    await (id ? update.mutateAsync({ params: { id }, body }) : create.mutateAsync({ body: { ...body, clientId } }));
+  const form = useOnlineForm(templateDraftSchema, draft, async (body, attempt) => {
+    await save(body, attempt);
     return { message: common('saved') };
   });
 
@@ -33,14 +31,7 @@ export function TemplateBuilder({ id, draft }: { id?: string; draft: TemplateDra
           choiceTypes={choiceFieldTypes}
           addLabel={t('addField')}
           labelOf={(number) => t('field', { number })}
-          renderExtra={(path) => (
-            <Controller
-              name={`${path}.required`}
-              render={({ field }) => (
-                <SwitchRow title={t('mustBeFilled')} value={field.value} onChange={field.onChange} />
-              )}
-            />
-          )}
+          renderExtra={(path) => <FormSwitch name={`${path}.required`} title={t('mustBeFilled')} />}
         />
       </Form>
       {id && (

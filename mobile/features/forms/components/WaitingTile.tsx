@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
 import { formSummaryRoutes } from '@contract/modules/forms/summary';
-import { ActionTile } from '@/components/ui';
+import { CountTile } from '@/components/ui';
 import { useRouteQuery } from '@/lib/hooks/use-route';
 import { useT } from '../locales';
 
@@ -8,16 +7,14 @@ export const useWaiting = (): number => useRouteQuery(formSummaryRoutes.get, {})
 
 export function WaitingTile() {
   const t = useT();
-  const count = useWaiting();
-  if (count === 0) return null;
   return (
-    <ActionTile
+    <CountTile
       icon="checkmark-done-outline"
       tone="success"
       title={t('approvals')}
       caption={t('waiting')}
-      badge={count}
-      onPress={() => router.push('/forms/approvals')}
+      count={useWaiting()}
+      href="/forms/approvals"
     />
   );
 }

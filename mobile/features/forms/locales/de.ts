@@ -35,6 +35,8 @@ export default {
   'range.start': 'Von',
   'range.end': 'Bis',
   submit: 'Einreichen',
+  earlierTryArrived:
+    'Dein früherer Versuch war schon angekommen, darum fehlen deine späteren Änderungen in diesem Antrag. Prüfe ihn und reiche einen neuen ein, falls er nicht stimmt.',
   sentForApproval: 'Zur Freigabe gesendet',
   comment: 'Kommentar',
   approve: 'Genehmigen',

@@ -36,6 +36,8 @@ export default {
   'range.start': 'From',
   'range.end': 'To',
   submit: 'Submit',
+  earlierTryArrived:
+    'Your earlier try had already arrived, so what you changed since is not in this request. Check it, and submit a new one if it is wrong.',
   sentForApproval: 'Sent for approval',
   comment: 'Comment',
   approve: 'Approve',

@@ -35,6 +35,8 @@ export default {
   'range.start': 'Du',
   'range.end': 'Au',
   submit: 'Envoyer',
+  earlierTryArrived:
+    'L’envoi précédent était déjà arrivé : les modifications faites depuis ne figurent pas dans cette demande. Si elle est inexacte, il faut en envoyer une nouvelle.',
   sentForApproval: 'Envoyé pour validation',
   comment: 'Commentaire',
   approve: 'Approuver',

@@ -35,6 +35,8 @@ export default {
   'range.start': 'Dal',
   'range.end': 'Al',
   submit: 'Invia',
+  earlierTryArrived:
+    'L’invio precedente era già arrivato, quindi le modifiche successive non sono in questa richiesta. Se non è corretta, ne va inviata una nuova.',
   sentForApproval: 'Inviato per approvazione',
   comment: 'Commento',
   approve: 'Approva',

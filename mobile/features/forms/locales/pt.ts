@@ -35,6 +35,8 @@ export default {
   'range.start': 'De',
   'range.end': 'Até',
   submit: 'Enviar',
+  earlierTryArrived:
+    'O envio anterior já tinha chegado, por isso as alterações seguintes não constam deste pedido. Se estiver errado, é preciso enviar um novo.',
   sentForApproval: 'Enviado para aprovação',
   comment: 'Comentário',
   approve: 'Aprovar',

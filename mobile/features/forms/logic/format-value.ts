@@ -9,3 +9,8 @@ export function formatValue({ type }: Field, value: FieldValue | undefined): str
   if (typeof value === 'string') return type === 'date' ? formatDate(value) : value;
   return 'rappen' in value ? formatFrancs(value.rappen) : `${formatDate(value.start)} – ${formatDate(value.end)}`;
 }
+
+export const readAlike = (field: Field, one: FieldValue | undefined, other: FieldValue | undefined): boolean =>
+  field.type === 'photo'
+    ? String(one ?? '') === String(other ?? '')
+    : formatValue(field, one) === formatValue(field, other);

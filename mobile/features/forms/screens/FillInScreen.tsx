@@ -9,17 +9,20 @@ import { Notice } from '@/components/ui';
 import { useRouteAction, useRouteQuery } from '@/lib/hooks/use-route';
 import { FieldInput, photoUpload } from '../components/FieldInput';
 import { useT } from '../locales';
+import { readAlike } from '../logic/format-value';
 
 function FillInForm({ template: { id: templateId, fields, canSubmit } }: { template: Template }) {
   const t = useT();
   const submit = useRouteAction(submissionRoutes.submit);
   const isUploading = useIsMutating({ mutationKey: photoUpload }) > 0;
-  const form = useOnlineForm(valuesSchemaOf(fields), {}, async (_, clientId) => {
+  const form = useOnlineForm(valuesSchemaOf(fields), {}, async (meant, { clientId, mayBeStored }) => {
     // As typed: the server reads them by the same rules.
     const typed: Record<string, unknown> = form.getValues();
     const values = Object.fromEntries(fields.map(({ id }) => [id, typed[id]]));
-    const { id } = await submit.mutateAsync({ body: { templateId, clientId, values } });
-    return { message: t('sentForApproval'), leave: () => router.replace(`/forms/submissions/${id}`) };
+    const { id, values: stored } = await submit.mutateAsync({ body: { templateId, clientId, values } });
+    const isEarlierTry = mayBeStored && !fields.every((field) => readAlike(field, stored[field.id], meant[field.id]));
+    const href = `/forms/submissions/${id}${isEarlierTry ? '?earlierTry=1' : ''}`;
+    return { message: t('sentForApproval'), leave: () => router.replace(href) };
   });
   return (
     <Form form={form} submitLabel={t('submit')} disabled={isUploading}>

@@ -3,7 +3,7 @@ import { submissionRoutes } from '@contract/modules/forms/routes';
 import type { Field, FieldValue } from '@contract/modules/forms/schemas';
 import { Loaded, ScrollScreen } from '@/components/layout';
 import { PersonRow } from '@/components/people/PersonRow';
-import { Card, Column, Section, Text } from '@/components/ui';
+import { Card, Column, Notice, Section, Text } from '@/components/ui';
 import { useRouteQuery } from '@/lib/hooks/use-route';
 import { formatDateTime } from '@/lib/i18n/format';
 import { DecisionForm } from '../components/DecisionForm';
@@ -31,19 +31,18 @@ function FilledField({ field, value }: { field: Field; value: FieldValue | undef
 
 export function SubmissionScreen() {
   const t = useT();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, earlierTry } = useLocalSearchParams<{ id: string; earlierTry?: string }>();
   const query = useRouteQuery(submissionRoutes.get, { params: { id } });
   return (
     <ScrollScreen title={query.data?.title ?? t('form')}>
+      <Notice tone="warning" icon="warning-outline" text={earlierTry && t('earlierTryArrived')} />
       <Loaded query={query}>
         {({ userId, createdAt, status, fields, values, canDecide, decidedBy, decidedAt, decisionComment }) => (
           <>
             <Card>
-              <PersonRow
-                id={userId}
-                subtitle={formatDateTime(createdAt)}
-                trailing={<SubmissionStatus status={status} />}
-              />
+              <PersonRow id={userId} subtitle={formatDateTime(createdAt)}>
+                <SubmissionStatus status={status} />
+              </PersonRow>
               {fields.map((field) => (
                 <FilledField key={field.id} field={field} value={values[field.id]} />
               ))}

@@ -22,6 +22,7 @@ import { textActionsFor } from '@/lib/parts/use-parts';
 import { usePerson, useWorkspace } from '@/lib/session/use-workspace';
 import { newId } from '@/services/new-id';
 import { useT } from '../locales';
+import { LinkedText } from './LinkedText';
 
 function Comment({ comment }: { comment: NewsComment }) {
   const t = useT();
@@ -53,9 +54,7 @@ function Comment({ comment }: { comment: NewsComment }) {
             {formatWhen(comment.createdAt)}
           </Text>
         </Text>
-        <Text variant="message" selectable>
-          {comment.text}
-        </Text>
+        <LinkedText text={comment.text} />
       </Column>
       {actions.length > 0 && (
         <IconButton

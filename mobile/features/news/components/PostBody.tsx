@@ -13,6 +13,7 @@ import { showError } from '@/lib/toast';
 import { shareFile } from '@/services/files/share-file';
 import { radius } from '@/theme';
 import { useT } from '../locales';
+import { LinkedText } from './LinkedText';
 
 function LikeButton({ post }: { post: NewsPost }) {
   const t = useT();
@@ -44,9 +45,7 @@ export function PostBody({ post }: { post: NewsPost }) {
         </Text>
         <PersonRow id={post.authorId} subtitle={formatDateTime(post.publishedAt)} />
       </Column>
-      <Text variant="message" selectable>
-        {post.body}
-      </Text>
+      <LinkedText text={post.body} />
       {post.imageKeys.map((key) => (
         <Tappable key={key} aria-label={common('photo')} onPress={() => showPhoto({ key, owner: 'news' })}>
           <MediaImage media={{ key, owner: 'news' }} style={styles.image} />

@@ -2,14 +2,11 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { newsAdminRoutes, postDraftSchema, type NewsPost } from '@contract/modules/news/routes';
-import { goBack, useLeaveGuard } from '@/components/layout';
+import { DangerButton, Form, useOnlineForm, useSaveRecord } from '@/components/forms';
 import { AudienceField } from '@/components/people/AudienceField';
-import { Button, confirm, FormText, Notice, RowGroup, SwitchRow } from '@/components/ui';
+import { FormSwitch, FormText, RowGroup } from '@/components/ui';
 import { useRouteAction } from '@/lib/hooks/use-route';
-import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { useCommonT } from '@/lib/i18n/locales';
-import { showSuccess } from '@/lib/toast';
-import { newId } from '@/services/new-id';
 import { useT } from '../locales';
 import { PostFiles, postUpload, type PostFile } from './PostFiles';
 
@@ -21,86 +18,49 @@ const filesOf = (post?: NewsPost): PostFile[] => [
 export function PostEditor({ post }: { post?: NewsPost }) {
   const t = useT();
   const common = useCommonT();
-  const [clientId] = useState(newId);
   const [firstFiles] = useState(() => filesOf(post));
   const [files, setFiles] = useState(firstFiles);
   const isUploading = useIsMutating({ mutationKey: postUpload }) > 0;
-  const publish = useRouteAction(newsAdminRoutes.publish);
-  const edit = useRouteAction(newsAdminRoutes.edit);
+  const save = useSaveRecord({ create: newsAdminRoutes.publish, update: newsAdminRoutes.edit }, post?.id);
   const remove = useRouteAction(newsAdminRoutes.remove);
   const keysOf = (role: PostFile['role']) => files.filter((file) => file.role === role).map(({ key }) => key);
 
   const blank = { title: '', body: '', targetGroupIds: [], pinned: false, allowComments: true };
-  const { control, submit, isSubmitting, failure, hasUnsavedChanges } = useZodForm(
+  const form = useOnlineForm(
     postDraftSchema,
     post ?? blank,
-    async (values): Promise<void> => {
-      const body = { ...values, imageKeys: keysOf('image'), attachmentKeys: keysOf('attachment') };
-      await (post
-        ? edit.mutateAsync({ params: { id: post.id }, body })
-        : publish.mutateAsync({ body: { ...body, clientId } }));
-      finish(post ? common('saved') : t('published'));
+    async (values, attempt) => {
+      await save({ ...values, imageKeys: keysOf('image'), attachmentKeys: keysOf('attachment') }, attempt);
+      return { message: post ? common('saved') : t('published') };
     },
+    { hasOtherChanges: files !== firstFiles },
   );
-  const allowLeaving = useLeaveGuard(hasUnsavedChanges || files !== firstFiles);
-
-  function finish(message: string) {
-    allowLeaving();
-    showSuccess(message);
-    goBack();
-  }
-
-  async function confirmRemove(id: string) {
-    const isSure = await confirm({
-      icon: 'trash-outline',
-      title: t('deletePost'),
-      message: t('deletePostMessage'),
-      confirmLabel: common('delete'),
-      danger: true,
-    });
-    if (isSure) remove.run({ params: { id } }, () => finish(t('deleted')));
-  }
+  const { control } = form;
 
   return (
     <>
-      <FormText control={control} name="title" label={common('title')} />
-      <FormText control={control} name="body" label={t('text')} multiline style={{ minHeight: 160 }} />
-      <Controller
-        control={control}
-        name="targetGroupIds"
-        render={({ field }) => (
-          <AudienceField label={common('audience')} value={field.value} onChange={field.onChange} />
-        )}
-      />
-      <PostFiles files={files} onChange={setFiles} />
-      <RowGroup>
+      <Form form={form} submitLabel={post ? common('save') : t('publish')} disabled={isUploading}>
+        <FormText control={control} name="title" label={common('title')} />
+        <FormText control={control} name="body" label={t('text')} multiline style={{ minHeight: 160 }} />
         <Controller
           control={control}
-          name="pinned"
-          render={({ field }) => <SwitchRow title={t('pin')} value={Boolean(field.value)} onChange={field.onChange} />}
-        />
-        <Controller
-          control={control}
-          name="allowComments"
+          name="targetGroupIds"
           render={({ field }) => (
-            <SwitchRow title={t('allowComments')} value={Boolean(field.value)} onChange={field.onChange} />
+            <AudienceField label={common('audience')} value={field.value} onChange={field.onChange} />
           )}
         />
-      </RowGroup>
-      <Notice tone="danger" text={failure} />
-      <Button
-        label={post ? common('save') : t('publish')}
-        busy={isSubmitting}
-        disabled={isUploading}
-        onPress={submit}
-      />
+        <PostFiles files={files} onChange={setFiles} />
+        <RowGroup>
+          <FormSwitch name="pinned" title={t('pin')} />
+          <FormSwitch name="allowComments" title={t('allowComments')} />
+        </RowGroup>
+      </Form>
       {post && (
-        <Button
-          kind="danger"
-          icon="trash-outline"
+        <DangerButton
           label={common('delete')}
+          warning={t('deletePostMessage')}
           busy={remove.isPending}
-          onPress={() => confirmRemove(post.id)}
+          onConfirm={() => remove.run({ params: { id: post.id } }, () => form.finish({ message: t('deleted') }))}
         />
       )}
     </>

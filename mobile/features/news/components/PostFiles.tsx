@@ -4,7 +4,7 @@ import { newsLimits } from '@contract/modules/news/limits';
 import type { NewsAttachment } from '@contract/modules/news/routes';
 import { choosePhotos } from '@/components/media/choose-photos';
 import { MediaImage } from '@/components/media/MediaImage';
-import { Button, IconButton, ListRow, Row, RowGroup, Section } from '@/components/ui';
+import { Button, ButtonRow, IconButton, ListRow, RowGroup, Section } from '@/components/ui';
 import { formatBytes } from '@/lib/i18n/format';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useWorkspace } from '@/lib/session/use-workspace';
@@ -83,10 +83,10 @@ export function PostFiles({ files, onChange }: Props) {
           ))}
         </RowGroup>
       )}
-      <Row align="stretch">
+      <ButtonRow>
         <Button icon="image-outline" label={common('photo')} {...addButton('image')} />
         <Button icon="attach" label={t('attachment')} {...addButton('attachment')} />
-      </Row>
+      </ButtonRow>
     </Section>
   );
 }

@@ -31,7 +31,6 @@ export default {
   allowComments: 'Kommentare erlauben',
   publish: 'Veröffentlichen',
   published: 'Veröffentlicht',
-  deletePost: 'Diesen Beitrag löschen?',
   deletePostMessage: 'Kommentare und Dateien werden ebenfalls gelöscht.',
   deleted: 'Gelöscht',
   'refusal.comments-off': 'Für diesen Beitrag sind Kommentare ausgeschaltet',

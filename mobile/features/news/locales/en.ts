@@ -32,7 +32,6 @@ export default {
   allowComments: 'Allow comments',
   publish: 'Publish',
   published: 'Published',
-  deletePost: 'Delete this post?',
   deletePostMessage: 'Its comments and files are deleted too.',
   deleted: 'Deleted',
 };

@@ -31,7 +31,6 @@ export default {
   allowComments: 'Autoriser les commentaires',
   publish: 'Publier',
   published: 'Publié',
-  deletePost: 'Supprimer cette publication ?',
   deletePostMessage: 'Ses commentaires et fichiers seront aussi supprimés.',
   deleted: 'Supprimé',
   'refusal.comments-off': 'Les commentaires sont désactivés pour cette publication',

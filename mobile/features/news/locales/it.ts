@@ -31,7 +31,6 @@ export default {
   allowComments: 'Consenti commenti',
   publish: 'Pubblica',
   published: 'Pubblicato',
-  deletePost: 'Eliminare questa notizia?',
   deletePostMessage: 'Saranno eliminati anche commenti e file.',
   deleted: 'Eliminato',
   'refusal.comments-off': 'I commenti sono disattivati per questa notizia',

@@ -31,7 +31,6 @@ export default {
   allowComments: 'Permitir comentários',
   publish: 'Publicar',
   published: 'Publicado',
-  deletePost: 'Eliminar esta publicação?',
   deletePostMessage: 'Os comentários e ficheiros também são eliminados.',
   deleted: 'Eliminado',
   'refusal.comments-off': 'Os comentários estão desativados nesta publicação',

@@ -7,6 +7,9 @@ import { useT } from '../locales';
 import { describe } from '../logic/describe';
 import { inboxOf } from '../logic/inbox';
 
+/** It does not scroll, so its button must stay on a small screen. */
+const mostScale = 1.3;
+
 /** A reset lets someone else sign in as this person, so it stays on every screen until they have confirmed it. */
 export function AccountNotice() {
   const t = useT();
@@ -23,8 +26,12 @@ export function AccountNotice() {
         <IconTile icon="key-outline" tone="warning" />
         <Column gap="sm" align="flex-start" grow>
           <Column role="alert" gap="none">
-            <Text variant="rowTitle">{title}</Text>
-            <Text ink="secondary">{body}</Text>
+            <Text variant="rowTitle" maxFontSizeMultiplier={mostScale}>
+              {title}
+            </Text>
+            <Text ink="secondary" maxFontSizeMultiplier={mostScale}>
+              {body}
+            </Text>
           </Column>
           <Button kind="outline" label={t('understood')} onPress={() => inbox.markRead([notice.id]).catch(showError)} />
         </Column>

@@ -37,7 +37,7 @@ export function NotificationRow({ notification }: { notification: StoredNotifica
         onPress={() => openNotification(workspace, { href, module, subject: { storedId: id } })}
         trailing={
           <Column gap="sm" align="flex-end" style={{ alignSelf: 'stretch', paddingTop: space.xs }}>
-            <Text variant="caption" ink={readAt ? 'secondary' : 'accent'}>
+            <Text variant="caption" ink={readAt ? 'secondary' : 'accent'} maxFontSizeMultiplier={1.2}>
               {when}
             </Text>
             {!readAt && (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { quietHoursSchema, type QuietHours } from '@contract/core/notifications';
-import { Column, DateField, Row } from '@/components/ui';
+import { Column, DateField, FieldRow } from '@/components/ui';
 import { space } from '@/theme';
 import { useT } from '../locales';
 
@@ -23,11 +23,10 @@ export function QuietHoursFields({
   }
 
   return (
-    <Row gap="lg" align="flex-start" style={{ paddingVertical: space.md }}>
-      <Column grow>
+    <Column style={{ paddingVertical: space.md }}>
+      <FieldRow leastWidths={[100, 100]}>
         <DateField mode="time" label={t('from')} value={hours.from} onChange={(from) => change({ ...hours, from })} />
-      </Column>
-      <Column grow>
+
         <DateField
           mode="time"
           label={t('until')}
@@ -35,7 +34,7 @@ export function QuietHoursFields({
           error={hours.from === hours.until ? t('refusal.quiet-hours-empty') : undefined}
           onChange={(until) => change({ ...hours, until })}
         />
-      </Column>
-    </Row>
+      </FieldRow>
+    </Column>
   );
 }

@@ -1,14 +1,19 @@
 import { router } from 'expo-router';
 import { bookingRoutes } from '@contract/modules/planner/routes';
 import { bookingDraftSchema, type Booking } from '@contract/modules/planner/schemas';
-import { Form, FormDateTime, useOnlineForm } from '@/components/forms';
+import { Form, FormDateTime, useField, useOnlineForm, useSaveRecord } from '@/components/forms';
+import { PeopleField } from '@/components/people/PeopleField';
 import { FormText } from '@/components/ui';
-import { useRouteAction } from '@/lib/hooks/use-route';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useT } from '../locales';
 import { hourMs } from '../logic/calendar';
-import { InviteesField } from './InviteesField';
 import { ResourcesField } from './ResourcesField';
+
+function InviteesField() {
+  const t = useT();
+  const field = useField<string[]>('inviteeIds', []);
+  return <PeopleField {...field} module="planner" label={t('invitees')} placeholder={t('nobodyChosen')} />;
+}
 
 type Props = Pick<Booking, 'title' | 'start' | 'end' | 'resources' | 'invitees'> & { id?: string };
 
@@ -16,8 +21,7 @@ type Props = Pick<Booking, 'title' | 'start' | 'end' | 'resources' | 'invitees'>
 export function BookingForm({ id, title, start, end, resources, invitees }: Props) {
   const t = useT();
   const common = useCommonT();
-  const create = useRouteAction(bookingRoutes.create);
-  const update = useRouteAction(bookingRoutes.update);
+  const save = useSaveRecord(bookingRoutes, id);
   const draft = {
     title,
     start,
@@ -25,13 +29,11 @@ export function BookingForm({ id, title, start, end, resources, invitees }: Prop
     resourceIds: resources.map(({ id }) => id),
     inviteeIds: invitees.map(({ userId }) => userId),
   };
-  const form = useOnlineForm(bookingDraftSchema, draft, async (body, clientId) => {
-    if (id) {
-      await update.mutateAsync({ params: { id }, body });
-      return { message: common('saved') };
-    }
-    const booking = await create.mutateAsync({ body: { ...body, clientId } });
-    return { message: t('booked'), leave: () => router.replace(`/planner/${booking.id}`) };
+  const form = useOnlineForm(bookingDraftSchema, draft, async (body, attempt) => {
+    const savedId = await save(body, attempt);
+    return id
+      ? { message: common('saved') }
+      : { message: t('booked'), leave: () => router.replace(`/planner/${savedId}`) };
   });
 
   function keepLength(newStart: string) {

@@ -24,7 +24,7 @@ export function DateBar({
   return (
     <>
       <Row gap="none" style={styles.bar}>
-        <Text variant="rowTitle" role="heading" aria-level={2} grow>
+        <Text variant="rowTitle" role="heading" aria-level={2} maxFontSizeMultiplier={1.4} grow>
           {dayjs(date).format('MMMM YYYY')}
         </Text>
         {date !== today && <Button kind="text" label={common('today')} onPress={() => onChange(today)} />}
@@ -42,10 +42,15 @@ export function DateBar({
               onPress={() => onChange(day)}
               style={[styles.day, day === today && styles.today, day === date && styles.chosen]}
             >
-              <Text variant="caption" ink={day === date ? 'onAccent' : 'secondary'} numberOfLines={1}>
+              <Text
+                variant="caption"
+                ink={day === date ? 'onAccent' : 'secondary'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+              >
                 {dayjs(day).format('ddd')}
               </Text>
-              <Text variant="rowTitle" ink={day === date ? 'onAccent' : 'text'}>
+              <Text variant="rowTitle" ink={day === date ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.6}>
                 {dayjs(day).date()}
               </Text>
             </Tappable>

@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
 import { plannerSummaryRoutes } from '@contract/modules/planner/summary';
-import { ActionTile } from '@/components/ui';
+import { CountTile } from '@/components/ui';
 import { useRouteQuery } from '@/lib/hooks/use-route';
 import { useT } from '../locales';
 
@@ -8,16 +7,14 @@ export const useWaiting = (): number => useRouteQuery(plannerSummaryRoutes.get, 
 
 export function WaitingTile() {
   const t = useT();
-  const count = useWaiting();
-  if (count === 0) return null;
   return (
-    <ActionTile
+    <CountTile
       icon="calendar-outline"
       tone="cyan"
       title={t('invitations')}
       caption={t('waiting')}
-      badge={count}
-      onPress={() => router.push('/planner/invitations')}
+      count={useWaiting()}
+      href="/planner/invitations"
     />
   );
 }

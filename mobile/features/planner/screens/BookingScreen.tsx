@@ -4,7 +4,7 @@ import type { Booking, Reply } from '@contract/modules/planner/schemas';
 import { DangerButton } from '@/components/forms';
 import { goBack, Loaded, ScrollScreen } from '@/components/layout';
 import { PersonRow } from '@/components/people/PersonRow';
-import { Button, Column, Notice, Row, RowGroup, Section, Text } from '@/components/ui';
+import { Button, ButtonRow, Column, Notice, RowGroup, Section, Text } from '@/components/ui';
 import { useRouteAction, useRouteQuery } from '@/lib/hooks/use-route';
 import { useCommonT } from '@/lib/i18n/locales';
 import { showSuccess } from '@/lib/toast';
@@ -27,10 +27,10 @@ function ReplyButtons({ booking: { id, response: current } }: { booking: Booking
     return <Notice tone={responseTones[current]} icon={icon} text={t(`response.${current}`)} action={other} />;
   }
   return (
-    <Row align="stretch">
+    <ButtonRow>
       <Button grow kind="outline" icon="close" {...buttonFor('declined')} />
       <Button grow icon="checkmark" {...buttonFor('accepted')} />
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -71,7 +71,9 @@ export function BookingScreen() {
               <RowGroup>
                 <PersonRow id={booking.organizerId} subtitle={t('organiser')} />
                 {booking.invitees.map(({ userId, response }) => (
-                  <PersonRow key={userId} id={userId} trailing={<ResponseChip response={response} />} />
+                  <PersonRow key={userId} id={userId}>
+                    <ResponseChip response={response} />
+                  </PersonRow>
                 ))}
               </RowGroup>
             </Section>

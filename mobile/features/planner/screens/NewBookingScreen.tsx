@@ -8,7 +8,7 @@ import { usePlannerClock } from '../hooks/use-planner-clock';
 import { useT } from '../locales';
 import { hourMs } from '../logic/calendar';
 
-/** The link can name a `date`, and a resource by its fields. */
+/** The link can name a `date`, a `time`, and a resource by its fields. */
 export function NewBookingScreen() {
   const t = useT();
   const clock = usePlannerClock();
@@ -16,7 +16,9 @@ export function NewBookingScreen() {
   const resource = resourceSchema.safeParse(params).data;
   const [start] = useState(() => {
     const date = z.iso.date().catch(clock.today()).parse(params.date);
-    return date === clock.today() ? Math.ceil(Date.now() / hourMs) * hourMs : Date.parse(clock.at(date, '09:00'));
+    const time = z.iso.time({ precision: -1 }).safeParse(params.time).data;
+    const nextHour = Math.ceil(Date.now() / hourMs) * hourMs;
+    return date === clock.today() && !time ? nextHour : Date.parse(clock.at(date, time ?? '09:00'));
   });
   return (
     <ScrollScreen title={t('newBooking')}>

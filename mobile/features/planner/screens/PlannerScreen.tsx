@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { bookingRoutes, resourceRoutes } from '@contract/modules/planner/routes';
 import { ListScreen, Loaded, ScrollScreen } from '@/components/layout';
 import type { ScreenProps } from '@/components/layout/Screen';
 import { Column, CountBadge, ListRow, RowGroup, Segments } from '@/components/ui';
+import { useAllPages } from '@/lib/hooks/use-all-pages';
 import { useRouteList } from '@/lib/hooks/use-route';
 import { useModuleTitle } from '@/lib/parts/use-parts';
 import { DateBar } from '../components/DateBar';
@@ -26,11 +27,8 @@ function Calendar({ date, header, showsWeek, ...screen }: ViewProps & { showsWee
   const clock = usePlannerClock();
   const dates = weekOf(date);
   const day = clock.days(date);
-  const week = useRouteList(bookingRoutes.list, { query: { ...clock.days(dates[0]!, dates[6]), limit: 200 } });
-  const { loadMore, error } = week;
-  useEffect(() => {
-    if (!error) loadMore?.();
-  }, [loadMore, error]);
+  const query = { ...clock.days(dates[0]!, dates[6]), limit: 200 };
+  const week = useAllPages(useRouteList(bookingRoutes.list, { query }));
   return (
     <ScrollScreen {...screen}>
       <Column>

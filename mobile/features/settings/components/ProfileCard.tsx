@@ -7,6 +7,7 @@ import { Button, Card, Column, IconButton, Row, Text } from '@/components/ui';
 import { useMe, useWorkspace } from '@/lib/session/use-workspace';
 import { showError } from '@/lib/toast';
 import type { Photo } from '@/services/files/photos';
+import { textScale } from '@/theme';
 import { useT } from '../locales';
 
 export function ProfileCard() {
@@ -27,9 +28,9 @@ export function ProfileCard() {
 
   return (
     <Card>
-      <Row gap="lg">
+      <Row gap="lg" wrap>
         <Avatar of={user} size={72} />
-        <Column gap="none" grow>
+        <Column gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale }}>
           <Text variant="subheading">{user.displayName}</Text>
           {jobOf(user) !== '' && <Text ink="secondary">{jobOf(user)}</Text>}
           <Text variant="caption" ink="secondary">

@@ -38,7 +38,12 @@ function ScaleQuestion({ question: { id, label } }: { question: Question }) {
   const choices = scaleSteps.map(String).map((step) => ({ value: step, label: step }));
   return (
     <FieldGroup label={label} hint={t('scaleHint')} error={error}>
-      <Segments choices={choices} value={String(value)} onChange={(step) => onChange(Number(step))} />
+      <Segments
+        fieldLabel={label}
+        choices={choices}
+        value={String(value)}
+        onChange={(step) => onChange(Number(step))}
+      />
     </FieldGroup>
   );
 }

@@ -2,9 +2,9 @@ import { Controller } from 'react-hook-form';
 import { surveyAdminRoutes } from '@contract/modules/surveys/routes';
 import { choiceQuestionTypes, questionTypes, surveyDraftSchema, type Survey } from '@contract/modules/surveys/schemas';
 import { addDays } from '@contract/rules/wall-clock';
-import { DangerButton, Form, FormDateTime, PromptsEditor, useOnlineForm } from '@/components/forms';
+import { DangerButton, Form, FormDateTime, PromptsEditor, useOnlineForm, useSaveRecord } from '@/components/forms';
 import { AudienceField } from '@/components/people/AudienceField';
-import { FormText, ListRow, Notice, RowGroup, SwitchRow } from '@/components/ui';
+import { FormSwitch, FormText, ListRow, Notice, RowGroup } from '@/components/ui';
 import { useRouteAction } from '@/lib/hooks/use-route';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useCompanyClock } from '@/lib/session/use-company-clock';
@@ -18,17 +18,14 @@ export function SurveyBuilder({ survey }: { survey?: Survey }) {
   const t = useT();
   const common = useCommonT();
   const clock = useCompanyClock();
-  const create = useRouteAction(surveyAdminRoutes.create);
-  const update = useRouteAction(surveyAdminRoutes.update);
+  const save = useSaveRecord(surveyAdminRoutes, survey?.id);
   const close = useRouteAction(surveyAdminRoutes.close);
   const isFixed = survey !== undefined && survey.responseCount > 0;
 
   const closesAt = clock.at(addDays(clock.today(), usualDaysOpen), '18:00');
   const blank = { title: '', anonymous: true, targetGroupIds: [], closesAt, questions: [blankQuestion] };
-  const form = useOnlineForm(surveyDraftSchema, survey ?? blank, async (body, clientId) => {
-    await (survey
-      ? update.mutateAsync({ params: { id: survey.id }, body })
-      : create.mutateAsync({ body: { ...body, clientId } }));
+  const form = useOnlineForm(surveyDraftSchema, survey ?? blank, async (body, attempt) => {
+    await save(body, attempt);
     return { message: survey ? common('saved') : t('published') };
   });
 
@@ -44,18 +41,7 @@ export function SurveyBuilder({ survey }: { survey?: Survey }) {
         />
         <FormDateTime name="closesAt" dateLabel={t('closingDate')} timeLabel={t('closingTime')} />
         <RowGroup>
-          <Controller
-            name="anonymous"
-            render={({ field }) => (
-              <SwitchRow
-                title={t('anonymous')}
-                subtitle={t('anonymousHint')}
-                disabled={isFixed}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
+          <FormSwitch name="anonymous" title={t('anonymous')} subtitle={t('anonymousHint')} disabled={isFixed} />
         </RowGroup>
         {isFixed ? (
           <>

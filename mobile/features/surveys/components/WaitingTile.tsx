@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
 import { surveySummaryRoutes } from '@contract/modules/surveys/summary';
-import { ActionTile } from '@/components/ui';
+import { CountTile } from '@/components/ui';
 import { useRouteQuery } from '@/lib/hooks/use-route';
 import { useModuleTitle } from '@/lib/parts/use-parts';
 import { useT } from '../locales';
@@ -10,16 +9,14 @@ export const useWaiting = (): number => useRouteQuery(surveySummaryRoutes.get, {
 export function WaitingTile() {
   const t = useT();
   const title = useModuleTitle('surveys');
-  const count = useWaiting();
-  if (count === 0) return null;
   return (
-    <ActionTile
+    <CountTile
       icon="stats-chart-outline"
       tone="purple"
       title={title}
       caption={t('waiting')}
-      badge={count}
-      onPress={() => router.navigate('/surveys')}
+      count={useWaiting()}
+      href="/surveys"
     />
   );
 }

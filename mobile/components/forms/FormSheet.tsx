@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button, Column, confirmDiscard, Notice, Sheet } from '@/components/ui';
+import { Button, Column, confirmDiscard, Notice, Sheet } from '../ui';
 
 interface Props {
   title: string;
@@ -9,6 +9,7 @@ interface Props {
   children: ReactNode;
 }
 
+/** A form in a sheet, which asks before typed text is lost. */
 export function FormSheet({ title, submitLabel, form, onClose, children }: Props) {
   async function leave() {
     if (!form.hasUnsavedChanges || (await confirmDiscard())) onClose();
