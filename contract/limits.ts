@@ -3,6 +3,10 @@ export const limits = {
   uploadBytes: 10 * 1024 * 1024,
   /** For each person. More wait their turn. */
   uploadsAtOnce: 12,
+  /** Toward what a person may store. Tiny files would otherwise use up the disk's blocks unseen. */
+  leastCountedFileBytes: 128 * 1024,
+  /** Admins store the company's documents and news. */
+  adminStorageFactor: 10,
   imagePixels: 64_000_000,
   jsonBytes: 1024 * 1024,
   jsonDepth: 16,
@@ -23,5 +27,6 @@ export const limits = {
   idleSessionDays: 90,
   requestsPerMinute: 6_000,
   signInsPerMinute: 3_000,
+  signInsWaiting: 1_000,
   eventsPerSecond: 2_000,
 } as const;

@@ -41,15 +41,18 @@ export async function signIn(
   const issuedAt = account.passwordIssuedAt;
   if (issuedAt && issuedAt < timestamp(ctx.clock, -days(limits.issuedPasswordDays))) throw refuse('password-expired');
 
-  return transact(ctx, async (ctx) => {
-    // A reset or a deactivation while the password was being checked must not leave a session behind.
-    const unchanged = selectCredentials(ctx)
-      .where('id', '=', account.id)
-      .where('passwordHash', '=', account.passwordHash);
-    if (!(await unchanged.forShare().executeTakeFirst())) throw refuse('wrong-credentials');
-    const user = await getUser(ctx, account.companyId, account.id);
-    return { token: await startSession(ctx, user), user, mustChangePassword: issuedAt !== null };
-  });
+  const token = await startSession(ctx, account);
+  // A reset or a deactivation either comes after this read and cuts the session, or is seen here, and then nobody
+  // learns the token. A transaction would do the same, but hold up chat on the embedded database.
+  const unchanged = await selectCredentials(ctx)
+    .clearSelect()
+    .select(userColumns)
+    .where('id', '=', account.id)
+    .where('passwordHash', '=', account.passwordHash)
+    .forShare()
+    .executeTakeFirst();
+  if (!unchanged) throw refuse('wrong-credentials');
+  return { token, user: toUser(unchanged), mustChangePassword: issuedAt !== null };
 }
 
 export async function changePassword(

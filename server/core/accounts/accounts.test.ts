@@ -1,11 +1,14 @@
-import { describe, expect, test } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { accountRoutes } from '@contract/core/accounts';
 import { userAdminRoutes } from '@contract/core/people';
+import { limits } from '@contract/limits';
 import { days, minutes } from '@server/platform/clock';
 import { nextEvent, useServer } from '@test/test-server';
 import { ApiClient, signIn } from '../../../scripts/lib/api-client';
+import * as passwords from './passwords';
 
 const server = useServer();
+afterEach(() => vi.restoreAllMocks());
 
 const attempt = (login) =>
   server.stranger.call(accountRoutes.signIn, { body: login }).then(
@@ -78,6 +81,13 @@ describe('the lock', () => {
     expect(await attempt(anna.login)).toBe('signed-in');
   });
 
+  test('counts anew after a right password', async () => {
+    const { login } = (await server.company()).admin;
+    await failTimes(login, 4);
+    expect(await attempt(login)).toBe('signed-in');
+    expect(await failTimes(login, 5)).toEqual(fourWrongThenLocked);
+  });
+
   test('treats unknown names like real ones', async () => {
     expect(await failTimes({ companyCode: 'nobody', username: 'nobody' }, 5)).toEqual(fourWrongThenLocked);
   });
@@ -96,7 +106,26 @@ describe('the lock', () => {
   });
 });
 
+test('sign-ins beyond those that may wait are refused at once', async () => {
+  vi.spyOn(limits, 'signInsWaiting', 'get').mockReturnValue(2);
+  let finishHashing;
+  vi.spyOn(passwords, 'verifyPassword').mockReturnValue(new Promise((resolve) => (finishHashing = resolve)));
+  const codes = Array.from({ length: 20 }, (_, n) => attempt({ companyCode: 'x', username: `p${n}`, password: 'x' }));
+  expect(await Promise.race(codes)).toBe('too-fast');
+  finishHashing(false);
+  expect(await Promise.all(codes)).toContain('wrong-credentials');
+});
+
 describe('sessions', () => {
+  test.each(['deactivate', 'resetPassword'])('%s refuses a sign-in whose password is being checked', async (action) => {
+    const { admin, anna } = await server.company('Anna');
+    vi.spyOn(passwords, 'verifyPassword').mockImplementationOnce(async () => {
+      await admin.call(userAdminRoutes[action], { params: { id: anna.id } });
+      return true;
+    });
+    expect(await attempt(anna.login)).toBe('wrong-credentials');
+  });
+
   test.each(['deactivate', 'resetPassword', 'signOut'])('%s cuts a session and its socket at once', async (action) => {
     const { admin, anna } = await server.company('Anna');
     const cut = nextEvent(await anna.connect(), 'disconnect');

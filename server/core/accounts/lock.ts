@@ -25,20 +25,13 @@ const isLocked = (ctx: Context) =>
  */
 export async function countAttempt(ctx: Context, key: string, succeeded: boolean): Promise<void> {
   if (succeeded) {
-    await ctx.db
-      .deleteFrom('passwordFailures')
+    const kept = await ctx.db
+      .updateTable('passwordFailures')
+      .set({ failures: sql`case when ${isLocked(ctx)} then failures else 0 end` })
       .where('key', '=', key)
-      .where((eb) => eb.not(isLocked(ctx)))
-      .execute();
-    if (
-      await ctx.db
-        .selectFrom('passwordFailures')
-        .select('key')
-        .where('key', '=', key)
-        .where(isLocked(ctx))
-        .executeTakeFirst()
-    )
-      throw refuseLocked();
+      .returning('failures')
+      .executeTakeFirst();
+    if (kept?.failures) throw refuseLocked();
     return;
   }
 

@@ -1,13 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
-import { refuse } from '@contract/core/refusals';
 
 const chosenCost = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 // An issued password is random and expires, so no guessing reaches it in time even at a fortieth of the work.
 // That lets an import issue 20,000 in seconds.
 const issuedCost = { memoryCost: 1024, timeCost: 1, parallelism: 1 };
-const maxWaiting = 1_000;
 
 // More than two at once would fill the thread pool that file access shares.
 const hashing = pLimit(2);
@@ -17,7 +15,6 @@ export const hashPassword = (password: string): Promise<string> =>
 
 /** It always works once at each cost, so that the time tells neither who has an account nor who has used it. */
 export async function verifyPassword(storedHash: string | undefined, password: string): Promise<boolean> {
-  if (hashing.pendingCount > maxWaiting) throw refuse('too-fast');
   const typed = password.normalize('NFKC');
   const storedCost = storedHash && (storedHash.includes(`$m=${issuedCost.memoryCost},`) ? issuedCost : chosenCost);
   return hashing(async () => {
