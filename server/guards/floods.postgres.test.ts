@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import { constants, deflateRawSync } from 'node:zlib';
+import { constants, deflateRawSync, gzipSync } from 'node:zlib';
 import JSZip from 'jszip';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, expect, inject, test } from 'vitest';
@@ -48,6 +48,15 @@ test('a body with too many bytes or values is refused', async () => {
   expect(await lookUp(Array.from({ length: limits.peoplePerRequest }, () => randomUUID()))).toBe('taken');
   expect(await lookUp(['x'.repeat(limits.jsonBytes)])).toBe('request-too-large');
   expect(new Set(await many(20, () => lookUp(Array(400_000).fill(0))))).toEqual(new Set(['request-too-large']));
+});
+
+test('a packed body is never unpacked', async () => {
+  const response = await fetch(`${server.url}/api/v1/auth/sign-in`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', 'content-encoding': 'gzip' },
+    body: gzipSync(JSON.stringify(anna.login)),
+  });
+  expect(await response.json()).toMatchObject({ code: 'malformed' });
 });
 
 test('a socket that sends too large a frame is cut', async () => {

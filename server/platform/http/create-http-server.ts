@@ -94,7 +94,8 @@ export async function createHttpServer(config: Config, log: Log): Promise<Fastif
   );
 
   await http.register(helmet, { contentSecurityPolicy });
-  await http.register(compress, { threshold: 4096 });
+  // No client packs its requests, and a packed one could be a bomb.
+  await http.register(compress, { threshold: 4096, globalDecompression: false });
   await http.register(multipart, { limits: { fileSize: limits.uploadBytes, files: 1, fields: 10, fieldSize: 1024 } });
   await http.register(swagger, {
     transform: jsonSchemaTransform,

@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange from 'range-parser';
@@ -23,18 +24,28 @@ export type Download = { name: string; mimeType: string } & (
 
 const multipartOverheadBytes = 64 * 1024;
 
+/** A chunk in each turn of the event loop. From a fast sender, megabytes at once would hold up chat. */
+async function readContent(file: Readable & { truncated: boolean }, mostBytes: number): Promise<Buffer> {
+  const content = Buffer.alloc(mostBytes);
+  let length = 0;
+  // The parser cuts a file off at the limit. The refusal must not wait for the rest of the body.
+  file.once('limit', () => file.destroy(refuseLargeFile()));
+  for await (const chunk of file as AsyncIterable<Buffer>) {
+    content.set(chunk, length);
+    length += chunk.length;
+    await nextTurn();
+  }
+  if (file.truncated) throw refuseLargeFile();
+  return content.subarray(0, length);
+}
+
 export async function receiveFile(request: FastifyRequest): Promise<UploadedFile> {
-  if (Number(request.headers['content-length']) > limits.uploadBytes + multipartOverheadBytes) throw refuseLargeFile();
+  const bodyBytes = Number(request.headers['content-length'] ?? limits.uploadBytes);
+  if (bodyBytes > limits.uploadBytes + multipartOverheadBytes) throw refuseLargeFile();
   try {
     const part = request.isMultipart() ? await request.file() : undefined;
     if (part?.fieldname !== 'file') throw refuse('file-missing');
-    // Without a declared length, the refusal must not wait for the rest of the body.
-    const bytes = await new Promise<Buffer>((resolve, reject) => {
-      part.file.once('limit', () => reject(refuseLargeFile()));
-      part.toBuffer().then(resolve, reject);
-    });
-    // The parser cuts a file off at the limit, and does not always throw.
-    if (part.file.truncated) throw refuseLargeFile();
+    const bytes = await readContent(part.file, Math.min(bodyBytes, limits.uploadBytes));
     if (bytes.length === 0) throw refuse('file-empty');
     return { name: part.filename ?? '', claimedType: part.mimetype, bytes };
   } catch (error) {
