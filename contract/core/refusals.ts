@@ -46,6 +46,7 @@ export const refuse = defineRefusals({
   'file-too-large': [413, 'The file is larger than {{megabytes}} MB'],
   'image-too-large': [413, 'The image has more than {{megapixels}} megapixels'],
   'request-too-large': [413, 'The request is too large'],
+  'storage-used-up': [413, 'Your files fill the {{gigabytes}} GB that you may store. Delete some, or tell your admin'],
   'range-not-satisfiable': [416, 'The range lies outside the file'],
   'account-locked': [423, 'Account locked for {{minutes}} minutes'],
   'too-fast': [429, 'Too many requests. Try again in a moment'],

@@ -1,5 +1,8 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { existsSync, renameSync } from 'node:fs';
 import { request } from 'node:http';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterEach, expect, test, vi } from 'vitest';
 import { mediaRoutes } from '@contract/core/media';
@@ -10,7 +13,7 @@ import { storeUpload } from '@server/core/media/media.service';
 import { days } from '@server/platform/clock';
 import { useServer } from '@test/test-server';
 
-const server = useServer();
+const server = useServer({ STORAGE_PER_PERSON_GB: String(1 / 1024) });
 afterEach(() => vi.restoreAllMocks());
 
 const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
@@ -35,6 +38,42 @@ test('bytes whose row is not stored go again', async () => {
 
   expect(await readLater(admin, mediaKey)).toEqual(picture);
   await expect(server.ctx.blobs.read(write.mock.calls[0][0])).rejects.toMatchObject({ code: 'ENOENT' });
+});
+
+test('the half file that a crash leaves goes with its blob', async () => {
+  const id = crypto.randomUUID();
+  const stored = join(server.variables.DATA_DIR, 'media', id.slice(0, 2), id);
+  await server.ctx.blobs.write(id, picture);
+  renameSync(stored, `${stored}.part`);
+  await server.ctx.blobs.remove(id);
+  expect(existsSync(`${stored}.part`)).toBe(false);
+});
+
+const usedUp = { status: 413, code: 'storage-used-up' };
+const allowance = 2 ** 20;
+
+test('a person stores up to the allowance, an admin more, and a removed file makes room', async () => {
+  const { admin, anna, marc } = await server.company('Anna', 'Marc');
+  await anna.upload(Buffer.alloc(allowance));
+  const write = vi.spyOn(server.ctx.blobs, 'write');
+  await expect(anna.upload('x')).rejects.toMatchObject(usedUp);
+  expect(write).not.toHaveBeenCalled();
+
+  for (let count = 0; count < allowance / limits.leastCountedFileBytes; count++) await marc.upload('x');
+  await expect(marc.upload('x')).rejects.toMatchObject(usedUp);
+
+  const large = randomBytes(2.5 * allowance);
+  const { mediaKey } = await file(admin, await admin.upload(large));
+  expect((await readLater(admin, mediaKey)).equals(large)).toBe(true);
+  await expect(anna.upload('x')).resolves.toBeDefined();
+});
+
+test('a small picture that grows when it is encoded counts at its new size', async () => {
+  const { anna } = await server.company('Anna');
+  const noise = sharp(randomBytes(800 * 800), { raw: { width: 800, height: 800, channels: 1 } });
+  const key = await anna.upload(await noise.threshold().png({ colours: 2, effort: 1 }).toBuffer());
+  await anna.upload(Buffer.alloc(allowance - limits.leastCountedFileBytes));
+  await expect(setPhoto(anna, key)).rejects.toMatchObject(usedUp);
 });
 
 test('a document’s file is not made into a photo, even by a request that began first', async () => {

@@ -10,6 +10,7 @@ import { planner } from './008-planner';
 import { translation } from './009-translation';
 import { preferences } from './010-preferences';
 import { backup } from './011-backup';
+import { allowance } from './012-allowance';
 
 /** A released migration is never edited: add the next number. */
 export const migrations: Migrations = {
@@ -24,4 +25,5 @@ export const migrations: Migrations = {
   '009-translation': translation,
   '010-preferences': preferences,
   '011-backup': backup,
+  '012-allowance': allowance,
 };

@@ -43,6 +43,7 @@ const environmentSchema = z
     S3_SECRET_ACCESS_KEY: z.string().optional(),
     S3_REGION: z.string().default('us-east-1'),
     DISK_RESERVE_MB: z.coerce.number('expected a number of megabytes').int().min(0).default(100),
+    STORAGE_PER_PERSON_GB: z.coerce.number('expected a number of gigabytes').positive().default(10),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .superRefine((settings, issues) => {
@@ -83,6 +84,7 @@ export function readConfig(environment: Environment, { demo = false } = {}) {
         }
       : undefined,
     diskReserveBytes: settings.DISK_RESERVE_MB * 2 ** 20,
+    gigabytesPerPerson: settings.STORAGE_PER_PERSON_GB,
     logLevel: settings.LOG_LEVEL,
   };
 }

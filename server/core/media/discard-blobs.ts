@@ -44,6 +44,12 @@ export async function storeBlobs<Row>(
   return transact(ctx, async (ctx) => {
     const row = await storeRow(ctx);
     if (row) await ctx.db.deleteFrom('jobs').where('id', '=', removalId).execute();
+    else
+      await ctx.db
+        .updateTable('jobs')
+        .set({ runAt: timestamp(ctx.clock) })
+        .where('id', '=', removalId)
+        .execute();
     return row;
   });
 }

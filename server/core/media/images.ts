@@ -5,6 +5,7 @@ import { refuse } from '@contract/core/refusals';
 import { limits } from '@contract/limits';
 import type { Caller } from '../caller';
 import type { Context } from '../context';
+import { requireRoomFor } from './allowance';
 import { discardBlobs, storeBlobs } from './discard-blobs';
 import { getOwnUpload, type Media } from './media.queries';
 import { readMediaBytes } from './media.service';
@@ -51,6 +52,8 @@ export async function prepareImage(ctx: Context, caller: Caller, key: string): P
   const { format, full, thumbnail } = encoded;
   const [blobId, thumbnailBlobId] = [randomUUID(), randomUUID()];
   const { width, height, size } = full.info;
+  const addedBytes = size + thumbnail.length - Math.max(media.sizeBytes, limits.leastCountedFileBytes);
+  if (addedBytes > 0) await requireRoomFor(ctx, caller, addedBytes);
   const name = media.name.replace(/(\.\w+)?$/, format === 'jpeg' ? '.jpg' : '.webp');
   const contents = { [blobId]: full.data, [thumbnailBlobId]: thumbnail };
   const prepared = await storeBlobs(ctx, media.companyId, contents, async (ctx) => {

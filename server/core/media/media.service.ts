@@ -9,6 +9,7 @@ import { timestamp } from '@server/platform/clock';
 import type { Download, UploadedFile } from '@server/platform/http/files';
 import { found, hasModule, type Caller } from '../caller';
 import type { Context } from '../context';
+import { requireRoomFor } from './allowance';
 import { storeBlobs } from './discard-blobs';
 import { selectMedia, type Media } from './media.queries';
 
@@ -28,6 +29,7 @@ async function mimeTypeOf({ name, claimedType, bytes }: UploadedFile): Promise<s
 
 export async function storeUpload(ctx: Context, caller: Caller, file: UploadedFile): Promise<Media> {
   const { name } = parseInput(z.object({ name: fileNameSchema }), { name: file.name });
+  await requireRoomFor(ctx, caller, file.bytes.length);
   const mimeType = await mimeTypeOf(file);
   const blobId = randomUUID();
   return storeBlobs(ctx, caller.companyId, { [blobId]: file.bytes }, (ctx) =>

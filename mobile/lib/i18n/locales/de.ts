@@ -107,6 +107,8 @@ export default {
   'refusal.file-too-large': 'Die Datei ist grösser als {{megabytes}} MB',
   'refusal.image-too-large': 'Das Bild hat mehr als {{megapixels}} Megapixel',
   'refusal.request-too-large': 'Die Anfrage ist zu gross',
+  'refusal.storage-used-up':
+    'Deine Dateien füllen die {{gigabytes}} GB, die du speichern darfst. Lösche einige oder informiere deine Admins',
   'refusal.range-not-satisfiable': 'Der Bereich liegt ausserhalb der Datei',
   'refusal.account-locked': 'Konto für {{minutes}} Minuten gesperrt',
   'refusal.too-fast': 'Zu viele Anfragen. Versuche es gleich noch einmal',

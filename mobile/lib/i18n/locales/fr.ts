@@ -108,6 +108,8 @@ export default {
   'refusal.file-too-large': 'Le fichier dépasse {{megabytes}} Mo',
   'refusal.image-too-large': 'L’image dépasse {{megapixels}} mégapixels',
   'refusal.request-too-large': 'La requête est trop volumineuse',
+  'refusal.storage-used-up':
+    'Vos fichiers occupent les {{gigabytes}} Go dont vous disposez. Supprimez-en ou prévenez un admin',
   'refusal.range-not-satisfiable': 'La plage est hors du fichier',
   'refusal.account-locked': 'Compte bloqué pendant {{minutes}} minutes',
   'refusal.too-fast': 'Trop de requêtes. Réessayez dans un instant',

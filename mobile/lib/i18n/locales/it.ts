@@ -107,6 +107,8 @@ export default {
   'refusal.file-too-large': 'Il file supera {{megabytes}} MB',
   'refusal.image-too-large': 'L’immagine supera {{megapixels}} megapixel',
   'refusal.request-too-large': 'La richiesta è troppo grande',
+  'refusal.storage-used-up':
+    'I tuoi file occupano i {{gigabytes}} GB a tua disposizione. Eliminane alcuni o avvisa un admin',
   'refusal.range-not-satisfiable': 'L’intervallo è fuori dal file',
   'refusal.account-locked': 'Account bloccato per {{minutes}} minuti',
   'refusal.too-fast': 'Troppe richieste. Riprova tra poco',

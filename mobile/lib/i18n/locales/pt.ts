@@ -107,6 +107,8 @@ export default {
   'refusal.file-too-large': 'O ficheiro tem mais de {{megabytes}} MB',
   'refusal.image-too-large': 'A imagem tem mais de {{megapixels}} megapíxeis',
   'refusal.request-too-large': 'O pedido é demasiado grande',
+  'refusal.storage-used-up':
+    'Os seus ficheiros ocupam os {{gigabytes}} GB de que dispõe. Elimine alguns ou avise um administrador',
   'refusal.range-not-satisfiable': 'O intervalo está fora do ficheiro',
   'refusal.account-locked': 'Conta bloqueada durante {{minutes}} minutos',
   'refusal.too-fast': 'Demasiados pedidos. Tente de novo daqui a pouco',
