@@ -163,3 +163,10 @@ test('a backup that fails names the cause, and keeps the previous one', async ()
   expect(readFileSync(file, 'utf8')).toBe('previous');
   expect(readdirSync(scratchFolder).filter((name) => name.endsWith('.part'))).toEqual([]);
 });
+
+test('a backup of data without a company replaces no archive', async () => {
+  const file = newFile();
+  writeFileSync(file, 'last night');
+  await expect(runCli(await freshStorage(inject('storage')), 'backup', file)).rejects.toThrow('Check DATA_DIR');
+  expect(readFileSync(file, 'utf8')).toBe('last night');
+});

@@ -18,9 +18,10 @@ export const beginBackupTask = defineTask({
   input: z.object({}),
   async run(ctx) {
     const { databaseUrl, dataDir } = ctx.config;
+    const isEmpty = !(await ctx.db.selectFrom('companies').select('id').executeTakeFirst());
     const holdId = await holdBlobs(ctx);
     try {
-      return { holdId, snapshotDir: databaseUrl ? undefined : await snapshotDatabase(ctx.db, dataDir) };
+      return { isEmpty, holdId, snapshotDir: databaseUrl ? undefined : await snapshotDatabase(ctx.db, dataDir) };
     } catch (error) {
       await releaseBlobs(ctx, holdId);
       throw error;
@@ -35,12 +36,13 @@ export const endBackupTask = defineTask({
 });
 
 async function backUp(config: Config, file: string): Promise<void> {
-  const wasNew = !config.databaseUrl && !existsSync(config.dataDir);
-  const { holdId, snapshotDir } = await runTask(config, beginBackupTask, {});
-  if (wasNew)
-    console.error(`The data folder ${config.dataDir} did not exist, so this backup is empty. Check DATA_DIR.`);
+  const { isEmpty, holdId, snapshotDir } = await runTask(config, beginBackupTask, {});
   const signal = stopSignal();
   try {
+    // A timer that lacks the server's variables must not put an empty archive in place of a good one.
+    const hint = 'There is no company to back up. Check DATA_DIR and DATABASE_URL.';
+    if (isEmpty && existsSync(file)) throw new OperatorError(`${hint} ${file} stays as it is.`);
+    if (isEmpty) console.error(hint);
     const db = await openDatabase({ ...config, dataDir: snapshotDir ?? config.dataDir }, createLog(config));
     const { rows, files, missingBlobIds } = await writeBackup(db, openBlobStore(config), file, signal).finally(() =>
       db.destroy(),

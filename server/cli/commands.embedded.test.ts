@@ -5,6 +5,7 @@ import { afterAll, beforeAll, expect, inject, test } from 'vitest';
 import { accountRoutes } from '@contract/core/accounts';
 import { groupRoutes } from '@contract/core/groups';
 import { mediaRoutes } from '@contract/core/media';
+import { userAdminRoutes } from '@contract/core/people';
 import { freshStorage } from '@test/storage';
 import { nextEvent } from '@test/test-server';
 import { ApiClient, signIn } from '../../scripts/lib/api-client';
@@ -32,7 +33,11 @@ test('commands work while the server runs, and a reset cuts its sockets', async 
   const reset = ['user', 'reset-password', '--company', admin.login.companyCode, '--username', 'admin', '--json'];
   const login = JSON.parse(await runCli(storage, ...reset));
   expect(await cut).toBe('io server disconnect');
-  await expect(signIn(server.url, login)).resolves.toBeDefined();
+  const again = await signIn(server.url, login);
+
+  const { user } = await again.call(userAdminRoutes.create, { body: { username: 'leaver', displayName: 'Leaver' } });
+  await again.call(userAdminRoutes.deactivate, { params: user });
+  await expect(runCli(storage, ...reset.with(5, 'leaver'))).rejects.toThrow('is deactivated');
 });
 
 test('a backup beside a writer holds one moment, and a killed server restarts with everything', async () => {
