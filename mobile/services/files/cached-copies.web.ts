@@ -1,0 +1,2 @@
+/** A browser keeps picked files in memory alone. */
+export function removeCachedCopies(): void {}
