@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 import { findPostgres } from './scripts/lib/postgres.ts';
@@ -21,6 +22,10 @@ export default defineConfig({
     },
   },
   test: {
+    // The default leaves a core free, which on two is half. A test often waits for its database.
+    maxWorkers: Math.min(8, availableParallelism()),
+    isolate: false,
+    setupFiles: 'test/before-each-file.ts',
     testTimeout: 60_000,
     hookTimeout: 90_000,
     expect: { requireAssertions: true, poll: { timeout: 15_000 } },

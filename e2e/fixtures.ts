@@ -4,10 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { accountRoutes } from '@contract/core/accounts';
+import { askRunningServer } from '@server/cli/control-socket';
 import { withPeople } from '@test/people';
 import { signIn } from '../scripts/lib/api-client';
 import { phoneScreen } from '../scripts/lib/chromium';
-import { runCli, startServerProcess } from '../scripts/lib/server-process';
+import { startServerProcess } from '../scripts/lib/server-process';
 import { startProxy } from '../test/tcp-proxy';
 
 export { expect };
@@ -42,8 +43,9 @@ export const test = base.extend({
   /** `company('Anna Keller', 'Luca')` gives API clients `{admin, anna, luca}` in a new company. */
   async company({ server }, use) {
     await use(async (...people) => {
-      const options = ['--code', randomUUID().slice(0, 8), '--name', 'Sonnhalde Care', '--admin', 'admin', '--json'];
-      const login = JSON.parse(await runCli(server.variables, 'company', 'create', ...options));
+      // What `company create` sends, without the seconds that starting it takes.
+      const input = { code: randomUUID().slice(0, 8), name: 'Sonnhalde Care', admin: 'admin' };
+      const { output: login } = await askRunningServer(server.variables.DATA_DIR, { task: 'create-company', input });
       return withPeople(await signIn(server.url, login), people);
     });
   },
@@ -70,6 +72,11 @@ export const test = base.extend({
       closers.push(() => context.close(), network.close);
 
       const page = await context.newPage();
+      const noteOtherHost = (request) => {
+        const { host, href } = new URL(request.url());
+        if (host && host !== new URL(network.url).host) problems.push(`Contacted ${href}`);
+      };
+      page.on('request', noteOtherHost).on('websocket', noteOtherHost);
       page.on('pageerror', (error) => problems.push(error.stack));
       page.on(
         'console',
@@ -80,7 +87,7 @@ export const test = base.extend({
     });
 
     for (const close of closers) await close();
-    expect(problems, 'uncaught errors and policy violations').toEqual([]);
+    expect(problems, 'uncaught errors, policy violations and other hosts').toEqual([]);
   },
 });
 

@@ -1,62 +1,53 @@
-import { spawnSync } from 'node:child_process';
-import { buildServer } from './lib/build-server';
-import { buildWeb } from './lib/build-web';
-import { findChromium } from './lib/chromium';
-import { runExpo } from './lib/expo';
-import { findPostgres } from './lib/postgres';
-import { missingSpeechPrograms } from './lib/speech-programs';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { Argument, program } from 'commander';
+import pLimit from 'p-limit';
 
-function run(command: string): void {
-  if (spawnSync(command, { shell: true, stdio: 'inherit' }).status !== 0) throw new Error(`Failed: ${command}`);
-}
-
-/** On a developer's machine a missing program skips its tests. In CI nothing may be skipped. */
-function checkPrograms(): void {
-  const missing = [...(findPostgres() ? [] : ['PostgreSQL']), ...missingSpeechPrograms()].join(', ');
-  if (missing && process.env.CI) throw new Error(`Not installed: ${missing}`);
-  if (missing) console.warn(`Not installed, so their tests are skipped: ${missing}`);
-  if (!findChromium()) run('playwright install chromium');
-}
-
-const steps: Record<string, () => unknown> = {
-  programs: checkPrograms,
-  lint: () => run('eslint --max-warnings 0 . && prettier --check --log-level warn .'),
-  types: () => run('tsc && tsc -p mobile'),
-  structure: () => run('depcruise contract server mobile && knip'),
-  build: () => buildServer().then(buildWeb),
-  server: () => run('vitest run'),
-  phone: () => run('npm exec -w mobile -- jest'),
-  // Bytecode would only repeat what the bundler has proved, and its compiler is missing on Arm.
-  bundles: () =>
-    runExpo([
-      'export',
-      '-p',
-      'ios',
-      '-p',
-      'android',
-      '--no-bytecode',
-      '--no-minify',
-      '--output-dir',
-      '../.cache/phone-bundles',
-    ]),
-  browser: () => run('playwright test'),
+/** Each keeps about one core busy. The longest come first, so that all end at about the same time. */
+const sideBySide = {
+  bundles: 'tsx scripts/bundle-phones.ts',
+  build: 'tsx scripts/build.ts',
+  phone: 'npm exec -w mobile -- jest',
+  lint: 'eslint --max-warnings 0 . && prettier --check --log-level warn .',
+  types: 'tsc && tsc -p mobile',
+  structure: 'depcruise contract server mobile && knip',
 };
 
-// `npm test -- lint types` runs only those steps.
-const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(steps);
+/** These need the build, and have time limits, so each gets the machine to itself. */
+const alone = {
+  programs: 'tsx scripts/check-programs.ts',
+  server: 'vitest run',
+  browser: 'playwright test',
+};
+
+const { args } = program
+  .name('npm test --')
+  .addArgument(new Argument('[steps...]', 'all by default').choices(Object.keys({ ...sideBySide, ...alone })))
+  .parse();
+const chosenOf = (steps: Record<string, string>) =>
+  Object.entries(steps).filter(([name]) => args.length === 0 || args.includes(name));
+
 const failed: string[] = [];
-for (const name of chosen) {
+
+/** A piped step's output is shown only if it fails, and then in one piece. */
+async function runStep(name: string, command: string, stdio: 'pipe' | 'inherit'): Promise<void> {
   const startedAt = Date.now();
-  console.log(`\n▶ ${name}`);
-  try {
-    if (!steps[name]) throw new Error(`The steps are: ${Object.keys(steps).join(', ')}`);
-    await steps[name]();
-  } catch (error) {
-    console.error((error as Error).message);
+  console.log(`▶ ${name}`);
+  const step = spawn(command, { shell: true, stdio: ['ignore', stdio, stdio] });
+  const chunks: Buffer[] = [];
+  for (const stream of [step.stdout, step.stderr]) stream?.on('data', (chunk: Buffer) => chunks.push(chunk));
+  const [code] = await once(step, 'close');
+  if (code !== 0) {
+    process.stdout.write(Buffer.concat(chunks));
     failed.push(name);
   }
-  console.log(`${failed.includes(name) ? '✗' : '✓'} ${name} (${Math.round((Date.now() - startedAt) / 1000)} s)`);
+  console.log(`${code === 0 ? '✓' : '✗'} ${name} (${Math.round((Date.now() - startedAt) / 1000)} s)`);
 }
+
+const onFreeCore = pLimit(Math.ceil((availableParallelism() * 2) / 3));
+await Promise.all(chosenOf(sideBySide).map((step) => onFreeCore(() => runStep(...step, 'pipe'))));
+for (const step of chosenOf(alone)) await runStep(...step, 'inherit');
 
 console.log(failed.length > 0 ? `\nFailed steps: ${failed.join(', ')}` : '\nAll steps passed.');
 process.exitCode = failed.length > 0 ? 1 : 0;
