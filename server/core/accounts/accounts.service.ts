@@ -6,6 +6,7 @@ import type { BodyOf, ResponseOf } from '@contract/kit/route';
 import { limits } from '@contract/limits';
 import { days, timestamp } from '@server/platform/clock';
 import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
+import { prepared } from '@server/platform/database/prepared';
 import { recordAction, type Actor } from '../audit/audit';
 import { found } from '../caller';
 import { getCompany } from '../companies/companies.queries';
@@ -25,15 +26,26 @@ const selectCredentials = (ctx: Context) =>
     .select(['users.id', 'users.companyId', 'users.passwordHash', 'users.passwordIssuedAt'])
     .where('users.status', '=', 'active');
 
+const selectAccount = prepared((ctx: Context, { companyCode, username }: { companyCode: string; username: string }) =>
+  selectCredentials(ctx)
+    .where('companyId', '=', (eb) => eb.selectFrom('companies').select('companies.id').where('code', '=', companyCode))
+    .where('username', '=', username),
+);
+
+const selectUnchanged = prepared((ctx: Context, { id, passwordHash }: { id: string; passwordHash: string }) =>
+  selectCredentials(ctx)
+    .clearSelect()
+    .select(userColumns)
+    .where('id', '=', id)
+    .where('passwordHash', '=', passwordHash)
+    .forShare(),
+);
+
 export async function signIn(
   ctx: Context,
   { companyCode, username, password }: BodyOf<SignIn>,
 ): Promise<ResponseOf<SignIn>> {
-  const account = await selectCredentials(ctx)
-    .innerJoin('companies', 'companies.id', 'users.companyId')
-    .where('companies.code', '=', companyCode)
-    .where('users.username', '=', username)
-    .executeTakeFirst();
+  const [account] = await selectAccount(ctx, { companyCode, username });
   const isRight = await verifyPassword(account?.passwordHash, password);
   await countAttempt(ctx, lockKey(companyCode, username), isRight);
   if (!account || !isRight) throw refuse('wrong-credentials');
@@ -44,13 +56,7 @@ export async function signIn(
   const token = await startSession(ctx, account);
   // A reset or a deactivation either comes after this read and cuts the session, or is seen here, and then nobody
   // learns the token. A transaction would do the same, but hold up chat on the embedded database.
-  const unchanged = await selectCredentials(ctx)
-    .clearSelect()
-    .select(userColumns)
-    .where('id', '=', account.id)
-    .where('passwordHash', '=', account.passwordHash)
-    .forShare()
-    .executeTakeFirst();
+  const [unchanged] = await selectUnchanged(ctx, account);
   if (!unchanged) throw refuse('wrong-credentials');
   return { token, user: toUser(unchanged), mustChangePassword: issuedAt !== null };
 }
