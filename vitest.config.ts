@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 import { findPostgres } from './scripts/lib/postgres.ts';
@@ -22,8 +21,6 @@ export default defineConfig({
     },
   },
   test: {
-    // The default leaves a core free, which on two is half. A test often waits for its database.
-    maxWorkers: Math.min(8, availableParallelism()),
     isolate: false,
     setupFiles: 'test/before-each-file.ts',
     testTimeout: 60_000,

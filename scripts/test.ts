@@ -4,6 +4,8 @@ import { availableParallelism } from 'node:os';
 import { Argument, program } from 'commander';
 import pLimit from 'p-limit';
 
+const cores = availableParallelism();
+
 /** Each keeps about one core busy. The longest come first, so that all end at about the same time. */
 const sideBySide = {
   bundles: 'tsx scripts/bundle-phones.ts',
@@ -17,7 +19,8 @@ const sideBySide = {
 /** These need the build, and have time limits, so each gets the machine to itself. */
 const alone = {
   programs: 'tsx scripts/check-programs.ts',
-  server: 'vitest run',
+  // Vitest would leave one core free, which on two is half.
+  server: `vitest run --maxWorkers ${Math.max(2, cores - 1)}`,
   browser: 'playwright test',
 };
 
@@ -45,7 +48,7 @@ async function runStep(name: string, command: string, stdio: 'pipe' | 'inherit')
   console.log(`${code === 0 ? '✓' : '✗'} ${name} (${Math.round((Date.now() - startedAt) / 1000)} s)`);
 }
 
-const onFreeCore = pLimit(Math.ceil((availableParallelism() * 2) / 3));
+const onFreeCore = pLimit(Math.ceil((cores * 2) / 3));
 await Promise.all(chosenOf(sideBySide).map((step) => onFreeCore(() => runStep(...step, 'pipe'))));
 for (const step of chosenOf(alone)) await runStep(...step, 'inherit');
 

@@ -6,4 +6,6 @@ vi.resetModules();
 vi.restoreAllMocks();
 
 // While this lives, V8 gives each embedded database the same machine code instead of compiling it again.
-globalThis.compiledDatabase ??= new WebAssembly.Module(readFileSync('node_modules/@electric-sql/pglite/dist/pglite.wasm'));
+globalThis.compiledDatabase ??= new WebAssembly.Module(
+  readFileSync('node_modules/@electric-sql/pglite/dist/pglite.wasm'),
+);

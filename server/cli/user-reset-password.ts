@@ -17,7 +17,10 @@ export const resetPasswordTask = defineTask({
       .where('users.username', '=', username)
       .executeTakeFirst();
     if (!user) throw new OperatorError(`There is no user "${username}" in a company with the code "${company}".`);
-    if (user.status !== 'active') throw new OperatorError(`"${username}" is deactivated, so no password would work. An admin can reactivate the account.`);
+    if (user.status !== 'active')
+      throw new OperatorError(
+        `"${username}" is deactivated, so no password would work. An admin can reactivate the account.`,
+      );
     const { password } = await resetPassword(ctx, { companyId: user.companyId }, user.id);
     return { companyCode: company, username, password };
   },
