@@ -27,6 +27,7 @@ export const limits = {
   idleSessionDays: 90,
   requestsPerMinute: 6_000,
   signInsPerMinute: 3_000,
+  badTokensPerMinute: 6_000,
   signInsWaiting: 1_000,
   eventsPerSecond: 2_000,
 } as const;

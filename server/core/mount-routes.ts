@@ -6,9 +6,11 @@ import { idSchema } from '@contract/kit/fields';
 import { refusalBodySchema } from '@contract/kit/refusal';
 import { accessLevels, apiPrefix, type Route } from '@contract/kit/route';
 import { limits } from '@contract/limits';
+import { addressOf } from '@server/platform/http/address-of';
 import { receiveFile, sendFile, type Download } from '@server/platform/http/files';
 import { createUploadTurns } from '@server/platform/http/upload-turns';
-import { authenticate, requireOwnPassword, type Session } from './accounts/sessions';
+import { limitBadTokens } from './accounts/bad-tokens';
+import { requireOwnPassword, type Session } from './accounts/sessions';
 import { requireAccess } from './caller';
 import type { Context } from './context';
 import type { Part } from './part';
@@ -33,22 +35,22 @@ function checkDeclaration(route: Route, part: Part): void {
   }
 }
 
-function mountRoute(http: FastifyInstance, ctx: Context, { route, run }: RouteHandler): void {
+function mountRoute(http: FastifyInstance, ctx: Context, { route, run }: RouteHandler, sessionOf: (request: FastifyRequest) => Promise<Session>): void {
   const params = paramsSchemaOf(route);
 
-  // Before the body is read, so that a stranger cannot make the server parse or store anything.
+  const identify = async (request: FastifyRequest) => void (request.session = await sessionOf(request));
+  const countRequest = http.rateLimit();
   const gate = async (request: FastifyRequest) => {
-    if (route.access === 'public') return;
-    request.session = await authenticate(ctx, request.headers.authorization?.replace(/^Bearer /i, ''));
-    if (route.access !== 'session') requireOwnPassword(request.session);
-    requireAccess(request.session.caller, route);
+    if (route.access !== 'session') requireOwnPassword(request.session!);
+    requireAccess(request.session!.caller, route);
     if (!params.safeParse(request.params).success) throw refuse('not-found');
   };
 
   http.route({
     method: route.method,
     url: apiPrefix + route.path,
-    onRequest: [gate],
+    // Before the body is read, so that a stranger cannot make the server parse or store anything.
+    onRequest: route.access === 'public' ? [countRequest] : [identify, countRequest, gate],
     compress: route.download ? false : undefined,
     schema: {
       summary: route.summary,
@@ -77,16 +79,18 @@ function mountRoute(http: FastifyInstance, ctx: Context, { route, run }: RouteHa
 export async function mountRoutes(http: FastifyInstance, ctx: Context): Promise<void> {
   http.decorateRequest('session', null);
   await http.register(rateLimit, {
+    global: false,
     timeWindow: 60_000,
-    keyGenerator: (request) => request.session?.caller.id ?? request.ip,
+    keyGenerator: (request) => request.session?.caller.id ?? addressOf(request),
     max: (request) => (request.session ? limits.requestsPerMinute : limits.signInsPerMinute),
     errorResponseBuilder: () => refuse('too-fast'),
   });
+  const sessionOf = limitBadTokens(http, ctx);
 
   for (const part of ctx.parts) {
     for (const handler of part.routes) {
       checkDeclaration(handler.route, part);
-      mountRoute(http, ctx, handler);
+      mountRoute(http, ctx, handler, sessionOf);
     }
   }
 }
