@@ -73,8 +73,8 @@ export const test = base.extend({
 
       const page = await context.newPage();
       const noteOtherHost = (request) => {
-        const { host, href } = new URL(request.url());
-        if (host && host !== new URL(network.url).host) problems.push(`Contacted ${href}`);
+        const { hostname, href } = new URL(request.url());
+        if (hostname && hostname !== new URL(network.url).hostname) problems.push(`Contacted ${href}`);
       };
       page.on('request', noteOtherHost).on('websocket', noteOtherHost);
       page.on('pageerror', (error) => problems.push(error.stack));
