@@ -27,6 +27,15 @@ test('ranges point into the original text', () => {
   expect(matchRanges(text, 'tuer grosse').map(({ start, end }) => text.slice(start, end))).toEqual(['Große', 'Tür']);
 });
 
+test('ranges hold the marks and soft hyphens of their letters', () => {
+  const text = 'ﬁx Tu\u0308r… Cafe\u0301 Dienst\u00adplan';
+  expect(matchRanges(text, 'cafe dienstplan tür').map(({ start, end }) => text.slice(start, end))).toEqual([
+    'Tu\u0308r',
+    'Cafe\u0301',
+    'Dienst\u00adplan',
+  ]);
+});
+
 test('a snippet surrounds the first match', () => {
   const snippet = snippetOf(`${'vorher '.repeat(100)}Notausgang ${'nachher '.repeat(100)}`, 'ausgang');
   expect(snippet).toMatch(/^…vorher .*Notausgang nachher.*…$/);

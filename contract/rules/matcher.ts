@@ -44,28 +44,30 @@ export interface TextRange {
   end: number;
 }
 
-/** Folds letter by letter, noting where each folded position came from. */
-function foldWithOrigins(text: string): { folded: string; origins: number[] } {
-  let folded = '';
-  let position = 0;
-  const origins: number[] = [];
-  for (const letter of text) {
-    const piece = letter <= '\u007f' ? letter.toLowerCase() : foldText(letter);
-    for (let index = 0; index < piece.length; index++) origins.push(position);
-    folded += piece;
-    position += letter.length;
-  }
-  return { folded, origins: [...origins, position] };
+/** Leads from a position in the folded text back to its letter. Ask for positions in rising order. */
+function createOriginFinder(text: string): (position: number) => number {
+  let origin = 0;
+  let foldedLength = 0;
+  return (position) => {
+    while (origin < text.length) {
+      const code = text.codePointAt(origin)!;
+      const width = code < 0x80 ? 1 : foldText(String.fromCodePoint(code)).length;
+      if (foldedLength + width > position) break;
+      foldedLength += width;
+      origin += code > 0xffff ? 2 : 1;
+    }
+    return origin;
+  };
 }
 
 /** Where the query's words stand in the original text, in order and without overlap. */
-export function matchRanges(text: string, query: string): TextRange[] {
+export function matchRanges(text: string, query: string, most = Infinity): TextRange[] {
   const patterns = wordPatterns(query).sort((a, b) => b.length - a.length);
   if (patterns.length === 0) return [];
-  const { folded, origins } = foldWithOrigins(text);
-  return [...folded.matchAll(new RegExp(patterns.join('|'), 'g'))].map((match) => ({
-    start: origins[match.index]!,
-    end: origins[match.index + match[0].length]!,
+  const originOf = createOriginFinder(text);
+  return [...foldText(text).matchAll(new RegExp(patterns.join('|'), 'g'))].slice(0, most).map((match) => ({
+    start: originOf(match.index),
+    end: originOf(match.index + match[0].length),
   }));
 }
 
@@ -74,8 +76,8 @@ const snippetLength = 160;
 
 /** One line of the text around its first match. */
 export function snippetOf(text: string, query: string): string {
-  const line = text.replace(/\s+/g, ' ').trim();
-  const matchStart = matchRanges(line, query)[0]?.start ?? 0;
+  const line = text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+  const matchStart = matchRanges(line, query, 1)[0]?.start ?? 0;
   const wordStart = line.lastIndexOf(' ', Math.max(0, matchStart - snippetLead)) + 1;
   const start = matchStart - wordStart > 2 * snippetLead ? matchStart : wordStart;
   const excerpt = [...line.slice(start, start + 2 * snippetLength)].slice(0, snippetLength).join('');
