@@ -26,15 +26,18 @@ create table company_modules (
   options jsonb not null default '{}',
   labels jsonb not null default '{}',
   position integer not null,
+  people_count integer not null default 0,
   primary key (company_id, module_id)
 );
 
 create table groups (
   id uuid primary key default gen_random_uuid(),
   company_id uuid not null references companies,
-  name text collate "und-x-icu" not null
+  name text collate "und-x-icu" not null,
+  member_count integer not null default 0
 );
 create unique index groups_name_unique on groups (company_id, lower(name));
+create index groups_by_name on groups (company_id, name, id);
 
 create table users (
   id uuid primary key default gen_random_uuid(),
@@ -62,8 +65,29 @@ create table users (
   constraint users_username_unique unique (company_id, username)
 );
 create index users_by_name on users (company_id, display_name, id);
+create index users_admins on users (company_id, display_name, id) where is_admin;
+create index users_approvers on users (company_id, display_name, id) where is_approver;
+create index users_leavers on users (company_id, display_name, id) where status = 'deactivated';
+create index users_with_issued_password on users (company_id, display_name, id) where password_issued_at is not null;
 create index users_by_group on users using gin (group_ids);
 create index users_search on users using gin (search_text gin_trgm_ops);
+create index users_by_phone on users using gin (work_phone gin_trgm_ops);
+
+-- Changes whenever what the directory shows of anyone does.
+create table directory_versions (
+  company_id uuid primary key references companies,
+  version text not null
+);
+create function renew_directory_version() returns trigger language plpgsql as $$
+begin
+  insert into directory_versions values (new.company_id, md5(pg_current_xact_id()::text || now()::text))
+  on conflict (company_id) do update set version = excluded.version where directory_versions.version <> excluded.version;
+  return null;
+end $$;
+-- Deferred, so that this is a transaction's last lock and cannot be part of a deadlock.
+create constraint trigger users_in_directory
+  after insert or update of display_name, department, role, location, work_phone, photo_key, status on users
+  deferrable initially deferred for each row execute function renew_directory_version();
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),

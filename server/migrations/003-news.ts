@@ -17,6 +17,7 @@ create table news_posts (
 );
 create index news_posts_newest on news_posts (company_id, published_at, id);
 create index news_posts_pinned on news_posts (company_id, published_at, id) where pinned;
+create index news_posts_by_group on news_posts using gin (target_group_ids) with (fastupdate = off);
 create index news_posts_search on news_posts using gin (search_text gin_trgm_ops);
 
 create table news_likes (

@@ -55,6 +55,7 @@ create index documents_by_date on documents (folder_id, uploaded_at, id);
 create index documents_by_size on documents (folder_id, size_bytes, id);
 create index documents_newest on documents (company_id, uploaded_at, id);
 create index documents_search on documents using gin (search_name gin_trgm_ops) with (fastupdate = off);
+create index documents_by_group on documents using gin (target_group_ids) with (fastupdate = off);
 create index documents_with_report on documents (company_id) where confirm_from_version is not null;
 create index documents_on_devices on documents (company_id) where always_on_device or requires_reading;
 create index documents_binned on documents (company_id, bin_id) where bin_id is not null;

@@ -45,7 +45,6 @@ create table card_letters (
   constraint card_letters_sent_once unique (from_id, client_id)
 );
 create index card_letters_by_sender on card_letters (from_id, deliver_at, id);
-create index card_letters_by_time on card_letters (company_id, deliver_at) include (occasion, value) where status = 'delivered';
 create index card_letters_scheduled on card_letters (company_id) where status = 'scheduled';
 create index card_letters_on_wall on card_letters (company_id, shown_at, id) where shown_at is not null;
 
@@ -79,6 +78,16 @@ create index cards_received on cards (to_id, sent_at, id);
 create index cards_sent on cards (from_id, sent_at, id);
 create index cards_agreed on cards (letter_id, agreed_at) where agreed_at is not null;
 create index cards_reported on cards (company_id, reported_at, id) where reported_at is not null;
+
+-- Delivered letters, by the company's month at their delivery.
+create table card_totals (
+  company_id uuid not null references companies,
+  month text not null,
+  occasion text not null,
+  value text,
+  count integer not null,
+  unique nulls not distinct (company_id, month, occasion, value)
+);
 
 create table card_applause (
   company_id uuid not null references companies,

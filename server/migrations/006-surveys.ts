@@ -33,4 +33,15 @@ create table survey_boxes (
   responses jsonb not null
 );
 create index survey_boxes_by_survey on survey_boxes (survey_id, is_sealed);
+
+-- A closed survey's written answers in alphabetical order, copied from its boxes by one statement for each question.
+create table survey_texts (
+  company_id uuid not null references companies,
+  survey_id uuid not null references surveys on delete cascade,
+  question_id uuid not null,
+  position integer not null,
+  text text not null,
+  user_id uuid,
+  primary key (survey_id, question_id, position)
+);
 `;

@@ -15,7 +15,8 @@ export const directoryRoutes = defineRoutes('directory', {
   version: {
     method: 'GET',
     path: '/directory/version',
-    summary: 'A token that changes whenever the directory does, so that a device can keep its copy',
+    summary:
+      'A token that changes when anyone joins, leaves or gets new contact details, so that a device can keep its copy',
     access: 'person',
     response: z.object({ version: z.string() }),
   },

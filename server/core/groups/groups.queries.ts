@@ -9,26 +9,22 @@ import type { Context } from '../context';
 
 declare module '@server/platform/database/tables' {
   interface Tables {
-    groups: { id: Generated<string>; companyId: string; name: string };
+    groups: { id: Generated<string>; companyId: string; name: string; memberCount: Generated<number> };
   }
 }
 
 const selectGroups = (ctx: Context, companyId: string) =>
   ctx.db.selectFrom('groups').where('groups.companyId', '=', companyId);
 
-const activeMembers = sql`from users where users.group_ids @> array[groups.id] and users.status = 'active'`;
-
 export function listGroups(ctx: Context, companyId: string, page: PageQuery): Promise<Page<GroupSummary>> {
-  const groups = selectGroups(ctx, companyId).select([
-    'id',
-    'name',
-    sql<number>`(select count(*) ${activeMembers})`.as('memberCount'),
-  ]);
+  const groups = selectGroups(ctx, companyId).select(['id', 'name', 'memberCount']);
   return paginate(groups, { by: ['groups.name', 'groups.id'], direction: 'asc' }, page);
 }
 
 export async function getGroup(ctx: Context, companyId: string, groupId: string): Promise<Group> {
-  const memberIds = sql<string[]>`array(select users.id ${activeMembers} order by users.display_name)`;
+  const memberIds = sql<string[]>`array(
+    select users.id from users where users.group_ids @> array[groups.id] and users.status = 'active'
+    order by users.display_name)`;
   return found(
     await selectGroups(ctx, companyId)
       .selectAll()

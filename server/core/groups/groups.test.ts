@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { accountRoutes } from '@contract/core/accounts';
 import { groupRoutes } from '@contract/core/groups';
 import { moduleRoutes } from '@contract/core/modules';
+import { userAdminRoutes } from '@contract/core/people';
 import { nextEvent, useServer } from '@test/test-server';
 
 const server = useServer();
@@ -46,4 +47,25 @@ test('names are unique whatever their case, and other companies stay out', async
   await expect(
     admin.call(groupRoutes.update, { params: group, body: { memberIds: [other.admin.id] } }),
   ).rejects.toMatchObject({ status: 404 });
+});
+
+test('the head counts of groups and modules follow every kind of change', async () => {
+  const { admin, anna, luca } = await server.company('Anna', 'Luca');
+  const group = await admin.call(groupRoutes.create, { body: { name: 'Pilot', memberIds: [anna.id] } });
+  const steps = [
+    [groupRoutes.update, group, { addMemberIds: [luca.id, anna.id] }, 2, 3],
+    [moduleRoutes.update, { id: 'cards' }, { targetGroupIds: [group.id] }, 2, 2],
+    [userAdminRoutes.deactivate, luca, undefined, 1, 1],
+    [groupRoutes.update, group, { memberIds: [admin.id] }, 1, 1],
+    [userAdminRoutes.reactivate, luca, undefined, 2, 2],
+    [userAdminRoutes.update, anna, { groupIds: [group.id] }, 3, 3],
+    [userAdminRoutes.create, {}, { username: 'marc', displayName: 'Marc', groupIds: [group.id] }, 4, 4],
+    [moduleRoutes.update, { id: 'cards' }, { enabled: false }, 4, 0],
+    [groupRoutes.update, group, { removeMemberIds: [anna.id] }, 3, 0],
+  ];
+  for (const [route, { id }, body, memberCount, peopleCount] of steps) {
+    await admin.call(route, { params: { id }, body });
+    expect((await anna.call(groupRoutes.list)).items).toMatchObject([{ memberCount }]);
+    expect((await admin.call(moduleRoutes.list)).items.find(({ id }) => id === 'cards')).toMatchObject({ peopleCount });
+  }
 });

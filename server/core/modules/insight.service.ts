@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { ImpactFigure, ListedModule, ModuleAccess, ModuleChanges, moduleRoutes } from '@contract/core/modules';
 import type { ResponseOf } from '@contract/kit/route';
 import type { ModuleId } from '@contract/module-ids';
@@ -11,14 +10,15 @@ import { getModuleSettings, listModuleSettings } from './modules.queries';
 const moduleById = (ctx: Context, moduleId: ModuleId) => ctx.modules.find(({ id }) => id === moduleId);
 
 export async function listModules(ctx: Context, companyId: string): Promise<ListedModule[]> {
-  const { rows: counts } = await sql<{ id: ModuleId; count: number }>`
-    select unnest(modules) as id, sum(count)::integer as count
-    from (select modules, count(*) from users where company_id = ${companyId} group by modules) sets
-    group by 1`.execute(ctx.db);
+  const counts = await ctx.db
+    .selectFrom('companyModules')
+    .select(['moduleId', 'peopleCount'])
+    .where('companyId', '=', companyId)
+    .execute();
   return Promise.all(
     (await listModuleSettings(ctx, companyId)).map(async (settings) => ({
       ...settings,
-      peopleCount: counts.find(({ id }) => id === settings.id)?.count ?? 0,
+      peopleCount: counts.find(({ moduleId }) => moduleId === settings.id)!.peopleCount,
       missingSetup: (await moduleById(ctx, settings.id)?.missingSetup?.(ctx)) ?? null,
     })),
   );

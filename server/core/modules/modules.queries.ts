@@ -16,6 +16,7 @@ declare module '@server/platform/database/tables' {
       options: JsonWithDefault<ModuleSettings['options']>;
       labels: JsonWithDefault<ModuleSettings['labels']>;
       position: number;
+      peopleCount: Generated<number>;
     };
   }
 }

@@ -3,6 +3,7 @@ import { days } from '@server/platform/clock';
 import type { Part } from '../part';
 import { handle } from '../route-handler';
 import { listNotifications, listUnread, markRead, removeOldNotifications } from './notifications.service';
+import { mailingJob } from './notify';
 import { changePreferences, getPreferences } from './preferences.service';
 
 export const notifications: Part = {
@@ -14,5 +15,6 @@ export const notifications: Part = {
     handle(notificationRoutes.preferences, ({ ctx, caller }) => getPreferences(ctx, caller)),
     handle(notificationRoutes.changePreferences, ({ ctx, caller, body }) => changePreferences(ctx, caller, body)),
   ],
+  jobs: [mailingJob],
   chores: [{ name: 'remove-old-notifications', everyMs: days(1), run: removeOldNotifications }],
 };

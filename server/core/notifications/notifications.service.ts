@@ -1,15 +1,16 @@
 import { sql } from 'kysely';
 import { notificationLimits, type StoredNotification } from '@contract/core/notifications';
 import type { Page, PageQuery } from '@contract/kit/fields';
+import { batchesOf } from '@server/platform/batches';
 import { days, timestamp } from '@server/platform/clock';
-import { isAnyOf } from '@server/platform/database/conditions';
+import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
 import { paginate } from '@server/platform/database/paginate';
 import { announceChange } from '../announce';
 import type { Caller } from '../caller';
 import type { Context } from '../context';
 
 const columns = ['id', 'module', 'kind', 'params', 'recordId', 'createdAt', 'readAt'] as const;
-const removedAtOnce = 1_000;
+const peoplePerSweep = 20;
 
 const selectOwn = (ctx: Context, caller: Caller) =>
   ctx.db
@@ -71,26 +72,19 @@ export async function removeOldNotifications(ctx: Context): Promise<void> {
   const { keptDays, keptPerPerson, accountNoticeDays } = notificationLimits;
   const before = (count: number) => timestamp(ctx.clock, -days(count));
 
-  // In slices, since chat shares the embedded database's one connection.
-  for (;;) {
-    const { rows } = await sql`
-      delete from notifications where id in (
-        select id from notifications
-        where created_at < ${before(keptDays)} and (module is not null or created_at < ${before(accountNoticeDays)})
-        limit ${removedAtOnce})
-      returning id`.execute(ctx.db);
-    if (rows.length < removedAtOnce) break;
-  }
-
-  const crowded = await ctx.db
-    .selectFrom('notifications')
-    .select('userId')
-    .groupBy('userId')
-    .having(sql`count(*)`, '>', keptPerPerson)
-    .execute();
-  for (const { userId } of crowded)
+  // A few people at a time, since chat shares the embedded database's one connection.
+  const people = await ctx.db.selectFrom('users').select('id').execute();
+  for (const userIds of batchesOf(
+    people.map(({ id }) => id),
+    peoplePerSweep,
+  ))
     await sql`
-      delete from notifications where id in (
-        select id from notifications where user_id = ${userId} and module is not null
-        order by created_at desc offset ${keptPerPerson})`.execute(ctx.db);
+      delete from notifications where id = any(array(
+        select gone.id from unnest(${uuidArray(userIds)}) person, lateral (
+          select id from notifications
+          where user_id = person and created_at < ${before(keptDays)}
+            and (module is not null or created_at < ${before(accountNoticeDays)})
+          union all (
+            select id from notifications where user_id = person and module is not null
+            order by created_at desc offset ${keptPerPerson})) gone))`.execute(ctx.db);
 }

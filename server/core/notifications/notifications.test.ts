@@ -4,7 +4,8 @@ import { notificationLimits, notificationRoutes } from '@contract/core/notificat
 import { days } from '@server/platform/clock';
 import { addDocument, addGroup, changeDocument } from '@test/documents';
 import { nextEvent, useServer } from '@test/test-server';
-import { notify } from './notify';
+import { createUsers } from '../people/people.service';
+import { mailingJob, notify, withdrawNotifications } from './notify';
 
 const server = useServer();
 
@@ -107,4 +108,26 @@ test('old and surplus notifications are removed, and notices about the account l
   expect(await stored()).toEqual(['password-reset']);
   server.advanceClock(days(accountNoticeDays - keptDays));
   expect(await stored()).toEqual([]);
+});
+
+test('a crowd is told in slices, each person once, and not about what was withdrawn meanwhile', async () => {
+  const { ctx } = server;
+  const { companyId } = (await server.company()).admin.user;
+  const staff = Array.from({ length: 230 }, (_, index) => ({
+    username: `p${index}`,
+    displayName: 'P',
+    passwordHash: '',
+  }));
+  const userIds = (await createUsers(ctx, companyId, staff)).map(({ id }) => id);
+  const [kept, withdrawn] = [crypto.randomUUID(), crypto.randomUUID()];
+  for (const recordId of [kept, withdrawn])
+    await notify(ctx, companyId, userIds, { module: 'news', kind: 'published', params: {}, recordId });
+  await withdrawNotifications(ctx, [withdrawn]);
+
+  const jobs = await ctx.db.selectFrom('jobs').select('payload').where('companyId', '=', companyId).execute();
+  await mailingJob.run(ctx, companyId, jobs[0].payload);
+  await server.runBackgroundWork();
+  const stored = await ctx.db.selectFrom('notifications').selectAll().where('companyId', '=', companyId).execute();
+  expect(stored.map(({ userId }) => userId).sort()).toEqual(userIds.sort());
+  expect(new Set(stored.map(({ recordId }) => recordId))).toEqual(new Set([kept]));
 });

@@ -7,6 +7,7 @@ import { callerColumns } from '../caller';
 import { lockCompany } from '../companies/companies.queries';
 import { transact, type Context } from '../context';
 import type { PersonChange, PersonState } from '../part';
+import { moveHeadCounts } from './head-counts';
 import { selectActivePeople, selectPeople } from './people.queries';
 
 type Scope = readonly string[] | 'everyone';
@@ -58,6 +59,7 @@ export function changePeople<Result>(
       .map((after) => ({ before: before.get(after.id) ?? null, after }))
       .filter((change) => !isDeepStrictEqual(change.before, change.after));
     if (changes.length > 0) {
+      await moveHeadCounts(ctx, companyId, changes);
       announceAccess(ctx, { callers: changes.filter((change) => change.before).map((change) => change.after) });
       for (const part of ctx.parts) await part.onPeopleChanged?.(ctx, companyId, changes);
     }

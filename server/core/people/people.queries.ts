@@ -107,11 +107,13 @@ export async function requireReachable(
   module: ModuleId,
   ids: readonly string[],
 ): Promise<void> {
-  const people = await selectPeople(ctx, companyId)
-    .select(['displayName', 'modules'])
+  const { count, name } = await selectPeople(ctx, companyId)
+    .select([
+      sql<number>`count(*)`.as('count'),
+      sql<string | null>`min(display_name) filter (where ${module} <> all(modules))`.as('name'),
+    ])
     .where(isAnyOf('id', ids))
-    .execute();
-  if (people.length < new Set(ids).size) throw refuse('not-found');
-  const unreachable = people.find(({ modules }) => !modules.includes(module));
-  if (unreachable) throw refuse('person-unreachable', { name: unreachable.displayName });
+    .executeTakeFirstOrThrow();
+  if (count < new Set(ids).size) throw refuse('not-found');
+  if (name !== null) throw refuse('person-unreachable', { name });
 }

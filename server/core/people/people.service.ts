@@ -4,6 +4,7 @@ import type { IssuedLogin, NewUser, User, UserChanges } from '@contract/core/peo
 import { refuse } from '@contract/core/refusals';
 import { foldText } from '@contract/rules/matcher';
 import { toE164 } from '@contract/rules/phone';
+import { batchesOf } from '@server/platform/batches';
 import { timestamp } from '@server/platform/clock';
 import { issuePassword } from '../accounts/passwords';
 import { revokeSessions } from '../accounts/sessions';
@@ -56,8 +57,8 @@ export function insertUsers(ctx: Context, companyId: string, newUsers: NewAccoun
       }));
 
       const created = new Map<string, User>();
-      for (let start = 0; start < rows.length; start += rowsPerInsert) {
-        const insert = ctx.db.insertInto('users').values(rows.slice(start, start + rowsPerInsert));
+      for (const batch of batchesOf(rows, rowsPerInsert)) {
+        const insert = ctx.db.insertInto('users').values(batch);
         for (const row of await insert
           .onConflict((conflict) => conflict.doNothing())
           .returning(userColumns)

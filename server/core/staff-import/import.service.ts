@@ -8,6 +8,7 @@ import {
 } from '@contract/core/staff-import';
 import { Refusal } from '@contract/kit/refusal';
 import type { QueryOf } from '@contract/kit/route';
+import { batchesOf } from '@server/platform/batches';
 import { createFileReader } from '@server/platform/file-reader/file-reader';
 import { announceToCompany, emitTo } from '../announce';
 import { recordAction } from '../audit/audit';
@@ -24,9 +25,6 @@ const rowsPerWrite = 50;
 const rowsPerPreview = 500;
 
 export const createListReader = () => createFileReader<ListRequest, ListAnswer>('read-staff-list', importLimits);
-
-const batchesOf = <Item>(items: Item[], size: number): Item[][] =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, index) => items.slice(index * size, (index + 1) * size));
 
 async function readGroups(ctx: Context, companyId: string): Promise<NamedGroups> {
   const groups = await ctx.db.selectFrom('groups').select(['id', 'name']).where('companyId', '=', companyId).execute();

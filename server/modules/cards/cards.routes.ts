@@ -5,7 +5,8 @@ import { consentToWall, openCard, removeCard, reportCard, thankForCard } from '.
 import { addDesign, readCatalogue, removeDesign, setValues, switchDesign } from './designs.service';
 import { getLetter, listCopies, listLetters } from './letters.queries';
 import { cancelLetter, removeSignature, sendLetter, signLetter, updateLetter } from './letters.service';
-import { closeReport, listReports, readTotals } from './oversight.service';
+import { closeReport, listReports } from './oversight.service';
+import { readTotals } from './totals';
 import { applaud, listWall, offerToWall, takeDown } from './wall.service';
 
 export const routes: RouteHandler[] = [

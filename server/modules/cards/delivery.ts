@@ -10,9 +10,10 @@ import { uuidArray } from '@server/platform/database/conditions';
 import { selectCompanyLetters } from './access';
 import { authorIds } from './faces.queries';
 import { listUnreachable } from './letters.queries';
+import { addToTotals } from './totals';
 
 /** Copies in one transaction. The embedded database has one connection, and chat must get its turn between. */
-const sliceSize = 40;
+const sliceSize = 25;
 
 /** Closes a letter whose time has come to edits and signatures, and settles who gets it. */
 async function seal(ctx: Context, companyId: string, letterId: string): Promise<void> {
@@ -45,6 +46,7 @@ async function seal(ctx: Context, companyId: string, letterId: string): Promise<
       params: { name: missed[0]!.displayName, count: missed.length },
       recordId: letterId,
     });
+  if (reachedIds.length > 0) await addToTotals(ctx, [letterId]);
 }
 
 /** Gives the next recipients their copies. Returns whether any are still without. */

@@ -49,7 +49,10 @@ async function invite(ctx: Context, sender: Caller, letterId: string, userIds: s
   );
 }
 
-/** What follows every write of a letter. The job also finishes a delivery that a crash cut short. */
+/** A letter that is due goes out with its request. Its job waits this long, and finishes what a crash cut short. */
+const rescueAfterMs = 10_000;
+
+/** What follows every write of a letter. */
 async function schedule(
   ctx: Context,
   sender: Caller,
@@ -59,7 +62,8 @@ async function schedule(
   const { companyId } = sender;
   if (artwork) await attachMedia(ctx, { companyId, key: artwork.imageKey }, artworkKind, id);
   await invite(ctx, sender, id, invitedIds);
-  await enqueue(ctx, deliveryJob, companyId, { letterId: id }, deliverAt);
+  const runAt = deliverAt > timestamp(ctx.clock) ? deliverAt : timestamp(ctx.clock, rescueAfterMs);
+  await enqueue(ctx, deliveryJob, companyId, { letterId: id }, runAt);
   announceChange(ctx, await authorIds(ctx, id), 'cards');
 }
 

@@ -1,5 +1,6 @@
 import type { ColumnType, Generated, Selectable } from 'kysely';
 import type { Artwork, Occasion } from '@contract/modules/cards/designs';
+import type { CardTotal } from '@contract/modules/cards/routes';
 import type { GroupName, Letter, WallState } from '@contract/modules/cards/schemas';
 import type { Json, JsonWithDefault } from '@server/platform/database/tables';
 
@@ -60,6 +61,7 @@ declare module '@server/platform/database/tables' {
       reportedAt: string | null;
       reportReason: string | null;
     };
+    cardTotals: CardTotal & { companyId: string };
     cardApplause: { companyId: string; letterId: string; userId: string };
   }
 }

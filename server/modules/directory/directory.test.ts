@@ -33,7 +33,9 @@ test('leavers are hidden, and the version tells of each change', async () => {
   const { admin, anna } = await server.company('Anna');
   const version = async () => (await admin.call(directoryRoutes.version)).version;
   const params = { id: anna.id };
-  const versions = [await version(), await version()];
+  const versions = [await version()];
+  await admin.call(userAdminRoutes.resetPassword, { params });
+  expect(await version()).toBe(versions[0]);
   await admin.call(userAdminRoutes.update, { params, body: { location: 'Bern' } });
   versions.push(await version());
   await admin.call(userAdminRoutes.deactivate, { params });

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { phonePattern } from '@contract/modules/directory/phone-search';
 import { directoryRoutes } from '@contract/modules/directory/routes';
 import type { PageQuery } from '@contract/kit/fields';
@@ -9,6 +8,13 @@ import { byName, selectActivePeople, toUser, userColumns } from '@server/core/pe
 import { handle } from '@server/core/route-handler';
 import { matchesWords } from '@server/platform/database/conditions';
 import { mapPage, paginate } from '@server/platform/database/paginate';
+
+declare module '@server/platform/database/tables' {
+  interface Tables {
+    /** Written by a trigger on `users`. */
+    directoryVersions: { companyId: string; version: string };
+  }
+}
 
 /** Leavers are hidden. */
 const colleagues = (ctx: Context, caller: Caller) => selectActivePeople(ctx, caller.companyId, null);
@@ -26,9 +32,10 @@ export const directory: ServerModule = {
   routes: [
     handle(directoryRoutes.list, ({ ctx, caller, query }) => findColleagues(ctx, caller, query)),
     handle(directoryRoutes.version, ({ ctx, caller }) =>
-      // A row's xmin changes with every write to it.
-      colleagues(ctx, caller)
-        .select(sql<string>`count(*) || '-' || sum(users.xmin::text::bigint)`.as('version'))
+      ctx.db
+        .selectFrom('directoryVersions')
+        .select('version')
+        .where('companyId', '=', caller.companyId)
         .executeTakeFirstOrThrow(),
     ),
     handle(directoryRoutes.get, async ({ ctx, caller, params }) =>

@@ -7,7 +7,6 @@ import type { Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import { requireGroups } from '@server/core/groups/groups.queries';
 import { selectActivePeople } from '@server/core/people/people.queries';
-import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
 
 /** A folder's content, or with `targetGroupIds`, one item in it. */
 export interface Place {
@@ -16,56 +15,51 @@ export interface Place {
   targetGroupIds?: string[];
 }
 
-const foldersAbove = (ctx: Context, { folderId }: Place) =>
-  ctx.db
-    .selectFrom('documentFolders')
-    .select(['targetGroupIds', 'editorIds'])
-    .where(sql<SqlBool>`id = any((select lineage from document_folders where id = ${folderId})::uuid[])`)
-    .execute();
+type PlaceInSql = Place | { folderId: Expression<unknown>; targetGroupIds: Expression<unknown> };
+
+const foldersAbove = ({ folderId }: PlaceInSql) => sql`document_folders above
+  where above.id = any((select lineage from document_folders where id = ${folderId})::uuid[])`;
 
 /** The audiences on the way to a place. A person needs a group from each. */
-async function gatesOf(ctx: Context, place: Place): Promise<string[][]> {
-  const audiences = (await foldersAbove(ctx, place)).map(({ targetGroupIds }) => targetGroupIds);
-  return [...audiences, place.targetGroupIds ?? []].filter((groupIds) => groupIds.length > 0);
-}
+const gatesOf = (place: PlaceInSql) => sql<{ groupIds: string[] }>`
+  select gate.group_ids
+  from (select above.target_group_ids from ${foldersAbove(place)}
+    union all select ${place.targetGroupIds ?? []}::uuid[]) gate (group_ids)
+  where gate.group_ids <> '{}'`;
 
 /** A condition on `users`: active, with the module, and in every audience on the way. */
-export async function isAddressee(ctx: Context, place: Place): Promise<{ condition: Expression<SqlBool> }> {
-  const tests = (await gatesOf(ctx, place)).map((groupIds) => sql`users.group_ids && ${uuidArray(groupIds)}`);
-  return { condition: sql<SqlBool>`(${sql.join([sql`'documents' = any(users.modules)`, ...tests], sql` and `)})` };
-}
+export const isAddressee = (place: PlaceInSql): Expression<SqlBool> =>
+  sql<SqlBool>`('documents' = any(users.modules) and users.group_ids && all(${gatesOf(place)}))`;
 
 async function idsWhere(ctx: Context, { companyId }: Place, condition: Expression<SqlBool>): Promise<string[]> {
   const people = await selectActivePeople(ctx, companyId, null).select('id').where(condition).execute();
   return people.map(({ id }) => id);
 }
 
-export const addresseeIds = async (ctx: Context, place: Place): Promise<string[]> =>
-  idsWhere(ctx, place, (await isAddressee(ctx, place)).condition);
+export const addresseeIds = (ctx: Context, place: Place): Promise<string[]> => idsWhere(ctx, place, isAddressee(place));
 
-const viewerIds = async (ctx: Context, place: Place, among: Expression<SqlBool> = sql`true`): Promise<string[]> =>
-  idsWhere(ctx, place, sql`(${among} and (users.is_admin or ${(await isAddressee(ctx, place)).condition}))`);
+const isViewer = (...places: Place[]) =>
+  sql<SqlBool>`(users.is_admin or ${sql.join(places.map(isAddressee), sql` or `)})`;
 
 /** Those who may change a place. */
 export async function editorsOf(ctx: Context, place: Place): Promise<{ named: string[]; admins: string[] }> {
-  const editorIds = (await foldersAbove(ctx, place)).flatMap((folder) => folder.editorIds);
+  const isNamed = sql`users.id = any(array(select unnest(above.editor_ids) from ${foldersAbove(place)}))`;
   return {
-    named: await viewerIds(ctx, place, isAnyOf('users.id', editorIds)),
+    named: await idsWhere(ctx, place, sql`(${isNamed} and ${isViewer(place)})`),
     admins: await idsWhere(ctx, place, sql`users.is_admin`),
   };
 }
 
 /** Makes the open apps of all who see any of these places fetch again. */
-export async function announceAt(ctx: Context, ...places: Place[]): Promise<void> {
-  const viewers: string[][] = [];
-  for (const place of places) viewers.push(await viewerIds(ctx, place));
-  announceChange(ctx, [...new Set(viewers.flat())], 'documents');
+export async function announceAt(ctx: Context, ...places: [Place, ...Place[]]): Promise<void> {
+  announceChange(ctx, await idsWhere(ctx, places[0], isViewer(...places)), 'documents');
 }
 
 /** Judged by groups, not by today's members, since people join groups later. */
 export async function refuseWidening(ctx: Context, name: string, from: Place, to: Place): Promise<void> {
-  const before = await gatesOf(ctx, from);
-  const after = await gatesOf(ctx, to);
+  const readGates = async (place: Place) => (await gatesOf(place).execute(ctx.db)).rows.map(({ groupIds }) => groupIds);
+  const before = await readGates(from);
+  const after = await readGates(to);
   const staysShut = (gate: string[]) => after.some((next) => next.every((groupId) => gate.includes(groupId)));
   if (!before.every(staysShut)) throw refuseDocument('move-widens-access', { name });
 }

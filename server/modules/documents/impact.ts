@@ -3,9 +3,9 @@ import type { ImpactFigure } from '@contract/core/modules';
 import type { Context } from '@server/core/context';
 import { selectPeople } from '@server/core/people/people.queries';
 import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
-import { readersOf } from './reading.queries';
-
-const count = sql<number>`count(*)`.as('count');
+import { countRows } from '@server/platform/database/count-rows';
+import { isAddressee } from './audiences';
+import { hasConfirmedFrom } from './reading.queries';
 
 /** Binned items count too: restoring one must not find its audience emptied. */
 export async function groupUses(ctx: Context, companyId: string, groupId: string): Promise<string[]> {
@@ -20,30 +20,25 @@ export async function groupUses(ctx: Context, companyId: string, groupId: string
 }
 
 export async function impactOfLosing(ctx: Context, companyId: string, userIds: string[]): Promise<ImpactFigure[]> {
-  const editors = await selectPeople(ctx, companyId)
-    .select(count)
-    .where(isAnyOf('users.id', userIds))
-    .where(
-      sql<SqlBool>`users.id in (select unnest(editor_ids) from document_folders where company_id = ${companyId} and bin_id is null)`,
-    )
-    .executeTakeFirstOrThrow();
+  const people = selectPeople(ctx, companyId).where(isAnyOf('users.id', userIds));
+  const editors = people.where(sql<SqlBool>`users.id in (
+    select unnest(editor_ids) from document_folders
+    where company_id = ${companyId} and editor_ids <> '{}' and bin_id is null)`);
 
-  const required = await ctx.db
+  const missing = people
+    .select(sql`count(*)`.as('count'))
+    .where(isAddressee({ folderId: sql`documents.folder_id`, targetGroupIds: sql`documents.target_group_ids` }))
+    .where(sql<SqlBool>`not ${hasConfirmedFrom(sql`documents.id`, sql`documents.confirm_from_version`)}`);
+  const open = await ctx.db
     .selectFrom('documents')
-    .selectAll()
+    .select(sql<number>`coalesce(sum(${missing}), 0)`.as('count'))
     .where('companyId', '=', companyId)
     .where('requiresReading', '=', true)
     .where('binId', 'is', null)
-    .execute();
-  let openConfirmations = 0;
-  for (const document of required) {
-    const { missing } = await readersOf(ctx, document);
-    openConfirmations += (await missing.select(count).where(isAnyOf('users.id', userIds)).executeTakeFirstOrThrow())
-      .count;
-  }
+    .executeTakeFirstOrThrow();
 
   return [
-    { kind: 'open-confirmations', count: openConfirmations },
-    { kind: 'folder-editors', count: editors.count },
-  ].filter((figure) => figure.count > 0);
+    { kind: 'open-confirmations', count: open.count },
+    { kind: 'folder-editors', count: await countRows(editors) },
+  ];
 }

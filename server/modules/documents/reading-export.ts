@@ -6,7 +6,7 @@ import { getCompany } from '@server/core/companies/companies.queries';
 import type { Context } from '@server/core/context';
 import { getUser, selectPeople } from '@server/core/people/people.queries';
 import type { Download } from '@server/platform/http/files';
-import { getReportedDocument, readersOf, stateOf } from './reading.queries';
+import { firstCountingVersion, getReportedDocument, readersOf } from './reading.queries';
 
 interface Wording {
   header: string[];
@@ -80,10 +80,10 @@ export async function exportReport(ctx: Context, caller: Caller, id: string): Pr
     .orderBy('users.displayName')
     .orderBy('version')
     .execute();
-  const { missing } = await readersOf(ctx, document);
+  const { missing } = readersOf(ctx, document);
   const absent = await missing.select(personColumns).orderBy('users.displayName').execute();
 
-  const countsFrom = stateOf(document) === 'open' ? document.confirmFromVersion! : 1;
+  const countsFrom = firstCountingVersion(document);
   const who = (person: (typeof absent)[number]) =>
     [person.displayName, person.username, person.department, person.groups.join(', ')].map(asText);
   const rows = [

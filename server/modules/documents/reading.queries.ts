@@ -1,10 +1,11 @@
-import { sql, type SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Page, PageQuery } from '@contract/kit/fields';
 import type { QueryOf } from '@contract/kit/route';
 import type { Reader, ReadingReport, readingRoutes, ReportSummary } from '@contract/modules/documents/reading';
 import type { Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import { byName, selectPeople } from '@server/core/people/people.queries';
+import { uuidArray } from '@server/platform/database/conditions';
 import { mapPage, paginate } from '@server/platform/database/paginate';
 import { editsIn, getEditableDocument, selectAnyDocuments } from './access';
 import { isAddressee } from './audiences';
@@ -19,59 +20,49 @@ export function stateOf({ binId, requiresReading }: DocumentRow): ReportSummary[
 export const getReportedDocument = (ctx: Context, caller: Caller, id: string): Promise<DocumentRow> =>
   getEditableDocument(ctx, caller, id, selectAnyDocuments);
 
+/** A condition on `users`. */
+export const hasConfirmedFrom = (documentId: string | Expression<unknown>, version: number | Expression<unknown>) =>
+  sql<boolean>`exists (
+    select from document_confirmations own
+    where own.document_id = ${documentId} and own.user_id = users.id and own.version >= ${version})`;
+
+/** Once reading is no longer required, a confirmation of any version counts. */
+export const firstCountingVersion = (document: DocumentRow): number =>
+  stateOf(document) === 'open' ? document.confirmFromVersion! : 1;
+
 /**
  * The people in a document's report: today's audience, so later joiners too, and whoever has confirmed,
  * even if they have left since. Once reading is no longer required, only the latter.
  */
-export async function readersOf(ctx: Context, document: DocumentRow) {
-  const isOpen = stateOf(document) === 'open';
-  const hasConfirmed = sql<boolean>`coalesce(latest.version >= ${isOpen ? document.confirmFromVersion : 1}, false)`;
-  const isAsked = isOpen ? (await isAddressee(ctx, document)).condition : sql<SqlBool>`false`;
-  // Unlike `distinct on`, this lets a page of people look up only their own confirmations.
-  const latest = ctx.db
-    .selectFrom('documentConfirmations as own')
-    .select(['userId', 'version', 'confirmedAt'])
-    .where('documentId', '=', document.id).where(sql<SqlBool>`not exists (
-      select from document_confirmations later
-      where later.document_id = own.document_id and later.user_id = own.user_id and later.version > own.version)`);
-  const readers = selectPeople(ctx, document.companyId)
-    .leftJoin(latest.as('latest'), 'latest.userId', 'users.id')
-    .where(sql<SqlBool>`(${isAsked} or ${hasConfirmed})`);
-  return { readers, hasConfirmed, missing: readers.where(sql<SqlBool>`not ${hasConfirmed}`) };
+export function readersOf(ctx: Context, document: DocumentRow) {
+  const hasConfirmed = hasConfirmedFrom(document.id, firstCountingVersion(document));
+  const isAsked = stateOf(document) === 'open' ? isAddressee(document) : sql<SqlBool>`false`;
+  const people = selectPeople(ctx, document.companyId);
+  return {
+    hasConfirmed,
+    all: people.where(sql<SqlBool>`(${isAsked} or ${hasConfirmed})`),
+    confirmed: people.where(hasConfirmed),
+    missing: people.where(isAsked).where(sql<SqlBool>`not ${hasConfirmed}`),
+  };
 }
-
-/** One row for each combination of groups, of which even a large company has few. */
-async function tallyByGroups(ctx: Context, document: DocumentRow) {
-  const { readers, hasConfirmed } = await readersOf(ctx, document);
-  return readers
-    .select(['users.groupIds', sql<number>`count(*)`.as('total')])
-    .select(sql<number>`count(*) filter (where ${hasConfirmed})`.as('confirmed'))
-    .groupBy('users.groupIds')
-    .execute();
-}
-
-const sumOf = (tallies: { total: number; confirmed: number }[]) => ({
-  total: tallies.reduce((sum, { total }) => sum + total, 0),
-  confirmed: tallies.reduce((sum, { confirmed }) => sum + confirmed, 0),
-});
 
 export async function getReport(ctx: Context, caller: Caller, id: string): Promise<ReadingReport> {
   const document = await getReportedDocument(ctx, caller, id);
-  const tallies = await tallyByGroups(ctx, document);
-  const groups = await ctx.db
-    .selectFrom('groups')
-    .select(['id', 'name'])
-    .where('companyId', '=', caller.companyId)
-    .orderBy('name')
-    .execute();
-  return {
-    ...document,
-    state: stateOf(document),
-    ...sumOf(tallies),
-    groups: groups
-      .map((group) => ({ ...group, ...sumOf(tallies.filter(({ groupIds }) => groupIds.includes(group.id))) }))
-      .filter(({ total }) => total > 0),
-  };
+  const { all, hasConfirmed } = readersOf(ctx, document);
+  // One row for each combination of groups, of which even a large company has few.
+  const tallies = all
+    .select(['users.groupIds', sql`count(*)`.as('total'), sql`count(*) filter (where ${hasConfirmed})`.as('confirmed')])
+    .groupBy('users.groupIds');
+  const sums = sql`coalesce(sum(total::integer), 0) as total, coalesce(sum(confirmed::integer), 0) as confirmed`;
+  const { rows } = await sql<Pick<ReadingReport, 'total' | 'confirmed' | 'groups'>>`
+    with tallies as ${tallies}
+    select ${sums}, (
+      select coalesce(json_agg(named order by name), '[]') from (
+        select id, name, total, confirmed
+        from (select id, ${sums} from tallies, unnest(group_ids) id group by id) counted join groups using (id)) named
+    ) as groups
+    from tallies`.execute(ctx.db);
+  return { ...document, state: stateOf(document), ...rows[0]! };
 }
 
 export async function listReports(ctx: Context, caller: Caller, query: PageQuery): Promise<Page<ReportSummary>> {
@@ -90,12 +81,18 @@ export async function listReaders(
   id: string,
   { status, groupId, ...page }: QueryOf<typeof readingRoutes.readers>,
 ): Promise<Page<Reader>> {
-  const { readers, hasConfirmed } = await readersOf(ctx, await getReportedDocument(ctx, caller, id));
+  const document = await getReportedDocument(ctx, caller, id);
+  const latest = <Value>(column: string) => sql<Value | null>`(
+    select ${sql.ref(column)} from document_confirmations where document_id = ${id} and user_id = users.id
+    order by version desc limit 1)`;
+  const readers = readersOf(ctx, document)[status ?? 'all'];
   const chosen = readers
     .select(['users.id', 'users.displayName', 'users.department', 'users.photoKey'])
-    .select(['latest.version as confirmedVersion', 'latest.confirmedAt', hasConfirmed.as('hasConfirmed')])
+    .select([latest<number>('version').as('confirmedVersion'), latest<string>('confirmedAt').as('confirmedAt')])
     .select(sql<boolean>`users.status <> 'active'`.as('hasLeft'))
-    .$if(status !== undefined, (query) => query.where(hasConfirmed, '=', status === 'confirmed'))
-    .$if(groupId !== undefined, (query) => query.where(sql<SqlBool>`${groupId}::uuid = any(users.group_ids)`));
-  return paginate(chosen, byName, page);
+    .$if(groupId !== undefined, (query) => query.where('users.groupIds', '@>', uuidArray([groupId!])));
+  return mapPage(await paginate(chosen, byName, page), (reader) => ({
+    ...reader,
+    hasConfirmed: (reader.confirmedVersion ?? 0) >= firstCountingVersion(document),
+  }));
 }

@@ -13,7 +13,7 @@ import { readersOf } from './reading.queries';
 import type { DocumentRow } from './tables';
 
 async function missingIds(ctx: Context, document: DocumentRow): Promise<string[]> {
-  const { missing } = await readersOf(ctx, document);
+  const { missing } = readersOf(ctx, document);
   return (await missing.select('users.id').execute()).map(({ id }) => id);
 }
 

@@ -49,6 +49,7 @@ test('the report follows confirmations and later joiners, and reminds those miss
   expect(await admin.call(readingRoutes.remind, { params })).toEqual({ reminded: 2 });
   expect(await impactOfLosing(server.ctx, care.companyId, [anna.id, luca.id])).toEqual([
     { kind: 'open-confirmations', count: 1 },
+    { kind: 'folder-editors', count: 0 },
   ]);
 });
 

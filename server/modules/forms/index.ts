@@ -41,6 +41,6 @@ export const forms: ServerModule = {
     return [
       { kind: 'waiting-requests', count: await countRows(waiting) },
       { kind: 'approvers', count: await countRows(approvers) },
-    ].filter(({ count }) => count > 0);
+    ];
   },
 };

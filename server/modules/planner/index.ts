@@ -39,6 +39,6 @@ export const planner: ServerModule = {
     const count = await countRows(
       companyBookings(ctx, companyId).where(isAnyOf('organizerId', userIds)).where('end', '>', timestamp(ctx.clock)),
     );
-    return count > 0 ? [{ kind: 'future-bookings', count }] : [];
+    return [{ kind: 'future-bookings', count }];
   },
 };

@@ -46,6 +46,6 @@ export const surveys: ServerModule = {
     const count = await countRows(
       companySurveys(ctx, companyId).where('closesAt', '>', timestamp(ctx.clock)).where(asksThem),
     );
-    return count > 0 ? [{ kind: 'open-surveys', count }] : [];
+    return [{ kind: 'open-surveys', count }];
   },
 };

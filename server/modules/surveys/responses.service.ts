@@ -85,17 +85,32 @@ export function readResults(ctx: Context, caller: Caller, surveyId: string): Pro
 }
 
 /** Alphabetical, so that one person's answers to two questions cannot be matched by their place. */
-export async function listTexts(
+async function sortTexts(ctx: Context, surveyId: string, questionId: string): Promise<void> {
+  await sql`
+    insert into survey_texts (company_id, survey_id, question_id, text, user_id, position)
+    select company_id, survey_id, ${questionId}::uuid, answer ->> 'value', (response ->> 'userId')::uuid,
+      row_number() over (order by (answer ->> 'value') collate "und-x-icu", response ->> 'userId')
+    from survey_boxes, jsonb_array_elements(responses) as response, jsonb_array_elements(response -> 'answers') as answer
+    where survey_id = ${surveyId} and answer ->> 'questionId' = ${questionId}
+      and jsonb_typeof(answer -> 'value') = 'string'
+    order by 6`.execute(ctx.db);
+}
+
+/** Answers are final once results show, so the first reader sorts them for all later pages. */
+export function listTexts(
   ctx: Context,
   admin: Caller,
   { id, questionId }: { id: string; questionId: string },
   page: PageQuery,
 ): Promise<Page<TextAnswer>> {
-  await readResults(ctx, admin, id);
-  const texts = sql<TextAnswer>`(
-    select answer ->> 'value' as text, response ->> 'userId' as user_id,
-      row_number() over (order by answer ->> 'value', response ->> 'userId') as position
-    from survey_boxes, jsonb_array_elements(responses) as response, jsonb_array_elements(response -> 'answers') as answer
-    where survey_id = ${id} and answer ->> 'questionId' = ${questionId} and jsonb_typeof(answer -> 'value') = 'string')`;
-  return paginate(ctx.db.selectFrom(texts.as('texts')).selectAll(), { by: ['position'], direction: 'asc' }, page);
+  return transact(ctx, async (ctx) => {
+    await readResults(ctx, admin, id);
+    const texts = ctx.db
+      .selectFrom('surveyTexts')
+      .select(['position', 'text', 'userId'])
+      .where('surveyId', '=', id)
+      .where('questionId', '=', questionId);
+    if (!(await texts.where('position', '=', 1).executeTakeFirst())) await sortTexts(ctx, id, questionId);
+    return paginate(texts, { by: ['position'], direction: 'asc' }, page);
+  });
 }

@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { Tally } from '@contract/modules/surveys/routes';
+import type { Tally, TextAnswer } from '@contract/modules/surveys/routes';
 import type { Answer, Question } from '@contract/modules/surveys/schemas';
 import type { Json, JsonWithDefault } from '@server/platform/database/tables';
 
@@ -21,6 +21,7 @@ declare module '@server/platform/database/tables' {
       tallies: JsonWithDefault<Tally[]>;
     };
     surveyParticipations: { companyId: string; surveyId: string; userId: string };
+    surveyTexts: TextAnswer & { companyId: string; surveyId: string; questionId: string };
     surveyBoxes: {
       id: Generated<string>;
       companyId: string;

@@ -4,6 +4,7 @@ import { transact, type Context } from '@server/core/context';
 import { defineJob } from '@server/core/jobs/job';
 import { selectMedia } from '@server/core/media/media.queries';
 import { readMediaBytes } from '@server/core/media/media.service';
+import { batchesOf } from '@server/platform/batches';
 import { createExtractor } from './extractor';
 import type { SearchableText } from './searchable-text';
 
@@ -20,10 +21,10 @@ const countWords = (companyId: string, step: 1 | -1) => sql`
 
 /** In short statements, since chat shares the embedded database's one connection. */
 async function storeText(ctx: Context, companyId: string, versionId: string, text: SearchableText): Promise<void> {
-  for (let start = 0; start < text.pages.length; start += pagesPerStatement) {
+  for (const pages of batchesOf(text.pages, pagesPerStatement)) {
     await ctx.db
       .insertInto('documentPages')
-      .values(text.pages.slice(start, start + pagesPerStatement).map((page) => ({ companyId, versionId, ...page })))
+      .values(pages.map((page) => ({ companyId, versionId, ...page })))
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }

@@ -1,4 +1,4 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { SearchHit } from '@contract/core/search';
 import type { Page, PageQuery } from '@contract/kit/fields';
@@ -9,52 +9,12 @@ import type { Context } from '@server/core/context';
 import { matchesWords, uuidArray } from '@server/platform/database/conditions';
 import { decodeCursor, encodeCursor, paginate } from '@server/platform/database/paginate';
 import { selectDocuments } from '../access';
+import { holdsEveryWord } from './word-tests';
 
 type Hit = Omit<SearchHit, 'module'>;
 
-/** A word with more uses than this is so common that reading the newest documents finds a page of hits sooner. */
-const rareUses = 4_000;
-
 const newestFirst = { by: ['documents.uploadedAt', 'documents.id'], direction: 'desc' as const };
 const positionSchema = z.object({ stage: z.enum(['names', 'texts']), cursor: z.string().optional() });
-
-/**
- * The versions whose name or text holds a word, unless it is common. A trigram index over whole documents
- * would pass almost every long one, so the word is looked up in the company's vocabulary first.
- */
-async function versionsHolding(ctx: Context, companyId: string, word: string): Promise<string[] | undefined> {
-  const { rows } = await sql<{ versionIds: string[] }>`
-    with known as materialized (
-      select word, uses from document_words
-      where company_id = ${companyId} and ${matchesWords('word', word)} limit ${rareUses + 1})
-    select array(
-      select holder.version_id from known, lateral (
-        select version_id from document_terms where string_to_array(words, ' ') @> array[known.word] offset 0) holder
-      union
-      select version_id from documents where company_id = ${companyId} and ${matchesWords('searchName', word)}
-    ) as version_ids
-    where (select coalesce(sum(uses), 0) from known) <= ${rareUses}`.execute(ctx.db);
-  return rows[0]?.versionIds;
-}
-
-async function holdsEveryWord(ctx: Context, companyId: string, q: string): Promise<Expression<SqlBool>> {
-  const tests: Expression<unknown>[] = [];
-  let candidates: string[] | undefined;
-  for (const word of queryWords(q)) {
-    const versionIds = await versionsHolding(ctx, companyId, word);
-    if (versionIds) {
-      const holders = new Set(versionIds);
-      candidates = candidates?.filter((id) => holders.has(id)) ?? versionIds;
-    } else {
-      // As a value, not `exists`, which the planner may answer by reading the words of every document.
-      tests.push(sql`(${matchesWords('documents.searchName', word)} or (
-        select true from document_terms terms
-        where terms.version_id = documents.version_id and ${matchesWords('terms.words', word)} limit 1))`);
-    }
-  }
-  if (candidates) tests.push(sql`documents.version_id = any(${uuidArray(candidates)})`);
-  return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
-}
 
 interface Match {
   id: string;
@@ -128,9 +88,11 @@ export async function searchDocuments(
       : { items: [], nextCursor: null };
   if (named.nextCursor) return finish(named.items, { stage: 'names', cursor: named.nextCursor });
 
-  const inText = documents.where((eb) => eb.not(inName)).where(await holdsEveryWord(ctx, caller.companyId, q));
   const room = limit - named.items.length;
   const page = { limit: Math.max(room, 1), cursor: start.stage === 'texts' ? start.cursor : undefined };
+  const inText = documents
+    .where((eb) => eb.not(inName))
+    .where(await holdsEveryWord(ctx, caller.companyId, q, page.limit));
   const { items, nextCursor } = await paginate(inText, newestFirst, page);
   if (room === 0) return finish(named.items, items.length > 0 ? { stage: 'texts' } : null);
   return finish([...named.items, ...items], nextCursor ? { stage: 'texts', cursor: nextCursor } : null);

@@ -1,5 +1,6 @@
 import { limits } from '@contract/limits';
 import { foldText } from '@contract/rules/matcher';
+import { batchesOf } from '@server/platform/batches';
 
 export const extractionLimits = {
   seconds: 45,
@@ -54,9 +55,5 @@ export function toSearchableText(rawPages: string[]): SearchableText {
   }
 
   // In the order of their first use, so that a common word is found in the first slice.
-  const ordered = [...words];
-  const slices = Array.from({ length: Math.ceil(ordered.length / wordsPerSlice) }, (_, index) =>
-    ordered.slice(index * wordsPerSlice, (index + 1) * wordsPerSlice).join(' '),
-  );
-  return { pages, slices };
+  return { pages, slices: batchesOf([...words], wordsPerSlice).map((slice) => slice.join(' ')) };
 }
