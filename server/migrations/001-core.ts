@@ -39,6 +39,7 @@ create table groups (
 create unique index groups_name_unique on groups (company_id, lower(name));
 create index groups_by_name on groups (company_id, name, id);
 
+-- A module's switch rewrites every row. With room on each page, that touches no index.
 create table users (
   id uuid primary key default gen_random_uuid(),
   company_id uuid not null references companies,
@@ -63,7 +64,7 @@ create table users (
   -- Stays true through a reset, which tells it from an account that was never used.
   has_chosen_password boolean not null default false,
   constraint users_username_unique unique (company_id, username)
-);
+) with (fillfactor = 45);
 create index users_by_name on users (company_id, display_name, id);
 create index users_admins on users (company_id, display_name, id) where is_admin;
 create index users_approvers on users (company_id, display_name, id) where is_approver;

@@ -99,6 +99,21 @@ create table document_confirmations (
   confirmed_at timestamptz not null,
   primary key (document_id, user_id, version)
 );
+create index document_confirmations_by_user on document_confirmations (user_id, document_id, version);
+
+-- A cohort is the people with the same groups, with or without this module. A row counts those whose latest
+-- confirmation of a document is of that version or, without a document, the whole cohort.
+create table document_reader_counts (
+  company_id uuid not null references companies,
+  document_id uuid references documents,
+  version integer,
+  -- A hash of the next two columns, which can be too long for an index.
+  cohort uuid not null,
+  group_ids uuid[] not null,
+  modules text[] not null,
+  count integer not null,
+  unique nulls not distinct (company_id, document_id, version, cohort)
+) with (fillfactor = 80);
 
 -- The search index of each current version. A job fills and clears it in slices, hence no foreign keys.
 -- Its rows stay uncompressed, since a search reads hundreds of them.

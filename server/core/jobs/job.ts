@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import { sql, type Generated } from 'kysely';
 import type { ModuleId } from '@contract/module-ids';
 import { timestamp } from '@server/platform/clock';
 import type { Json } from '@server/platform/database/tables';
@@ -25,6 +25,8 @@ declare module '@server/platform/database/tables' {
 export interface Job<Payload = never> {
   module: ModuleId | null;
   kind: string;
+  /** One can take seconds. A pile of them then holds up no other kind. */
+  isSlow?: true;
   run(ctx: Context, companyId: string, payload: Payload): Promise<void>;
 }
 
@@ -37,14 +39,26 @@ export interface Chore {
 
 export const defineJob = <Payload>(job: Job<Payload>): Job<Payload> => job;
 
-/** Stores a job, in the open transaction if there is one, to run at `runAt` or as soon as possible. Returns its id. */
-export async function enqueue<Payload>(
+/** Stores jobs, in the open transaction if there is one, to run at `runAt` or as soon as possible. Returns their ids. */
+export async function enqueueEach<Payload>(
   ctx: Context,
   { module, kind }: Job<Payload>,
   companyId: string,
-  payload: Payload,
+  payloads: Payload[],
   runAt = timestamp(ctx.clock),
-): Promise<string> {
-  const job = ctx.db.insertInto('jobs').values({ companyId, module, kind, payload: JSON.stringify(payload), runAt });
-  return (await job.returning('id').executeTakeFirstOrThrow()).id;
+): Promise<string[]> {
+  if (payloads.length === 0) return [];
+  const { rows } = await sql<{ id: string }>`
+    insert into jobs (company_id, module, kind, run_at, payload)
+    select ${companyId}, ${module}, ${kind}, ${runAt}, jsonb_array_elements(${JSON.stringify(payloads)}::text::jsonb)
+    returning id`.execute(ctx.db);
+  return rows.map(({ id }) => id);
 }
+
+export const enqueue = async <Payload>(
+  ctx: Context,
+  job: Job<Payload>,
+  companyId: string,
+  payload: Payload,
+  runAt?: string,
+): Promise<string> => (await enqueueEach(ctx, job, companyId, [payload], runAt))[0]!;

@@ -2,17 +2,17 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { minutes, timestamp } from '@server/platform/clock';
 import type { Context } from '../context';
-import type { Chore } from './job';
+import type { Chore, Job } from './job';
 
 const pollMs = 500;
 const leaseMs = minutes(2);
 const longestRetryMs = minutes(60);
 
 /** Claiming moves `run_at` past the lease, so a job whose node dies simply becomes due again. */
-function claimJob(ctx: Context) {
+function claimJob(ctx: Context, exceptKinds: string[]) {
   const due = sql<string>`(
     select id from jobs
-    where run_at <= ${timestamp(ctx.clock)}
+    where run_at <= ${timestamp(ctx.clock)} and kind <> all(${exceptKinds}::text[])
       and (module is null or exists (select from company_modules m where m.company_id = jobs.company_id and m.module_id = jobs.module and m.enabled))
     order by run_at limit 1 for update skip locked)`;
   return ctx.db
@@ -38,13 +38,15 @@ const postpone = (ctx: Context, id: string, ms: number) =>
     .where('id', '=', id)
     .execute();
 
+const jobsOf = (ctx: Context): Job[] => ctx.parts.flatMap((part) => part.jobs ?? []);
+
 /** Runs one due job. Returns whether there was one. */
-export async function runNextJob(ctx: Context): Promise<boolean> {
-  const claimed = await claimJob(ctx);
+export async function runNextJob(ctx: Context, exceptKinds: string[] = []): Promise<boolean> {
+  const claimed = await claimJob(ctx, exceptKinds);
   if (!claimed) return false;
   const { id, kind, companyId, payload, attempts } = claimed;
   try {
-    const job = ctx.parts.flatMap((part) => part.jobs ?? []).find((candidate) => candidate.kind === kind);
+    const job = jobsOf(ctx).find((candidate) => candidate.kind === kind);
     if (!job) throw new Error('No part declares this kind of job');
     await whileLeased(ctx, id, () => job.run(ctx, companyId, payload as never));
     await ctx.db.deleteFrom('jobs').where('id', '=', id).execute();
@@ -77,16 +79,16 @@ export function startBackgroundWork(ctx: Context): () => Promise<void> {
     }
   }
 
-  const dueJobs: Chore = {
+  const dueJobs = (exceptKinds: string[]): Chore => ({
     name: 'jobs',
     everyMs: pollMs,
     async run() {
-      while (!signal.aborted && (await runNextJob(ctx)));
+      while (!signal.aborted && (await runNextJob(ctx, exceptKinds)));
     },
-  };
+  });
 
-  // Two loops for jobs, so that one slow job does not hold up a scheduled one.
-  const loops = [dueJobs, dueJobs, ...choresOf(ctx)].map(repeat);
+  const slowKinds = jobsOf(ctx).flatMap(({ kind, isSlow }) => (isSlow ? kind : []));
+  const loops = [dueJobs([]), dueJobs(slowKinds), ...choresOf(ctx)].map(repeat);
   return async () => {
     stopping.abort();
     await Promise.all(loops);

@@ -8,7 +8,7 @@ import { isAnyOf } from '@server/platform/database/conditions';
 import type { Json } from '@server/platform/database/tables';
 import { announceChange, emitTo } from '../announce';
 import type { Context } from '../context';
-import { defineJob, enqueue } from '../jobs/job';
+import { defineJob, enqueueEach } from '../jobs/job';
 import { selectActivePeople } from '../people/people.queries';
 
 declare module '@server/platform/database/tables' {
@@ -37,7 +37,7 @@ interface Mailing {
 }
 
 /** So many take the embedded database a few milliseconds, and chat shares its one connection. */
-const peoplePerSlice = 100;
+const peoplePerSlice = 50;
 
 async function storeSlice(ctx: Context, companyId: string, { key, userIds, shared }: Mailing): Promise<void> {
   const { module, kind, params } = shared;
@@ -83,7 +83,7 @@ export async function notify(
     shared,
   }));
   if (first) await storeSlice(ctx, companyId, first);
-  for (const mailing of others) await enqueue(ctx, mailingJob, companyId, mailing);
+  await enqueueEach(ctx, mailingJob, companyId, others);
 }
 
 /** Removes the notifications about records that are gone, since their parameters can quote them. */

@@ -8,17 +8,25 @@ import { lockCompany } from '../companies/companies.queries';
 import { transact, type Context } from '../context';
 import type { PersonChange, PersonState } from '../part';
 import { moveHeadCounts } from './head-counts';
-import { selectActivePeople, selectPeople } from './people.queries';
+import { adminIds, selectPeople } from './people.queries';
 
 type Scope = readonly string[] | 'everyone';
 
 const inScope = (scope: Scope) => (scope === 'everyone' ? sql<boolean>`true` : isAnyOf('users.id', scope));
 
-const readStates = (ctx: Context, companyId: string, scope: Scope): Promise<PersonState[]> =>
-  selectPeople(ctx, companyId)
-    .select([...callerColumns, 'status'])
+const stateFields = [...callerColumns, 'users.status'].flatMap((column) => [
+  sql.lit(column.replace('users.', '')),
+  sql.ref(column),
+]);
+
+/** As one value, which for a whole company costs far less than a row for each person. */
+async function readStates(ctx: Context, companyId: string, scope: Scope): Promise<PersonState[]> {
+  const { states } = await selectPeople(ctx, companyId)
+    .select(sql<PersonState[]>`coalesce(json_agg(json_build_object(${sql.join(stateFields)})), '[]')`.as('states'))
     .where(inScope(scope))
-    .execute();
+    .executeTakeFirstOrThrow();
+  return states;
+}
 
 /** The one place that decides which modules a person has. */
 async function deriveModules(ctx: Context, companyId: string, scope: Scope): Promise<void> {
@@ -48,12 +56,7 @@ export function changePeople<Result>(
     const result = await write(ctx);
     await deriveModules(ctx, companyId, scope);
 
-    const anAdmin = await selectActivePeople(ctx, companyId, null)
-      .select('id')
-      .where('isAdmin', '=', true)
-      .limit(1)
-      .executeTakeFirst();
-    if (!anAdmin) throw refuse('last-admin');
+    if ((await adminIds(ctx, companyId)).length === 0) throw refuse('last-admin');
 
     const changes: PersonChange[] = (await readStates(ctx, companyId, scope))
       .map((after) => ({ before: before.get(after.id) ?? null, after }))

@@ -5,6 +5,7 @@ import { refuse } from '@contract/core/refusals';
 import { pathOf } from '@contract/kit/route';
 import type { ModuleId } from '@contract/module-ids';
 import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
+import { listIds } from '@server/platform/database/list-ids';
 import { found } from '../caller';
 import type { Context } from '../context';
 
@@ -87,18 +88,18 @@ export function lookUpPeople(ctx: Context, companyId: string, ids: readonly stri
 }
 
 /** Everyone in an audience who has the module: those to notify or to announce a change to. */
-export async function audienceIds(
+export function audienceIds(
   ctx: Context,
   companyId: string,
   module: ModuleId | null,
   targetGroupIds: readonly string[],
 ): Promise<string[]> {
-  const rows = await selectActivePeople(ctx, companyId, module)
-    .select('id')
-    .$if(targetGroupIds.length > 0, (query) => query.where('groupIds', '&&', uuidArray(targetGroupIds)))
-    .execute();
-  return rows.map(({ id }) => id);
+  const people = selectActivePeople(ctx, companyId, module);
+  return listIds(targetGroupIds.length > 0 ? people.where('groupIds', '&&', uuidArray(targetGroupIds)) : people);
 }
+
+export const adminIds = (ctx: Context, companyId: string): Promise<string[]> =>
+  listIds(selectActivePeople(ctx, companyId, null).where('isAdmin', '=', true));
 
 /** Refuses unless all of these people can be written to, sent a card or invited through the module. */
 export async function requireReachable(

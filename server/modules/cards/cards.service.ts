@@ -5,9 +5,8 @@ import { announceChange } from '@server/core/announce';
 import { found, type Caller } from '@server/core/caller';
 import { transact, type Context } from '@server/core/context';
 import { notify, settleNotifications } from '@server/core/notifications/notify';
-import { selectActivePeople } from '@server/core/people/people.queries';
+import { adminIds } from '@server/core/people/people.queries';
 import { timestamp } from '@server/platform/clock';
-import { isAnyOf } from '@server/platform/database/conditions';
 import type { Tables } from '@server/platform/database/tables';
 import { getReceivedCard, selectOwnCopy } from './cards.queries';
 import { authorIds } from './faces.queries';
@@ -85,16 +84,11 @@ export const consentToWall = (ctx: Context, caller: Caller, id: string, agreed: 
 export const reportCard = (ctx: Context, caller: Caller, id: string, reason: string): Promise<AppreciationCard> =>
   changeCopy(ctx, caller, id, async (ctx, copy) => {
     const authors = await authorIds(ctx, copy.letterId);
-    const reviewers = await selectActivePeople(ctx, caller.companyId, null)
-      .select('id')
-      .where('isAdmin', '=', true)
-      .where((eb) => eb.not(isAnyOf('id', authors)))
-      .execute();
-    if (reviewers.length === 0) throw refuseCard('card-nobody-to-review');
+    const reviewerIds = (await adminIds(ctx, caller.companyId)).filter((adminId) => !authors.includes(adminId));
+    if (reviewerIds.length === 0) throw refuseCard('card-nobody-to-review');
     const reportedAt = copy.reportedAt ?? timestamp(ctx.clock);
     await updateCopy(ctx, copy, { reportedAt, reportReason: reason, agreedAt: null });
 
-    const reviewerIds = reviewers.map((reviewer) => reviewer.id);
     announceChange(ctx, reviewerIds, 'cards');
     if (!copy.reportedAt)
       await notify(ctx, caller.companyId, reviewerIds, {

@@ -7,6 +7,7 @@ import { refuse } from '@contract/core/refusals';
 import { found, inAudience, type Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import { isAnyOf } from '@server/platform/database/conditions';
+import { listIds } from '@server/platform/database/list-ids';
 import type { DocumentRow, FolderRow } from './tables';
 
 const always = sql<SqlBool>`true`;
@@ -71,10 +72,8 @@ export async function getEditableDocument(
   return requireEditable(await documents.where('documents.id', '=', id).executeTakeFirst());
 }
 
-export async function visibleDocumentIds(ctx: Context, caller: Caller, ids: string[]): Promise<string[]> {
-  const rows = await selectDocuments(ctx, caller).select('documents.id').where(isAnyOf('documents.id', ids)).execute();
-  return rows.map(({ id }) => id);
-}
+export const visibleDocumentIds = (ctx: Context, caller: Caller, ids: string[]): Promise<string[]> =>
+  listIds(selectDocuments(ctx, caller).where(isAnyOf('documents.id', ids)), 'documents.id');
 
 /** Earlier versions are for editors, so that replacing a wrong file takes it away from everyone else. */
 export async function mayReadVersion(ctx: Context, caller: Caller, versionIds: string[]): Promise<boolean> {

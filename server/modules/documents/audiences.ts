@@ -6,7 +6,9 @@ import { announceChange } from '@server/core/announce';
 import type { Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import { requireGroups } from '@server/core/groups/groups.queries';
-import { selectActivePeople } from '@server/core/people/people.queries';
+import { adminIds, selectActivePeople } from '@server/core/people/people.queries';
+import { uuidArray } from '@server/platform/database/conditions';
+import { listIds } from '@server/platform/database/list-ids';
 
 /** A folder's content, or with `targetGroupIds`, one item in it. */
 export interface Place {
@@ -27,14 +29,23 @@ const gatesOf = (place: PlaceInSql) => sql<{ groupIds: string[] }>`
     union all select ${place.targetGroupIds ?? []}::uuid[]) gate (group_ids)
   where gate.group_ids <> '{}'`;
 
-/** A condition on `users`: active, with the module, and in every audience on the way. */
-export const isAddressee = (place: PlaceInSql): Expression<SqlBool> =>
-  sql<SqlBool>`('documents' = any(users.modules) and users.group_ids && all(${gatesOf(place)}))`;
+const readGates = async (ctx: Context, place: Place): Promise<string[][]> =>
+  (await gatesOf(place).execute(ctx.db)).rows.map(({ groupIds }) => groupIds);
 
-async function idsWhere(ctx: Context, { companyId }: Place, condition: Expression<SqlBool>): Promise<string[]> {
-  const people = await selectActivePeople(ctx, companyId, null).select('id').where(condition).execute();
-  return people.map(({ id }) => id);
+function passes(gates: Expression<unknown>[]): Expression<SqlBool> {
+  const tests = gates.map((gate) => sql`users.group_ids && ${gate}`);
+  return sql<SqlBool>`(${sql.join([sql`'documents' = any(users.modules)`, ...tests], sql` and `)})`;
 }
+
+/** A condition on `users`: active, with the module, and in every audience on the way. */
+export const isAddressee = (place: PlaceInSql): Expression<SqlBool> => passes([sql`all(${gatesOf(place)})`]);
+
+/** The same with the groups spelled out, so that an index can find a small audience. */
+export const lookUpIsAddressee = async (ctx: Context, place: Place): Promise<Expression<SqlBool>> =>
+  passes((await readGates(ctx, place)).map(uuidArray));
+
+const idsWhere = (ctx: Context, { companyId }: Place, condition: Expression<SqlBool>): Promise<string[]> =>
+  listIds(selectActivePeople(ctx, companyId, null).where(condition));
 
 export const addresseeIds = (ctx: Context, place: Place): Promise<string[]> => idsWhere(ctx, place, isAddressee(place));
 
@@ -46,7 +57,7 @@ export async function editorsOf(ctx: Context, place: Place): Promise<{ named: st
   const isNamed = sql`users.id = any(array(select unnest(above.editor_ids) from ${foldersAbove(place)}))`;
   return {
     named: await idsWhere(ctx, place, sql`(${isNamed} and ${isViewer(place)})`),
-    admins: await idsWhere(ctx, place, sql`users.is_admin`),
+    admins: await adminIds(ctx, place.companyId),
   };
 }
 
@@ -57,9 +68,8 @@ export async function announceAt(ctx: Context, ...places: [Place, ...Place[]]): 
 
 /** Judged by groups, not by today's members, since people join groups later. */
 export async function refuseWidening(ctx: Context, name: string, from: Place, to: Place): Promise<void> {
-  const readGates = async (place: Place) => (await gatesOf(place).execute(ctx.db)).rows.map(({ groupIds }) => groupIds);
-  const before = await readGates(from);
-  const after = await readGates(to);
+  const before = await readGates(ctx, from);
+  const after = await readGates(ctx, to);
   const staysShut = (gate: string[]) => after.some((next) => next.every((groupId) => gate.includes(groupId)));
   if (!before.every(staysShut)) throw refuseDocument('move-widens-access', { name });
 }

@@ -6,7 +6,7 @@ import { refuseDocument } from '@contract/modules/documents/refusals';
 import { recordAction } from '@server/core/audit/audit';
 import { found, type Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
-import { defineJob, enqueue } from '@server/core/jobs/job';
+import { defineJob, enqueue, enqueueEach } from '@server/core/jobs/job';
 import { detachMedia } from '@server/core/media/attachments';
 import { withdrawNotifications } from '@server/core/notifications/notify';
 import { days, timestamp } from '@server/platform/clock';
@@ -44,7 +44,12 @@ async function purge(ctx: Context, companyId: string, id: string): Promise<void>
     versionMediaKind,
     versions.map((version) => version.id),
   );
-  for (const { versionId } of documents) await enqueue(ctx, indexJob, companyId, versionId);
+  await enqueueEach(
+    ctx,
+    indexJob,
+    companyId,
+    documents.map(({ versionId }) => versionId),
+  );
   await withdrawNotifications(ctx, ids);
   await ctx.db.deleteFrom('documentMarks').where(isAnyOf('documentId', ids)).execute();
   await ctx.db

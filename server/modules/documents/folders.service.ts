@@ -119,7 +119,7 @@ export async function requireSeesAllIn(ctx: Context, caller: Caller, folder: Fol
     .select('id')
     .where('folderId', 'in', subtree)
     .where('binId', 'is', null)
-    .where('id', 'not in', selectAnyDocuments(ctx, caller).select('documents.id'));
+    .where('id', 'not in', selectAnyDocuments(ctx, caller).select('documents.id').where('folderId', 'in', subtree));
   if (await hiddenFolder.unionAll(hiddenDocument).limit(1).executeTakeFirst())
     throw refuseDocument('folder-holds-hidden-items');
 }

@@ -5,6 +5,7 @@ import { purgeJob } from './bin.service';
 import { routes } from './documents.routes';
 import { groupUses, impactOfLosing } from './impact';
 import { expiryJob } from './notices';
+import { moveReaders } from './reader-counts';
 import { addHandbook } from './sample/handbook';
 import { createExtractor } from './search/extractor';
 import { indexJob } from './search/index-job';
@@ -18,6 +19,7 @@ export const documents: ServerModule = {
   jobs: [indexJob, expiryJob, purgeJob],
   mediaRules: { [versionMediaKind]: mayReadVersion },
   preparedByAdmins: [versionMediaKind],
+  onPeopleChanged: moveReaders,
   search: searchDocuments,
   visibleRecords: visibleDocumentIds,
   groupUses,

@@ -80,7 +80,7 @@ export async function exportReport(ctx: Context, caller: Caller, id: string): Pr
     .orderBy('users.displayName')
     .orderBy('version')
     .execute();
-  const { missing } = readersOf(ctx, document);
+  const { missing } = await readersOf(ctx, document);
   const absent = await missing.select(personColumns).orderBy('users.displayName').execute();
 
   const countsFrom = firstCountingVersion(document);

@@ -8,7 +8,8 @@ import { byName, selectPeople } from '@server/core/people/people.queries';
 import { uuidArray } from '@server/platform/database/conditions';
 import { mapPage, paginate } from '@server/platform/database/paginate';
 import { editsIn, getEditableDocument, selectAnyDocuments } from './access';
-import { isAddressee } from './audiences';
+import { lookUpIsAddressee } from './audiences';
+import { tallyReaders } from './reader-counts';
 import type { DocumentRow } from './tables';
 
 export function stateOf({ binId, requiresReading }: DocumentRow): ReportSummary['state'] {
@@ -34,12 +35,12 @@ export const firstCountingVersion = (document: DocumentRow): number =>
  * The people in a document's report: today's audience, so later joiners too, and whoever has confirmed,
  * even if they have left since. Once reading is no longer required, only the latter.
  */
-export function readersOf(ctx: Context, document: DocumentRow) {
+export async function readersOf(ctx: Context, document: DocumentRow) {
   const hasConfirmed = hasConfirmedFrom(document.id, firstCountingVersion(document));
-  const isAsked = stateOf(document) === 'open' ? isAddressee(document) : sql<SqlBool>`false`;
+  const isAsked = stateOf(document) === 'open' ? await lookUpIsAddressee(ctx, document) : sql<SqlBool>`false`;
   const people = selectPeople(ctx, document.companyId);
   return {
-    hasConfirmed,
+    isAsked,
     all: people.where(sql<SqlBool>`(${isAsked} or ${hasConfirmed})`),
     confirmed: people.where(hasConfirmed),
     missing: people.where(isAsked).where(sql<SqlBool>`not ${hasConfirmed}`),
@@ -48,21 +49,9 @@ export function readersOf(ctx: Context, document: DocumentRow) {
 
 export async function getReport(ctx: Context, caller: Caller, id: string): Promise<ReadingReport> {
   const document = await getReportedDocument(ctx, caller, id);
-  const { all, hasConfirmed } = readersOf(ctx, document);
-  // One row for each combination of groups, of which even a large company has few.
-  const tallies = all
-    .select(['users.groupIds', sql`count(*)`.as('total'), sql`count(*) filter (where ${hasConfirmed})`.as('confirmed')])
-    .groupBy('users.groupIds');
-  const sums = sql`coalesce(sum(total::integer), 0) as total, coalesce(sum(confirmed::integer), 0) as confirmed`;
-  const { rows } = await sql<Pick<ReadingReport, 'total' | 'confirmed' | 'groups'>>`
-    with tallies as ${tallies}
-    select ${sums}, (
-      select coalesce(json_agg(named order by name), '[]') from (
-        select id, name, total, confirmed
-        from (select id, ${sums} from tallies, unnest(group_ids) id group by id) counted join groups using (id)) named
-    ) as groups
-    from tallies`.execute(ctx.db);
-  return { ...document, state: stateOf(document), ...rows[0]! };
+  const { isAsked } = await readersOf(ctx, document);
+  const tally = await tallyReaders(ctx, document, firstCountingVersion(document), isAsked);
+  return { ...document, state: stateOf(document), ...tally };
 }
 
 export async function listReports(ctx: Context, caller: Caller, query: PageQuery): Promise<Page<ReportSummary>> {
@@ -85,8 +74,8 @@ export async function listReaders(
   const latest = <Value>(column: string) => sql<Value | null>`(
     select ${sql.ref(column)} from document_confirmations where document_id = ${id} and user_id = users.id
     order by version desc limit 1)`;
-  const readers = readersOf(ctx, document)[status ?? 'all'];
-  const chosen = readers
+  const readers = await readersOf(ctx, document);
+  const chosen = readers[status ?? 'all']
     .select(['users.id', 'users.displayName', 'users.department', 'users.photoKey'])
     .select([latest<number>('version').as('confirmedVersion'), latest<string>('confirmedAt').as('confirmedAt')])
     .select(sql<boolean>`users.status <> 'active'`.as('hasLeft'))

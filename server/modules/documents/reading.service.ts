@@ -6,16 +6,16 @@ import { found, type Caller } from '@server/core/caller';
 import { transact, type Context } from '@server/core/context';
 import { settleNotifications } from '@server/core/notifications/notify';
 import { timestamp } from '@server/platform/clock';
+import { listIds } from '@server/platform/database/list-ids';
 import { getEditableDocument, selectAnyDocuments } from './access';
 import { editorsOf } from './audiences';
 import { notifyAbout } from './notices';
+import { recountReader } from './reader-counts';
 import { readersOf } from './reading.queries';
 import type { DocumentRow } from './tables';
 
-async function missingIds(ctx: Context, document: DocumentRow): Promise<string[]> {
-  const { missing } = readersOf(ctx, document);
-  return (await missing.select('users.id').execute()).map(({ id }) => id);
-}
+const missingIds = async (ctx: Context, document: DocumentRow): Promise<string[]> =>
+  listIds((await readersOf(ctx, document)).missing);
 
 export async function askToRead(ctx: Context, asker: Caller, document: DocumentRow): Promise<void> {
   const others = (await missingIds(ctx, document)).filter((id) => id !== asker.id);
@@ -43,7 +43,7 @@ export function confirmReading(ctx: Context, caller: Caller, id: string, version
     const document = found(await documents.where('documents.id', '=', id).forShare('documents').executeTakeFirst());
     if (version > document.version) throw refuse('not-found');
     if (document.confirmFromVersion === null) throw refuseDocument('reading-not-required');
-    await ctx.db
+    const confirmation = ctx.db
       .insertInto('documentConfirmations')
       .values({
         companyId: caller.companyId,
@@ -53,8 +53,8 @@ export function confirmReading(ctx: Context, caller: Caller, id: string, version
         documentName: document.name,
         confirmedAt: timestamp(ctx.clock),
       })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+      .onConflict((conflict) => conflict.doNothing());
+    await recountReader(ctx, caller, id, () => confirmation.execute());
     if (version >= document.confirmFromVersion) await settleNotifications(ctx, caller.id, id);
     const { named, admins } = await editorsOf(ctx, document);
     announceChange(ctx, [caller.id, ...named, ...admins], 'documents');

@@ -1,5 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
+import { groupRoutes } from '@contract/core/groups';
+import { moduleRoutes } from '@contract/core/modules';
 import { userAdminRoutes } from '@contract/core/people';
 import { documentRoutes } from '@contract/modules/documents/documents';
 import { binRoutes } from '@contract/modules/documents/folders';
@@ -78,6 +80,35 @@ test('confirmations outlast the version, the person’s leaving and the document
   expect((await admin.call(readingRoutes.readers, { params })).items).toMatchObject([
     { displayName: 'Anna', hasLeft: true, confirmedVersion: 1 },
   ]);
+});
+
+test('the totals agree with the list of readers through every change, also when changes meet', async () => {
+  const { admin, anna, marc, luca, care, document, params, confirm, readers } = await requiredForCare();
+  const edit = (person, body) => admin.call(userAdminRoutes.update, { params: { id: person.id }, body });
+  const limitModule = (targetGroupIds) =>
+    admin.call(moduleRoutes.update, { params: { id: 'documents' }, body: { targetGroupIds } });
+  const night = await addGroup(admin, 'Night', anna);
+  const steps = [
+    [() => Promise.all([confirm(marc, 1), edit(marc, { groupIds: [night.id, care.id] })]), '1/2 Care 1/2 Night 1/2'],
+    [() => edit(luca, { groupIds: [care.id] }), '1/3 Care 1/3 Night 1/2'],
+    [() => replaceDocument(admin, document, 'typo fixed'), '1/3 Care 1/3 Night 1/2'],
+    [() => Promise.all([confirm(luca, 2), confirm(luca, 1), confirm(marc, 1)]), '2/3 Care 2/3 Night 1/2'],
+    [() => edit(marc, { groupIds: [] }), '2/3 Care 1/2 Night 0/1'],
+    [() => replaceDocument(admin, document, 'new rule', { askAgain: true }), '0/2 Care 0/2 Night 0/1'],
+    [() => confirm(anna, 3), '1/2 Care 1/2 Night 1/1'],
+    [() => limitModule([night.id]), '1/1 Care 1/1 Night 1/1'],
+    [() => limitModule([]), '1/2 Care 1/2 Night 1/1'],
+    [() => admin.call(userAdminRoutes.deactivate, { params: { id: anna.id } }), '1/2 Care 1/2 Night 1/1'],
+    [() => admin.call(groupRoutes.remove, { params: night }), '1/2 Care 1/2'],
+    [() => changeDocument(admin, document, { requiresReading: false }), '3/3 Care 2/2'],
+  ];
+  for (const [step, expected] of steps) {
+    await step();
+    const { confirmed, total, groups } = await admin.call(readingRoutes.get, { params });
+    const byGroup = groups.map((group) => `${group.name} ${group.confirmed}/${group.total}`);
+    expect([`${confirmed}/${total}`, ...byGroup].join(' ')).toBe(expected);
+    expect([(await readers('confirmed')).length, (await readers()).length]).toEqual([confirmed, total]);
+  }
 });
 
 test('the export opens in Excel with names staying text', async () => {

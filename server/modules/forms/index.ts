@@ -2,6 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { ServerModule } from '@server/core/part';
 import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
 import { countRows } from '@server/platform/database/count-rows';
+import { listIds } from '@server/platform/database/list-ids';
 import { routes } from './forms.routes';
 import { addSample } from './sample';
 import { search } from './search';
@@ -22,13 +23,9 @@ export const forms: ServerModule = {
 
   async visibleRecords(ctx, caller, ids) {
     const stranded = caller.isAdmin
-      ? await companyTemplates(ctx, caller.companyId)
-          .select('id')
-          .where(isAnyOf('id', ids))
-          .where(needsApprover)
-          .execute()
+      ? await listIds(companyTemplates(ctx, caller.companyId).where(isAnyOf('id', ids)).where(needsApprover))
       : [];
-    return [...stranded.map(({ id }) => id), ...(await visibleSubmissionIds(ctx, caller, ids))];
+    return [...stranded, ...(await visibleSubmissionIds(ctx, caller, ids))];
   },
 
   async impactOfLosing(ctx, companyId, userIds) {

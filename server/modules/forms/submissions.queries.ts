@@ -5,6 +5,7 @@ import type { Submission } from '@contract/modules/forms/schemas';
 import { found, type Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
+import { listIds } from '@server/platform/database/list-ids';
 import { paginate } from '@server/platform/database/paginate';
 
 const companySubmissions = (ctx: Context, companyId: string) =>
@@ -23,9 +24,8 @@ export const visibleSubmissions = (ctx: Context, caller: Caller) =>
 export const pendingFor = (ctx: Context, caller: Caller) =>
   waitingSubmissions(ctx, caller.companyId).where(approvedBy(caller));
 
-export async function visibleSubmissionIds(ctx: Context, caller: Caller, ids: string[]): Promise<string[]> {
-  return (await visibleSubmissions(ctx, caller).select('id').where(isAnyOf('id', ids)).execute()).map(({ id }) => id);
-}
+export const visibleSubmissionIds = (ctx: Context, caller: Caller, ids: string[]): Promise<string[]> =>
+  listIds(visibleSubmissions(ctx, caller).where(isAnyOf('id', ids)));
 
 export const selectSubmissions = (ctx: Context, caller: Caller) =>
   visibleSubmissions(ctx, caller)

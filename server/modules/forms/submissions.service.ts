@@ -14,6 +14,7 @@ import { notify, settleNotifications, withdrawNotifications } from '@server/core
 import { requireCurrentPrompts } from '@server/core/prompts';
 import { timestamp } from '@server/platform/clock';
 import { isAnyOf } from '@server/platform/database/conditions';
+import { listIds } from '@server/platform/database/list-ids';
 import { wordsOf } from './search';
 import { getSubmission, selectSubmissions } from './submissions.queries';
 import { getTemplate, selectApprovers, selectTemplates } from './templates.queries';
@@ -74,12 +75,9 @@ export async function submit(
     if (!created) return found(await findEarlierTry(ctx, caller, clientId));
 
     for (const key of attachmentKeys) await attachMedia(ctx, { key, companyId }, submissionPhoto, created.id);
-    const approvers = await selectApprovers(ctx, companyId)
-      .select('id')
-      .where(isAnyOf('id', approverIds))
-      .where('id', '<>', userId)
-      .execute();
-    const ids = approvers.map(({ id }) => id);
+    const ids = await listIds(
+      selectApprovers(ctx, companyId).where(isAnyOf('id', approverIds)).where('id', '<>', userId),
+    );
     await notify(ctx, companyId, ids, {
       module: 'forms',
       kind: 'submitted',

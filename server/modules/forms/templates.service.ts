@@ -8,7 +8,7 @@ import { found, type Caller } from '@server/core/caller';
 import { transact, type Context } from '@server/core/context';
 import { notify, withdrawNotifications } from '@server/core/notifications/notify';
 import type { PersonChange, PersonState } from '@server/core/part';
-import { audienceIds, selectActivePeople, selectPeople } from '@server/core/people/people.queries';
+import { adminIds, audienceIds, selectPeople } from '@server/core/people/people.queries';
 import { withPromptIds } from '@server/core/prompts';
 import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
 import { countRows } from '@server/platform/database/count-rows';
@@ -107,14 +107,13 @@ export async function warnOfLostApprovers(ctx: Context, companyId: string, chang
     .where('approverIds', '&&', uuidArray(lostIds))
     .where(needsApprover)
     .execute();
-  const admins = await selectActivePeople(ctx, companyId, null).select('id').where('isAdmin', '=', true).execute();
-  const adminIds = admins.map(({ id }) => id);
+  const admins = await adminIds(ctx, companyId);
   for (const { id, title } of stranded)
-    await notify(ctx, companyId, adminIds, {
+    await notify(ctx, companyId, admins, {
       module: 'forms',
       kind: 'needs-approver',
       params: { title },
       recordId: id,
     });
-  announceChange(ctx, adminIds, 'forms');
+  announceChange(ctx, admins, 'forms');
 }

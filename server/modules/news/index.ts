@@ -3,16 +3,15 @@ import type { Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import type { ServerModule } from '@server/core/part';
 import { isAnyOf, matchesWords, uuidArray } from '@server/platform/database/conditions';
+import { listIds } from '@server/platform/database/list-ids';
 import { mapPage, paginate } from '@server/platform/database/paginate';
 import { companyPosts, newestFirst, visiblePosts } from './news.queries';
 import { routes } from './news.routes';
 import { postFile } from './posts.service';
 import { addSample } from './sample';
 
-async function visibleRecords(ctx: Context, caller: Caller, postIds: string[]): Promise<string[]> {
-  const posts = await visiblePosts(ctx, caller).select('id').where(isAnyOf('id', postIds)).execute();
-  return posts.map(({ id }) => id);
-}
+const visibleRecords = (ctx: Context, caller: Caller, postIds: string[]): Promise<string[]> =>
+  listIds(visiblePosts(ctx, caller).where(isAnyOf('id', postIds)));
 
 export const news: ServerModule = {
   id: 'news',

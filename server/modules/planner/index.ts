@@ -4,6 +4,7 @@ import type { ServerModule } from '@server/core/part';
 import { timestamp } from '@server/platform/clock';
 import { isAnyOf, matchesWords } from '@server/platform/database/conditions';
 import { countRows } from '@server/platform/database/count-rows';
+import { listIds } from '@server/platform/database/list-ids';
 import { mapPage, paginate } from '@server/platform/database/paginate';
 import { companyBookings, visibleBookings } from './bookings.queries';
 import { releaseLeavers } from './bookings.service';
@@ -16,10 +17,7 @@ export const planner: ServerModule = {
   addSample,
   onPeopleChanged: releaseLeavers,
 
-  async visibleRecords(ctx, caller, bookingIds) {
-    const bookings = await visibleBookings(ctx, caller).select('id').where(isAnyOf('id', bookingIds)).execute();
-    return bookings.map(({ id }) => id);
-  },
+  visibleRecords: (ctx, caller, ids) => listIds(visibleBookings(ctx, caller).where(isAnyOf('id', ids))),
 
   async search(ctx, caller, query) {
     const { timeZone } = await getCompany(ctx, caller.companyId);

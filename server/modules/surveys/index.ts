@@ -4,6 +4,7 @@ import type { ServerModule } from '@server/core/part';
 import { timestamp } from '@server/platform/clock';
 import { isAnyOf, matchesWords, uuidArray } from '@server/platform/database/conditions';
 import { countRows } from '@server/platform/database/count-rows';
+import { listIds } from '@server/platform/database/list-ids';
 import { mapPage, paginate } from '@server/platform/database/paginate';
 import { addSample } from './sample';
 import { companySurveys, visibleSurveys, waitingSurveys } from './surveys.queries';
@@ -17,10 +18,7 @@ export const surveys: ServerModule = {
   addSample,
 
   // The only notification is the invitation, which is of no use once the survey is answered or closed.
-  async visibleRecords(ctx, caller, surveyIds) {
-    const waiting = await waitingSurveys(ctx, caller).select('id').where(isAnyOf('id', surveyIds)).execute();
-    return waiting.map(({ id }) => id);
-  },
+  visibleRecords: (ctx, caller, ids) => listIds(waitingSurveys(ctx, caller).where(isAnyOf('id', ids))),
 
   async search(ctx, caller, query) {
     const matching = visibleSurveys(ctx, caller)

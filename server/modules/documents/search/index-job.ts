@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { readableFormatOf } from '@contract/modules/documents/formats';
 import { transact, type Context } from '@server/core/context';
@@ -9,6 +10,7 @@ import { createExtractor } from './extractor';
 import type { SearchableText } from './searchable-text';
 
 const pagesPerStatement = 20;
+const longestRestMs = 40;
 
 /**
  * Counts a slice's words up or down. Locking them in order keeps two nodes from a deadlock, and because the
@@ -19,28 +21,36 @@ const countWords = (companyId: string, step: 1 | -1) => sql`
   select ${companyId}::uuid, word, ${step}::int from slice, unnest(string_to_array(slice.words, ' ')) word order by word
   on conflict (word, company_id) do update set uses = document_words.uses + excluded.uses`;
 
-/** In short statements, since chat shares the embedded database's one connection. */
+/** Chat shares the embedded database's one connection. With a rest after each step, a message waits for one at most. */
+async function stepByStep<Step>(steps: Iterable<Step>, run: (step: Step) => Promise<unknown>): Promise<void> {
+  for (const step of steps) {
+    const start = performance.now();
+    await run(step);
+    await sleep(Math.min(longestRestMs, 2 * (performance.now() - start)));
+  }
+}
+
 async function storeText(ctx: Context, companyId: string, versionId: string, text: SearchableText): Promise<void> {
-  for (const pages of batchesOf(text.pages, pagesPerStatement)) {
-    await ctx.db
+  await stepByStep(batchesOf(text.pages, pagesPerStatement), (pages) =>
+    ctx.db
       .insertInto('documentPages')
       .values(pages.map((page) => ({ companyId, versionId, ...page })))
       .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
-  for (const [slice, words] of text.slices.entries()) {
-    await sql`
+      .execute(),
+  );
+  await stepByStep(text.slices.entries(), ([slice, words]) =>
+    sql`
       with slice as (
         insert into document_terms values (${companyId}, ${versionId}, ${slice}, ${words})
         on conflict do nothing returning words)
-      ${countWords(companyId, 1)}`.execute(ctx.db);
-  }
+      ${countWords(companyId, 1)}`.execute(ctx.db),
+  );
 }
 
 async function forgetText(ctx: Context, companyId: string, versionId: string): Promise<void> {
   const slices = await ctx.db.selectFrom('documentTerms').select('slice').where('versionId', '=', versionId).execute();
-  for (const { slice } of slices) {
-    await transact(ctx, async (ctx) => {
+  await stepByStep(slices, ({ slice }) =>
+    transact(ctx, async (ctx) => {
       const { rows } = await sql<{ word: string; uses: number }>`
         with slice as (delete from document_terms where version_id = ${versionId} and slice = ${slice} returning words)
         ${countWords(companyId, -1)} returning word, uses`.execute(ctx.db);
@@ -51,8 +61,8 @@ async function forgetText(ctx: Context, companyId: string, versionId: string): P
           .where('companyId', '=', companyId)
           .where('word', 'in', unused)
           .execute();
-    });
-  }
+    }),
+  );
   await ctx.db.deleteFrom('documentPages').where('versionId', '=', versionId).execute();
 }
 
@@ -68,6 +78,7 @@ const findCurrent = (ctx: Context, versionId: string) =>
 export const indexJob = defineJob<string>({
   module: 'documents',
   kind: 'index-document-version',
+  isSlow: true,
   async run(ctx, companyId, versionId) {
     const current = await findCurrent(ctx, versionId);
     const format = current && readableFormatOf(current.mimeType);

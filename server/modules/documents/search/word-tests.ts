@@ -12,6 +12,9 @@ const holdersPerRead = 3;
 /** A word that is part of more words than this is common. */
 const mostForms = 4_000;
 
+/** The planner's figure is good enough for choosing, and counting would take as long as a search. */
+const estimatedDocuments = sql`(select greatest(reltuples::bigint, 100) from pg_class where oid = 'documents'::regclass)`;
+
 interface Usage {
   word: string;
   /** The words of the vocabulary that contain it, separated by spaces. */
@@ -27,7 +30,7 @@ async function readUsage(ctx: Context, companyId: string, words: string[]) {
       where company_id = ${companyId} and ${matchesWords('word', word)} limit ${mostForms + 1}) known
     having count(*) <= ${mostForms}`;
   const { rows } = await sql<{ documentCount: number; usages: Usage[] }>`
-    select (select count(*) from documents where company_id = ${companyId}) as document_count,
+    select ${estimatedDocuments} as document_count,
       coalesce(json_agg(usage order by uses), '[]') as usages
     from (${sql.join(words.map(usageOf), sql` union all `)}) usage`.execute(ctx.db);
   return rows[0]!;
@@ -45,6 +48,7 @@ function chooseRare(usages: Usage[], documentCount: number, wantedHits: number):
 
 /** A query of its own, so that the planner knows how many there are. JSON is parsed faster than an array. */
 async function isAmongHolders(ctx: Context, companyId: string, { forms }: Usage) {
+  if (forms === '') return sql`false`;
   const { rows } = await sql<{ ids: string[] }>`
     select to_json(array(
       select distinct holder.version_id from string_to_table(${forms}, ' ') form, lateral (
