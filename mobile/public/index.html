@@ -25,7 +25,7 @@
         display: flex;
         flex: 1;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline-offset: 2px;
       }
       /* An em here is the browser's font size, so this is large text on a phone. */

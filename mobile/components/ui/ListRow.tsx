@@ -87,6 +87,8 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.row,
+    // A list would cut off a focus ring around the row.
+    outlineOffset: -1,
   },
   extras: { marginTop: space.xs },
 });

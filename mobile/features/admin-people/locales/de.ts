@@ -36,7 +36,7 @@ export default {
   printLetters_one: 'Zugangsbrief drucken',
   printLetters_other: '{{count}} Zugangsbriefe drucken',
   localAddress:
-    'Die Briefe nennen {{address}}, was nur auf diesem Computer geht. Drucke sie fürs Personal unter der Adresse, die seine Handys erreichen.',
+    'Die Briefe nennen {{address}}, was nur auf diesem Computer geht. Stell sie fürs Personal unter der Adresse neu aus, die seine Handys erreichen.',
   printRange: 'Briefe {{from}}–{{to}} drucken',
   shownOnce_one:
     'Das Passwort wird nur jetzt angezeigt. Es gilt {{days}} Tage und wird bei der ersten Anmeldung ersetzt.',

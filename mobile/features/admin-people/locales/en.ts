@@ -37,7 +37,7 @@ export default {
   printLetters_one: 'Print access letter',
   printLetters_other: 'Print {{count}} access letters',
   localAddress:
-    'The letters name {{address}}, which opens only on this computer. For staff, print them from the address that their phones reach.',
+    'The letters name {{address}}, which opens only on this computer. For staff, reissue them at the address that their phones reach.',
   printRange: 'Print letters {{from}}–{{to}}',
   shownOnce_one: 'The password is shown only now. It is valid for {{days}} days, and is replaced at the first sign-in.',
   shownOnce_other: 'The letters can be printed or saved as PDF only now. Their passwords are valid for {{days}} days.',

@@ -35,7 +35,7 @@ export default {
   printLetters_one: 'Imprimer la lettre d’accès',
   printLetters_other: 'Imprimer {{count}} lettres d’accès',
   localAddress:
-    'Les lettres indiquent {{address}}, qui ne s’ouvre que sur cet ordinateur. Pour le personnel, il faut les imprimer depuis l’adresse accessible à ses téléphones.',
+    'Les lettres indiquent {{address}}, qui ne s’ouvre que sur cet ordinateur. Pour le personnel, il faut les réémettre depuis l’adresse accessible à ses téléphones.',
   printRange: 'Imprimer les lettres {{from}}–{{to}}',
   shownOnce_one:
     'Le mot de passe n’est affiché que maintenant. Valable {{days}} jours, il est remplacé à la première connexion.',

@@ -36,7 +36,7 @@ export default {
   printLetters_one: 'Stampa la lettera di accesso',
   printLetters_other: 'Stampa {{count}} lettere di accesso',
   localAddress:
-    'Le lettere indicano {{address}}, che si apre solo su questo computer. Per il personale vanno stampate dall’indirizzo raggiungibile dai suoi telefoni.',
+    'Le lettere indicano {{address}}, che si apre solo su questo computer. Per il personale vanno riemesse dall’indirizzo raggiungibile dai suoi telefoni.',
   printRange: 'Stampa le lettere {{from}}–{{to}}',
   shownOnce_one: 'La password viene mostrata solo ora. Vale {{days}} giorni e va sostituita al primo accesso.',
   shownOnce_other: 'Le lettere si possono stampare o salvare in PDF solo ora. Le password valgono {{days}} giorni.',

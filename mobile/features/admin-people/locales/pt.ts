@@ -35,7 +35,7 @@ export default {
   printLetters_one: 'Imprimir carta de acesso',
   printLetters_other: 'Imprimir {{count}} cartas de acesso',
   localAddress:
-    'As cartas indicam {{address}}, que só abre neste computador. Para o pessoal, devem ser impressas a partir do endereço acessível aos seus telemóveis.',
+    'As cartas indicam {{address}}, que só abre neste computador. Para o pessoal, devem ser reemitidas a partir do endereço acessível aos seus telemóveis.',
   printRange: 'Imprimir cartas {{from}}–{{to}}',
   shownOnce_one: 'A palavra-passe só é mostrada agora. É válida por {{days}} dias e é substituída no primeiro acesso.',
   shownOnce_other:
