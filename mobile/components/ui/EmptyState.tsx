@@ -28,7 +28,7 @@ export function EmptyState({ icon, title, caption, tone, action }: EmptyStatePro
       }}
     >
       <IconTile icon={icon} tone={tone} size={52} round />
-      <Column gap="xs">
+      <Column gap="xs" style={{ alignSelf: 'stretch' }}>
         <Text variant="rowTitle" centered>
           {title}
         </Text>

@@ -45,4 +45,4 @@ export function Text({ variant = 'body', ink = 'text', centered, bold, grow, sty
 
 // On the web a sheet's styles are compiled once, and plain objects at each render.
 const variants = StyleSheet.create(typeScale);
-const styles = StyleSheet.create({ centered: { textAlign: 'center' }, bold: { fontWeight: '700' } });
+const styles = StyleSheet.create({ centered: { textAlign: 'center', maxWidth: '100%' }, bold: { fontWeight: '700' } });
