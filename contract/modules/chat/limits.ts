@@ -1,9 +1,11 @@
+import { longestClipSeconds } from '@contract/rules/clip-length';
+
 export const chatLimits = {
   textLength: 10_000,
   messagesPerSecond: 200,
   editMinutes: 15,
   voiceMinSeconds: 1,
-  voiceMaxSeconds: 300,
+  voiceMaxSeconds: longestClipSeconds,
   waveformBars: 64,
   waveformPeak: 100,
   mentions: 50,

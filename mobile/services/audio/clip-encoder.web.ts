@@ -1,4 +1,4 @@
-import { chatLimits } from '@contract/modules/chat/limits';
+import { longestClipSeconds } from '@contract/rules/clip-length';
 import { OfflineError } from '@/api/errors';
 import { clipFormat, type ClipEncoder } from './audio-devices';
 
@@ -16,7 +16,7 @@ export const clipEncoder: ClipEncoder = {
     const recorded = await (await fetch(uri)).arrayBuffer();
     const decoded = await new OfflineAudioContext(1, 1, sampleRate).decodeAudioData(recorded);
     // A page that was busy at the limit has stopped the recorder late.
-    const samples = decoded.getChannelData(0).subarray(0, chatLimits.voiceMaxSeconds * sampleRate);
+    const samples = decoded.getChannelData(0).subarray(0, longestClipSeconds * sampleRate);
     return new Uint8Array(await encodeAac(samples, sampleRate, clipFormat.bitRate));
   },
 };
