@@ -1,10 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { showsError, type PagedList } from '@/lib/hooks/use-route';
 import { space, useTheme } from '@/theme';
 import { Column, EmptyState, type EmptyStateProps } from '../ui';
 import { Loaded } from './Loaded';
+import { RecyclingList } from './RecyclingList';
 
 export interface DataListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'numColumns'> {
   list: PagedList<Item>;
@@ -42,12 +43,12 @@ export function DataList<Item>({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={showsError(list) ? [] : list.data}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
-        <View style={gap && { paddingBottom: space[gap] }}>{renderItem(item, index)}</View>
-      )}
+      renderItem={({ item, index }) =>
+        gap ? <View style={{ paddingBottom: space[gap] }}>{renderItem(item, index)}</View> : renderItem(item, index)
+      }
       ListHeaderComponent={header ? <Column style={{ paddingBottom: space.md }}>{header}</Column> : null}
       ListEmptyComponent={<Loaded query={list}>{() => <EmptyState {...empty} />}</Loaded>}
       onEndReached={list.loadMore}
@@ -62,7 +63,6 @@ export function DataList<Item>({
           progressViewOffset={padding?.paddingTop}
         />
       }
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={padding}
       {...rest}
     />

@@ -1,5 +1,4 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonT } from '@/lib/i18n/locales';
@@ -7,6 +6,7 @@ import { useParts, type ReadyAction } from '@/lib/parts/use-parts';
 import { useIsOffline } from '@/lib/session/use-workspace';
 import { readableWidth, space, useTheme, withAlpha } from '@/theme';
 import { Column, IconButton, Row, StatusChip } from '../ui';
+import { Gradient } from '../ui/Gradient';
 import { Header, headerHeight, type HeaderProps } from './Header';
 
 export interface ScreenProps extends HeaderProps {
@@ -23,39 +23,44 @@ interface ContentPadding {
 
 const mainActionSize = 56;
 
+const TopBars = memo(function TopBars(header: HeaderProps) {
+  const t = useCommonT();
+  const isOffline = useIsOffline();
+  return (
+    <Column gap="sm">
+      <Header {...header} />
+      {isOffline && (
+        <Row role="status" justify="center">
+          <StatusChip tone="warning" icon="cloud-offline-outline" label={t('offline')} />
+        </Row>
+      )}
+      {useParts().map(({ HeaderStrip }, index) => HeaderStrip && <HeaderStrip key={index} />)}
+    </Column>
+  );
+});
+
 /** The background and the floating header. Most screens use `ScrollScreen` or `ListScreen`, which build on it. */
 export function Screen({
   mainAction,
   children,
   ...header
 }: ScreenProps & { children(padding: ContentPadding): ReactNode }) {
-  const t = useCommonT();
   const { screen } = useTheme().colors;
   const insets = useSafeAreaInsets();
-  const isOffline = useIsOffline();
   const [topHeight, setTopHeight] = useState(insets.top + headerHeight + space.sm + space.md);
   const paddingBottom = insets.bottom + space.lg + (mainAction ? mainActionSize + space.lg : 0);
 
   return (
-    <LinearGradient colors={screen} style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <Gradient colors={screen} style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={styles.column}>
-        <LinearGradient
+        <Gradient
           colors={[screen[0], withAlpha(screen[0], 0.9), withAlpha(screen[0], 0)]}
           locations={[0, 0.65, 1]}
           onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setTopHeight(layout.height)}
           style={[styles.top, { paddingTop: insets.top + space.sm }]}
         >
-          <Column gap="sm">
-            <Header {...header} />
-            {isOffline && (
-              <Row role="status" justify="center">
-                <StatusChip tone="warning" icon="cloud-offline-outline" label={t('offline')} />
-              </Row>
-            )}
-
-            {useParts().map(({ HeaderStrip }, index) => HeaderStrip && <HeaderStrip key={index} />)}
-          </Column>
-        </LinearGradient>
+          <TopBars {...header} />
+        </Gradient>
         {children({ paddingTop: topHeight, paddingBottom, paddingHorizontal: space.lg })}
         {mainAction && (
           <View style={[styles.mainAction, { bottom: insets.bottom + space.lg }]}>
@@ -63,7 +68,7 @@ export function Screen({
           </View>
         )}
       </View>
-    </LinearGradient>
+    </Gradient>
   );
 }
 

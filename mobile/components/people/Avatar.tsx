@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '@contract/core/people';
 import type { IconName } from '@/lib/icon-name';
@@ -20,7 +21,7 @@ function initialsOf(name: string): string {
   return (letters.length > 1 ? letters[0]! + letters.at(-1)! : letters.join('')).toUpperCase();
 }
 
-export function Avatar({ of, size = 44, icon, owner = 'core' }: Props) {
+export const Avatar = memo(function Avatar({ of, size = 44, icon, owner = 'core' }: Props) {
   const { avatars, strongFill } = useTheme().colors;
   const backgroundColor = of
     ? avatars[[...of.id].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % avatars.length]
@@ -43,6 +44,6 @@ export function Avatar({ of, size = 44, icon, owner = 'core' }: Props) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ disc: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } });

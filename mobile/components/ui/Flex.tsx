@@ -10,25 +10,31 @@ interface Props extends ViewProps {
   wrap?: boolean;
 }
 
-export function Column({ gap = 'md', align, justify, grow, wrap, style, ...rest }: Props) {
-  return (
-    <View
-      style={[
-        gap !== 'none' && gaps[gap],
-        align && { alignItems: align },
-        justify && { justifyContent: justify },
-        grow && { flex: 1 },
-        wrap && { flexWrap: 'wrap' },
-        style,
-      ]}
-      {...rest}
-    />
-  );
+function flexOf(isRow: boolean) {
+  return function Flex({ gap = 'md', align, justify, grow, wrap, style, ...rest }: Props) {
+    return (
+      <View
+        style={[
+          isRow && styles.row,
+          gap !== 'none' && gaps[gap],
+          align && { alignItems: align },
+          justify && { justifyContent: justify },
+          grow && styles.grow,
+          wrap && styles.wrap,
+          style,
+        ]}
+        {...rest}
+      />
+    );
+  };
 }
 
-export function Row({ style, ...rest }: Props) {
-  return <Column style={[styles.row, !rest.align && styles.centered, style]} {...rest} />;
-}
+export const Column = flexOf(false);
+export const Row = flexOf(true);
 
 const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, centered: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, useTheme, type Theme } from '@/theme';
 
-interface Props extends ViewProps {
+export interface GlassProps extends ViewProps {
   strength?: keyof Theme['glass'];
   corner?: number;
   /** For what hovers over scrolling content. Blur is too costly inside rows, and only iOS draws it well. */
@@ -13,7 +13,7 @@ interface Props extends ViewProps {
 const sheenEnds = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 }, locations: [0, 0.35, 1] } as const;
 
 /** The frosted panel that nearly everything stands on. */
-export function Glass({ strength = 'middle', corner = radius.card, floating, style, children, ...rest }: Props) {
+export function Glass({ strength = 'middle', corner = radius.card, floating, style, children, ...rest }: GlassProps) {
   const { glass, sheen, shadow, scheme } = useTheme();
   const { base, wash, rim, blur } = glass[strength];
   return (
@@ -37,7 +37,6 @@ export function Glass({ strength = 'middle', corner = radius.card, floating, sty
   );
 }
 
-// Without the negative index, a browser paints the layers over a text input.
 const styles = StyleSheet.create({
   layers: { position: 'absolute', inset: 0, zIndex: -1, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -3,7 +3,7 @@ import type { IconName } from '@/lib/icon-name';
 import { useTheme } from '@/theme';
 import { inkOf, type Ink } from './Text';
 
-interface Props {
+export interface IconProps {
   name: IconName;
   size?: number;
   ink?: Ink;
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** Decoration: whatever holds it carries the spoken label. */
-export function Icon({ name, size = 20, ink = 'text', color }: Props) {
+export function Icon({ name, size = 20, ink = 'text', color }: IconProps) {
   const theme = useTheme();
   return <Ionicons name={name} size={size} color={color ?? inkOf(theme, ink)} aria-hidden />;
 }

@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import resourcesToBackend from 'i18next-resources-to-backend';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import type { Language } from './languages';
 
 type Texts = Record<string, string>;
@@ -40,8 +40,28 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-// One object for all, since `useTranslation` redoes its work whenever it gets a new one.
-const hookOptions = { i18n, useSuspense: false };
+const translators = new Map<string, Translate<Texts>>();
+const readers = new Set<() => void>();
+
+i18n.on('languageChanged loaded', () => {
+  translators.clear();
+  readers.forEach((reader) => reader());
+});
+
+function followTexts(reader: () => void): () => void {
+  readers.add(reader);
+  return () => readers.delete(reader);
+}
+
+/** Shared, and remembering its plain texts: `useTranslation` and a look-up in each row made lists stutter. */
+function translatorOf(namespace: string): Translate<Texts> {
+  if (!translators.has(namespace)) {
+    const translate = i18n.getFixedT(null, namespace) as Translate<Texts>;
+    const plain: Texts = Object.create(null);
+    translators.set(namespace, (key, values) => (values ? translate(key, values) : (plain[key] ??= translate(key))));
+  }
+  return translators.get(namespace)!;
+}
 
 export const namespaces = (): string[] => [...loaders.keys()];
 
@@ -58,10 +78,9 @@ export function defineTexts<English extends Texts>(
   i18n.addResourceBundle('en', namespace, english);
   void i18n.loadNamespaces(namespace);
 
-  return {
-    t: i18n.getFixedT(null, namespace) as unknown as Translate<English>,
-    useT: () => useTranslation(namespace, hookOptions).t as unknown as Translate<English>,
-  };
+  const current = () => translatorOf(namespace) as Translate<English>;
+  const t: Translate<English> = (key, values) => current()(key, values);
+  return { t, useT: () => useSyncExternalStore(followTexts, current) };
 }
 
 /** A contract's refusals as English texts, so that every translation must cover them. */

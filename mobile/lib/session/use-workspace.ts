@@ -1,4 +1,4 @@
-import { createContext, use, useEffect } from 'react';
+import { createContext, use, useEffect, useMemo } from 'react';
 import type { z } from 'zod';
 import { useStore } from 'zustand';
 import type { Me } from '@contract/core/accounts';
@@ -20,7 +20,8 @@ export const useHasModule = (id: ModuleId): boolean => useStore(useWorkspace().m
 
 /** The company's options for a module. */
 export function useModuleOptions<Schema extends z.ZodObject>(id: ModuleId, schema: Schema): z.output<Schema> {
-  return schema.parse(useStore(useWorkspace().me, (me) => me.moduleViews[id]?.options) ?? {});
+  const options = useStore(useWorkspace().me, (me) => me.moduleViews[id]?.options);
+  return useMemo(() => schema.parse(options ?? {}), [schema, options]);
 }
 
 export const useIsOffline = (): boolean => useStore(useWorkspace().connection.status, (status) => status === 'offline');

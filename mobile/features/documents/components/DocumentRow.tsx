@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { memo } from 'react';
 import type { StoredDocument } from '@contract/modules/documents/documents';
 import { Icon, IconButton, ListRow, Row, RowGroup, StatusChip } from '@/components/ui';
 import { formatBytes, formatDate } from '@/lib/i18n/format';
@@ -21,7 +22,7 @@ export function DueChip({ dueOn }: { dueOn: string | null }) {
   return <StatusChip tone={isLate ? 'danger' : 'warning'} icon="eye-outline" label={label} />;
 }
 
-export function DocumentRow({ document }: { document: StoredDocument }) {
+export const DocumentRow = memo(function DocumentRow({ document }: { document: StoredDocument }) {
   const t = useT();
   const workspace = useWorkspace();
   const { id, name, mark, isFavourite } = document;
@@ -63,4 +64,4 @@ export function DocumentRow({ document }: { document: StoredDocument }) {
       </ListRow>
     </RowGroup>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { IconTile } from '@/components/ui';
 import type { IconName } from '@/lib/icon-name';
 import type { Tone } from '@/theme';
@@ -14,7 +15,7 @@ const looks: [type: RegExp, icon: IconName, tone: Tone][] = [
   [/zip|compressed/, 'archive', 'neutral'],
 ];
 
-export function FileIcon({ mimeType, size }: { mimeType: string; size?: number }) {
+export const FileIcon = memo(function FileIcon({ mimeType, size }: { mimeType: string; size?: number }) {
   const [, icon = 'document', tone = 'neutral'] = looks.find(([type]) => type.test(mimeType)) ?? [];
   return <IconTile icon={icon} tone={tone} size={size} />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { Folder } from '@contract/modules/documents/folders';
 import { useAudienceText } from '@/components/people/AudienceField';
 import { Icon, IconButton, ListRow, Row, RowGroup } from '@/components/ui';
@@ -11,7 +12,7 @@ function OnlyFor({ groupIds }: { groupIds: string[] }) {
   return useT()('onlyFor', { groups: useAudienceText(groupIds) });
 }
 
-export function FolderRow({ folder, canManage }: { folder: Folder; canManage: boolean }) {
+export const FolderRow = memo(function FolderRow({ folder, canManage }: { folder: Folder; canManage: boolean }) {
   const t = useT();
   const workspace = useWorkspace();
   const { id, name, targetGroupIds } = folder;
@@ -39,4 +40,4 @@ export function FolderRow({ folder, canManage }: { folder: Folder; canManage: bo
       />
     </RowGroup>
   );
-}
+});

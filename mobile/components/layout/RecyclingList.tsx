@@ -1,0 +1,39 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useState, type Ref } from 'react';
+import { ScrollView } from 'react-native';
+import { ListCell } from './ListCell';
+
+const drawDistance = 500;
+const firstPaintMs = 300;
+// Its default is two rows for each round of rendering and measuring.
+const fillsAtOnce = { initialDrawBatchSize: 20 };
+
+interface Props<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+  drawsAheadAtOnce?: boolean;
+}
+
+/** FlashList, which here draws the rows on screen first, and those around them a moment later. */
+export function RecyclingList<Item>({ drawsAheadAtOnce = false, ...props }: Props<Item>) {
+  const [isLoaded, setLoaded] = useState(false);
+  const [drawsAhead, setDrawsAhead] = useState(drawsAheadAtOnce);
+  useEffect(() => {
+    const timer = isLoaded ? setTimeout(() => setDrawsAhead(true), firstPaintMs) : undefined;
+    return () => clearTimeout(timer);
+  }, [isLoaded]);
+
+  return (
+    <FlashList
+      CellRendererComponent={ListCell}
+      renderScrollComponent={ScrollView}
+      overrideProps={fillsAtOnce}
+      drawDistance={drawsAhead ? drawDistance : 0}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      onLoad={(info) => {
+        setLoaded(true);
+        props.onLoad?.(info);
+      }}
+    />
+  );
+}
