@@ -56,6 +56,8 @@ export function createConnection({ serverUrl, token, onEnded, timeoutMs, retryMs
 
   return {
     status,
+    /** Resolves when the first try to connect has succeeded or failed. */
+    firstAttempt: new Promise<unknown>((resolve) => status.subscribe(resolve)),
     reconnect,
 
     /** Connects now, if it is not connected, without waiting for the next retry. */

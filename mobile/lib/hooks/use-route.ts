@@ -69,7 +69,7 @@ export function useRouteList<R extends Route>(
   options: ReadOptions = {},
 ): PagedList<ItemOf<R>> {
   const { api } = useWorkspace();
-  const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [...queryKeyOf(route, input), 'pages'],
     initialPageParam: null as string | null,
     async queryFn({ pageParam }) {
@@ -83,12 +83,13 @@ export function useRouteList<R extends Route>(
     ...useReadOptions(options),
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
-  return {
-    data: items,
-    error,
-    refetch,
-    loadMore: hasNextPage ? () => void (isFetching || fetchNextPage()) : undefined,
-  };
+
+  /** While the list is being refreshed, the first call only waits for that. */
+  async function loadMore(): Promise<void> {
+    const next = await fetchNextPage({ cancelRefetch: false });
+    if (!next.error && next.data?.pages.length === data?.pages.length) await fetchNextPage({ cancelRefetch: false });
+  }
+  return { data: items, error, refetch, loadMore: hasNextPage ? loadMore : undefined };
 }
 
 /** Whether to show an error in place of content: old content beats a passing failure, but not a refusal. */

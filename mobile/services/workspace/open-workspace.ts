@@ -36,7 +36,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
   const connection = createConnection({ serverUrl, token, onEnded, ...timing });
   const media = createMediaCache(api, storage);
   const people = createPeopleCache(api, storage);
-  const { queries, persister } = createServerData(storage);
+  const { queries, persister, noteGap } = createServerData(storage, connection);
   const outboxKinds = parts.flatMap((part) => part.outboxKinds ?? []);
   const outbox = createOutbox({
     storage,
@@ -53,6 +53,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
 
   async function catchUp(): Promise<void> {
     const turn = ++latestCatchUp;
+    const outdateQueries = noteGap();
     const fresh = await api.call(accountRoutes.me);
     if (isClosed || turn !== latestCatchUp) return;
     if (fresh.dataEpoch !== me.getState().dataEpoch) {
@@ -62,7 +63,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
     }
     me.setState(fresh, true);
     running.follow();
-    void queries.invalidateQueries();
+    outdateQueries();
     await Promise.all([running.catchUp(), running.forgetHidden(), people.refresh()]);
   }
 
