@@ -9,7 +9,8 @@ export function useDirectory(): UseQueryResult<DirectoryCopy> {
   const { api, queries } = useWorkspace();
   return useQuery({
     queryKey,
-    queryFn: () => fetchDirectory(api, queries.getQueryData(queryKey)),
+    queryFn: () =>
+      fetchDirectory(api, queries.getQueryData(queryKey), (beginning) => queries.setQueryData(queryKey, beginning)),
     structuralSharing: false,
     ...useReadOptions({ offline: true }),
   });

@@ -11,12 +11,17 @@ export type Colleague = Pick<
 > & { searchText: string };
 
 export interface DirectoryCopy {
-  version: string;
+  /** Missing while there is only the first page. */
+  version?: string;
   colleagues: Colleague[];
 }
 
 /** The whole directory, so that it can be searched offline. Unchanged, it costs one small request. */
-export async function fetchDirectory(api: Api, known: DirectoryCopy | undefined): Promise<DirectoryCopy> {
+export async function fetchDirectory(
+  api: Api,
+  known: DirectoryCopy | undefined,
+  onFirstPage: (beginning: DirectoryCopy) => void,
+): Promise<DirectoryCopy> {
   const { version } = await api.call(directoryRoutes.version);
   if (version === known?.version) return known;
 
@@ -37,6 +42,7 @@ export async function fetchDirectory(api: Api, known: DirectoryCopy | undefined)
         searchText: foldText([displayName, department, role].join('\n')),
       });
     }
+    if (!known && !cursor && page.nextCursor) onFirstPage({ colleagues: [...colleagues] });
     cursor = page.nextCursor;
   }
   return { version, colleagues };
@@ -48,14 +54,20 @@ export function sectionsOf(colleagues: Colleague[], query: string): (Colleague |
   const pattern = phonePattern(query);
   const phone = pattern === undefined ? undefined : new RegExp(pattern);
 
-  const sections = new Map<string, Colleague[]>();
-  for (const colleague of colleagues) {
-    if (!matchesWords(colleague.searchText) && !phone?.test(colleague.workPhone ?? '')) continue;
-    const letter = /^\p{L}/u.exec(colleague.searchText)?.[0].toUpperCase() ?? '#';
-    if (!sections.has(letter)) sections.set(letter, []);
-    sections.get(letter)!.push(colleague);
+  const matches = ({ searchText, workPhone }: Colleague) => matchesWords(searchText) || phone?.test(workPhone ?? '');
+
+  const sections: Record<string, (Colleague | string)[]> = {};
+  let initial: number | undefined;
+  let section: (Colleague | string)[] = [];
+  for (const colleague of query ? colleagues.filter(matches) : colleagues) {
+    if (colleague.searchText.codePointAt(0) !== initial) {
+      initial = colleague.searchText.codePointAt(0);
+      const letter = /^\p{L}/u.exec(colleague.searchText)?.[0].toUpperCase() ?? '#';
+      section = sections[letter] ??= [letter];
+    }
+    section.push(colleague);
   }
-  return [...sections].flatMap(([letter, members]) => [letter, ...members]);
+  return Object.values(sections).flat();
 }
 
 /** Swiss numbers in their usual groups; others as stored. */

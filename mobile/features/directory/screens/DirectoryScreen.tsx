@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { ListScreen } from '@/components/layout';
 import { Avatar } from '@/components/people/Avatar';
 import { jobOf } from '@/components/people/PersonRow';
@@ -10,7 +10,7 @@ import { useDirectory } from '../hooks/use-directory';
 import { useT } from '../locales';
 import { formatPhone, sectionsOf, type Colleague } from '../logic/colleagues';
 
-function ColleagueRow({ colleague, query }: { colleague: Colleague; query: string }) {
+const ColleagueRow = memo(function ColleagueRow({ colleague, query }: { colleague: Colleague; query: string }) {
   const detail = colleague.workPhone && /\d/.test(query) ? formatPhone(colleague.workPhone) : jobOf(colleague);
   return (
     <ListRow
@@ -21,7 +21,7 @@ function ColleagueRow({ colleague, query }: { colleague: Colleague; query: strin
       onPress={() => router.push(`/directory/${colleague.id}`)}
     />
   );
-}
+});
 
 export function DirectoryScreen() {
   const t = useT();
@@ -29,7 +29,9 @@ export function DirectoryScreen() {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const { data, error, refetch } = useDirectory();
-  const rows = useMemo(() => data && sectionsOf(data.colleagues, query), [data, query]);
+  // A search waits for the whole directory, or it would miss people.
+  const colleagues = query && !data?.version ? undefined : data?.colleagues;
+  const rows = useMemo(() => colleagues && sectionsOf(colleagues, query), [colleagues, query]);
 
   return (
     <ListScreen
