@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { Card, Column, IconTile, Row, Text } from '@/components/ui';
 import { currentLocale } from '@/lib/i18n/format';
 import { useMe } from '@/lib/session/use-workspace';
+import { hasLargeText } from '@/theme';
 import { useT } from '../locales';
 
 export function Greeting() {
@@ -19,13 +20,15 @@ export function Greeting() {
           <Text variant="heading">{t(partOfDay, { name: user.displayName.split(' ')[0] })}</Text>
           <Text ink="secondary">{company.name}</Text>
         </Column>
-        <IconTile
-          size={52}
-          round
-          {...(partOfDay === 'evening'
-            ? { icon: 'moon-outline', tone: 'violet' }
-            : { icon: 'sunny-outline', tone: 'gold' })}
-        />
+        {!hasLargeText && (
+          <IconTile
+            size={52}
+            round
+            {...(partOfDay === 'evening'
+              ? { icon: 'moon-outline', tone: 'violet' }
+              : { icon: 'sunny-outline', tone: 'gold' })}
+          />
+        )}
       </Row>
     </Card>
   );

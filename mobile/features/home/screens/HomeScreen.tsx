@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useState } from 'react';
 import { ScrollScreen } from '@/components/layout';
 import { Column, Row } from '@/components/ui';
 import { useCommonT } from '@/lib/i18n/locales';
@@ -8,7 +10,7 @@ import { Greeting } from '../components/Greeting';
 import { NotSent } from '../components/NotSent';
 import { SearchLink } from '../components/SearchLink';
 
-export function HomeScreen() {
+const Home = memo(function Home() {
   const t = useCommonT();
   const parts = useParts();
   const isSearchable = modulesFor(useMe().modules).some((module) => module.hrefOfHit);
@@ -29,4 +31,12 @@ export function HomeScreen() {
   ) : (
     <ScrollScreen title={t('home')}>{overview}</ScrollScreen>
   );
+});
+
+/** Home lies under every deep link, where its tiles and feed would load ahead of the screen that was asked for. */
+export function HomeScreen() {
+  const isFocused = useIsFocused();
+  const [wasShown, setWasShown] = useState(isFocused);
+  if (isFocused && !wasShown) setWasShown(true);
+  return wasShown && <Home />;
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { CountBadge, Icon, Tappable, Text } from '@/components/ui';
 import type { MenuEntry } from '@/lib/parts/menu-entries';
@@ -5,16 +6,23 @@ import { radius, space, themedStyles } from '@/theme';
 
 const useNoBadge = () => 0;
 
-export function MenuRow({ entry, isActive, onPress }: { entry: MenuEntry; isActive: boolean; onPress(): void }) {
+interface Props extends MenuEntry {
+  isActive: boolean;
+  onOpen(href: string): void;
+}
+
+export function MenuRow({ useBadge = useNoBadge, ...row }: Props) {
+  return <Link {...row} count={useBadge()} />;
+}
+
+const Link = memo(function Link({ href, icon, title, isActive, onOpen, count }: Props & { count: number }) {
   const styles = useStyles();
-  const { icon, title, useBadge = useNoBadge } = entry;
-  const count = useBadge();
   return (
     <Tappable
       role="link"
       aria-label={count > 0 ? `${title}, ${count}` : title}
       aria-current={isActive ? 'page' : undefined}
-      onPress={onPress}
+      onPress={() => onOpen(href)}
       style={[styles.row, isActive && styles.activeRow]}
     >
       <View style={[styles.tile, isActive && styles.activeTile]}>
@@ -26,7 +34,7 @@ export function MenuRow({ entry, isActive, onPress }: { entry: MenuEntry; isActi
       <CountBadge count={count} />
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   row: {

@@ -1,26 +1,27 @@
-import { usePathname } from 'expo-router';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { Drawer } from 'expo-router/drawer';
 import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { menuEntriesFor } from '@/lib/parts/menu-entries';
 import { useMe, WorkspaceContext } from '@/lib/session/use-workspace';
 import { useTheme, wideWindow } from '@/theme';
-import { Menu } from '../components/Menu';
+import { Menu, type MenuProps } from '../components/Menu';
+import { isInMenu } from '../menu-routes';
 
-function StaffDrawer() {
+type Props = Pick<MenuProps, 'preloadScreen'>;
+
+function StaffDrawer(props: Props) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
-  const pathname = usePathname();
+  const me = useMe();
   const isWide = width >= wideWindow;
-  // Elsewhere the same swipe means Back.
-  const swipeEnabled = menuEntriesFor(useMe()).some(({ href }) => href === pathname);
 
   return (
     <Drawer
-      drawerContent={({ navigation }) => <Menu staysOpen={isWide} onNavigate={navigation.closeDrawer} />}
-      screenOptions={{
+      drawerContent={({ navigation }) => <Menu staysOpen={isWide} onNavigate={navigation.closeDrawer} {...props} />}
+      screenOptions={({ route }) => ({
         headerShown: false,
-        swipeEnabled,
+        // Elsewhere the same swipe means Back.
+        swipeEnabled: isInMenu(getFocusedRouteNameFromRoute(route) ?? 'index', me),
         drawerType: isWide ? 'permanent' : 'front',
         overlayColor: colors.scrim,
         drawerStyle: {
@@ -28,13 +29,13 @@ function StaffDrawer() {
           backgroundColor: colors.drawer,
           borderRightColor: colors.cardBorder,
         },
-      }}
+      })}
     />
   );
 }
 
-export function DrawerLayout() {
+export function DrawerLayout(props: Props) {
   const workspace = use(WorkspaceContext);
   // The key drops every screen's state when the workspace is replaced after a restore.
-  return workspace && <StaffDrawer key={workspace.me.getInitialState().dataEpoch} />;
+  return workspace && <StaffDrawer key={workspace.me.getInitialState().dataEpoch} {...props} />;
 }

@@ -1,21 +1,17 @@
 import { DrawerActions } from '@react-navigation/native';
 import { router, Stack, useNavigation, usePathname } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import type { Me } from '@contract/core/accounts';
 import { ScreenPlaceContext } from '@/components/layout/screen-place';
 import { dismissOverlays } from '@/lib/overlays';
-import { menuEntriesFor } from '@/lib/parts/menu-entries';
 import { mayOpen } from '@/lib/parts/navigation-rules';
 import { useMe, useWorkspace } from '@/lib/session/use-workspace';
 import { showToast } from '@/lib/toast';
 import { wideWindow } from '@/theme';
 import { t } from '../locales';
+import { isInMenu } from '../menu-routes';
 import { UnavailableScreen } from '../screens/UnavailableScreen';
-
-const isInMenu = (routeName: string, me: Me) =>
-  menuEntriesFor(me).some(({ href }) => href === `/${routeName.replace(/\/?index$/, '')}`);
 
 /** Every screen passes here, so none has to check its module or the admin right. */
 function Gate({ routeName, children }: { routeName: string; children: ReactNode }) {
@@ -23,12 +19,12 @@ function Gate({ routeName, children }: { routeName: string; children: ReactNode 
   const drawer = useNavigation();
   const isWide = useWindowDimensions().width >= wideWindow;
   const isOpen = useStore(me, (current) => mayOpen(routeName, current));
-  const openMenu = isWide ? undefined : () => drawer.dispatch(DrawerActions.openDrawer());
-  return (
-    <ScreenPlaceContext value={{ isInMenu: isInMenu(routeName, me.getState()), openMenu }}>
-      {isOpen ? children : <UnavailableScreen />}
-    </ScreenPlaceContext>
+  const isListed = isInMenu(routeName, me.getState());
+  const place = useMemo(
+    () => ({ isInMenu: isListed, openMenu: isWide ? undefined : () => drawer.dispatch(DrawerActions.openDrawer()) }),
+    [isListed, isWide, drawer],
   );
+  return <ScreenPlaceContext value={place}>{isOpen ? children : <UnavailableScreen />}</ScreenPlaceContext>;
 }
 
 /** Someone who is inside a module when it goes is taken Home, and told why. */

@@ -1,3 +1,7 @@
 import { lazyComponent } from '@/components/lazy-component';
+import openChat from './[id]';
 
-export default lazyComponent(async () => (await import('@/features/chat/screens')).ChatsScreen);
+export default lazyComponent(async () => {
+  openChat.preload();
+  return (await import('@/features/chat/screens')).ChatsScreen;
+});
