@@ -45,6 +45,8 @@ test('a long chat opens at the unread ones, does not jump while older ones load,
   const placeOfRow = async () => (await row.boundingBox()).y;
   await row.hover({ trial: true });
   const place = await placeOfRow();
+  const spinner = await page.getByRole('progressbar', { name: 'Loading' }).boundingBox();
+  expect(place).toBeGreaterThan(spinner.y + spinner.height);
   await page.unrouteAll();
   await expect(page.getByTestId('message-330')).toBeAttached();
 
@@ -63,4 +65,30 @@ test('a long chat opens at the unread ones, does not jump while older ones load,
   await expect(bubble(page, 'While you read')).not.toBeInViewport();
   await write(page, 'Back at the end');
   await expect(bubble(page, 'Back at the end')).toBeInViewport();
+});
+
+test('offline, the oldest stored message can be read, and stays in place when older ones arrive', async ({
+  company,
+  phone,
+}) => {
+  const { anna, luca, marc } = await company('Anna Keller', 'Luca Rossi', 'Marc Dubois');
+  const chat = await startChat(anna, [luca, marc]);
+  await sendAs(luca, chat, lines(2, 69));
+  const page = await phone(anna, `/chat/${chat.id}?seq=70`);
+  await expect(bubble(page, 'Line 70.')).toBeInViewport({ ratio: 1 });
+
+  page.network.set('cut');
+  const notice = page.getByRole('button', { name: /older messages/i });
+  const oldest = seen(page, /^Line 21\./);
+  await expect(async () => {
+    await page.getByTestId('messages').evaluate((scroller) => scroller.scrollBy(0, -600));
+    await expect(notice).toBeInViewport({ timeout: 200 });
+    expect(await page.getByTestId('messages').evaluate(({ scrollTop }) => scrollTop)).toBe(0);
+  }).toPass({ intervals: [50] });
+  const [above, place] = [await notice.boundingBox(), await oldest.boundingBox()];
+  expect(place.y).toBeGreaterThan(above.y + above.height);
+
+  page.network.set('open');
+  await expect(page.getByTestId('message-19')).toBeInViewport();
+  expect(Math.abs((await oldest.boundingBox()).y - place.y)).toBeLessThan(2);
 });

@@ -1,9 +1,10 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Chat } from '@contract/modules/chat/chat';
 import { Screen } from '@/components/layout';
 import { jobOf } from '@/components/people/PersonRow';
@@ -15,6 +16,7 @@ import type { Opening } from '../hooks/use-history';
 import { useT } from '../locales';
 import { chatStoreOf } from '../logic/chat-store';
 import { queuedIn } from '../logic/outgoing';
+import { outlineOf, type ChatOutline } from '../logic/outline';
 import { openDetails } from './chat-actions';
 import { ChatAvatar } from './ChatAvatar';
 import { ComposerBar } from './composer/ComposerBar';
@@ -45,20 +47,24 @@ function useReading(chatId: string): void {
   );
 }
 
-export function Conversation({ chat, hitSeq }: { chat: Chat; hitSeq: number | undefined }) {
+interface Props {
+  chat: ChatOutline;
+  unread: UnreadMark | undefined;
+  hitSeq: number | undefined;
+}
+
+const ConversationScreen = memo(function ConversationScreen({ chat, unread, hitSeq }: Props) {
   const [t, common] = [useT(), useCommonT()];
   const { outbox } = useWorkspace();
   const { bottom } = useSafeAreaInsets();
   const composer = useRef<ComposerHandle>(null);
   const timeline = useRef<TimelineHandle>(null);
   const activity = useActivityText(chat);
-  const unread = useUnreadMark(chat);
   const [opening, setOpening] = useState<Opening & { turn: number }>({
     turn: 0,
     seq: hitSeq ?? (unread && unread.count > unreadThatFit ? unread.seq : undefined),
     isHit: hitSeq !== undefined,
   });
-  useReading(chat.id);
 
   // Whatever one sends comes into view.
   useEffect(
@@ -107,6 +113,12 @@ export function Conversation({ chat, hitSeq }: { chat: Chat; hitSeq: number | un
       )}
     </Screen>
   );
+});
+
+export function Conversation({ chat, hitSeq }: { chat: Chat; hitSeq: number | undefined }) {
+  const outline = useShallow(outlineOf)(chat);
+  useReading(chat.id);
+  return <ConversationScreen chat={outline} unread={useUnreadMark(chat)} hitSeq={hitSeq} />;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Tick } from '@contract/modules/chat/rules';
@@ -12,7 +13,7 @@ const oneTick = 'M4 6.5l3 3 6.5-7';
 const twoTicks = 'M1.5 6.5l3 3 6.5-7M8.5 8.5l1 1 6.5-7';
 
 /** On a bubble, read ticks also get a dark ground, for those who cannot tell them by their colour. */
-export function Ticks({ state, onAccent }: { state: SendState; onAccent?: boolean }) {
+export const Ticks = memo(function Ticks({ state, onAccent }: { state: SendState; onAccent?: boolean }) {
   const t = useT();
   const { colors, tones } = useTheme();
   const inks: Partial<Record<SendState, string>> = onAccent
@@ -37,7 +38,7 @@ export function Ticks({ state, onAccent }: { state: SendState; onAccent?: boolea
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { width: 23, height: 16, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },

@@ -26,7 +26,7 @@ async function giveUp(workspace: Workspace, id: string, request: Promise<unknown
   for (const item of queuedIn(workspace.outbox.items.getState(), id)) await workspace.outbox.discard(item.id);
 }
 
-export async function deleteChat(workspace: Workspace, { id, title }: Chat): Promise<void> {
+export async function deleteChat(workspace: Workspace, { id, title }: Pick<Chat, 'id' | 'title'>): Promise<void> {
   const question = { title: t('deleteChatTitle', { name: title }), message: t('deleteChatMessage') };
   if (await confirm({ ...question, icon: 'trash-outline', confirmLabel: commonT('delete'), danger: true }))
     await giveUp(workspace, id, workspace.api.call(chatRoutes.remove, { params: { id } })).catch(showError);
@@ -69,4 +69,4 @@ export function showChatMenu(workspace: Workspace, chatId: string): void {
   ]);
 }
 
-export const openDetails = ({ id }: Chat): void => router.push(`/chat/${id}/details`);
+export const openDetails = ({ id }: Pick<Chat, 'id'>): void => router.push(`/chat/${id}/details`);

@@ -2,7 +2,9 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Chat } from '@contract/modules/chat/chat';
 import { useWorkspace } from '@/lib/session/use-workspace';
-import { loadMessages } from '../logic/history';
+import type { Workspace } from '@/services/workspace/workspace';
+import { chatStoreOf } from '../logic/chat-store';
+import { holeIn, loadMessages } from '../logic/history';
 import { useThread } from './use-chats';
 
 /** Where the list opens: at the newest message, or at this one. */
@@ -12,19 +14,41 @@ export interface Opening {
   isHit?: boolean;
 }
 
-const firstRows = 40;
+export const firstRows = 40;
 const rowsPerStep = 100;
+
+interface Reach {
+  oldestSeq?: number;
+  /** Rows that were shown without the message before them. No run crosses one, so it keeps its height. */
+  seams: number[];
+}
+
+const extendedTo = (seq: number, isSeam: boolean, reach: Reach): Reach =>
+  seq >= (reach.oldestSeq ?? Infinity)
+    ? reach
+    : { oldestSeq: seq, seams: isSeam ? [...reach.seams, seq] : reach.seams };
+
+/** For the moment a finger comes down on a chat: when it lifts, the newest messages are in memory. */
+export function prepareToOpen(workspace: Workspace, { id, lastSeq }: Chat): void {
+  // If the disk fails, the opened chat says so.
+  chatStoreOf(workspace)
+    .recall(id, Math.max(1, lastSeq - firstRows - 1), lastSeq)
+    .catch(() => undefined);
+}
 
 /**
  * The list has a row for each `seq` from `fromSeq` on. It grows upwards once older messages are loaded; rows that a
  * jump has skipped load as they come near the screen.
  */
-export function useHistory({ id, startSeq, lastSeq }: Chat, opening: Opening) {
+export function useHistory({ id, startSeq, lastSeq }: Pick<Chat, 'id' | 'startSeq' | 'lastSeq'>, opening: Opening) {
   const workspace = useWorkspace();
   const status = useStore(workspace.connection.status);
   const generation = useThread(id, (thread) => thread.generation);
   const [start] = useState(Math.min(opening.seq ?? lastSeq, lastSeq));
-  const [loadedFrom, setLoadedFrom] = useState<number>();
+  const [{ oldestSeq, seams }, setReach] = useState((): Reach => {
+    const isInMemory = !holeIn(chatStoreOf(workspace).threadOf(id), start - firstRows - 1, start + firstRows);
+    return { oldestSeq: isInMemory ? start - firstRows : undefined, seams: [] };
+  });
   const [error, setError] = useState<unknown>();
   const wanted = useRef({ from: start - firstRows, to: start + firstRows });
   const isLoading = useRef(false);
@@ -32,11 +56,16 @@ export function useHistory({ id, startSeq, lastSeq }: Chat, opening: Opening) {
   const load = useCallback(async () => {
     if (isLoading.current) return;
     isLoading.current = true;
-    const lower = (seq: number) => setLoadedFrom((current) => Math.min(current ?? seq, seq));
     for (let span; span !== wanted.current;) {
-      span = wanted.current;
-      // One more, since a row's divider and corners depend on the message before it.
-      const loaded = await loadMessages(workspace, id, span.from - 1, span.to, lower);
+      const { from, to } = (span = wanted.current);
+      let reached = Infinity;
+      // One more, since a row's name and corners depend on the message before it.
+      const loaded = await loadMessages(workspace, id, from - 1, to, (seq) => {
+        reached = seq;
+        if (seq < from) setReach((reach) => extendedTo(from, false, reach));
+        else setReach((reach) => (reach.oldestSeq === undefined ? extendedTo(seq, true, reach) : reach));
+      });
+      if (loaded.error) setReach((reach) => extendedTo(reached, true, reach));
       setError(loaded.error);
     }
     isLoading.current = false;
@@ -58,6 +87,6 @@ export function useHistory({ id, startSeq, lastSeq }: Chat, opening: Opening) {
     [load],
   );
 
-  const fromSeq = loadedFrom === undefined ? undefined : Math.max(startSeq, loadedFrom) + 1;
-  return { fromSeq, error, retry, showNear };
+  const fromSeq = oldestSeq === undefined ? undefined : Math.max(startSeq + 1, oldestSeq);
+  return { fromSeq, seams, error, retry, showNear };
 }

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type RefObject } from 'react';
-import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const nearEnd = 60;
 
@@ -37,14 +37,18 @@ export function useStickToEnd<Item>(list: RefObject<FlashListRef<Item> | null>, 
         else if (contentOffset.y < known.current.offset) stick(false);
         known.current.offset = contentOffset.y;
       },
-      onContentSizeChange(_width: number, height: number) {
-        if (height > 0 && height <= known.current.height) stick(true);
+      // Before the frame is painted, so that a new bubble shows at once.
+      onCommitLayoutEffect() {
+        const rows = list.current;
+        const height = rows?.getChildContainerDimensions().height ?? 0;
+        if (!rows || height === known.current.height) return;
+        known.current.height = height;
+        if (rows.getFirstItemOffset() + height <= rows.getWindowSize().height) stick(true);
         follow();
       },
-      onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-        known.current.height = layout.height;
-        follow();
-      },
+      // A phone's scroll view learns its new size only later.
+      onContentSizeChange: isAtEnd ? follow : undefined,
+      onLayout: follow,
     },
   };
 }

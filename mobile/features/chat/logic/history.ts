@@ -6,7 +6,7 @@ import { chatSyncOf } from './chat-sync';
 import type { Thread } from './thread';
 
 /** The span from the first to the last message that is not in memory. */
-function holeIn(thread: Thread | undefined, fromSeq: number, toSeq: number) {
+export function holeIn(thread: Thread | undefined, fromSeq: number, toSeq: number) {
   if (!thread) return undefined;
   const { chat, messages, point } = thread;
   // What lies beyond the point is on its way already.
@@ -38,8 +38,7 @@ export async function loadMessages(
     for (let hole = currentHole(); hole; hole = currentHole()) {
       const { generation, point } = store.threadOf(chatId)!;
       const newest = Math.min(toSeq, point?.lastSeq ?? 0);
-      // The oldest message in memory is held back: its divider would go, and shift the rows, once the one before arrives.
-      if (hole.last < newest) onReached?.(Math.min(hole.last + 1, newest - 1));
+      if (hole.last < newest) onReached?.(hole.last + 1);
       const query = { beforeSeq: hole.last + 1, limit: Math.min(limits.pageSize, hole.last - hole.first + 1) };
       const { items } = await workspace.api.call(messageRoutes.list, { params: { id: chatId }, query });
       if (items.length === 0) break;

@@ -13,8 +13,11 @@ const safeSchemes = /^(https?|mailto):/i;
 /** With a country code or a trunk zero. Dots and dashes count only after a prefix, which keeps dates out. */
 const phoneNumber = /(^|[^\w+.,/-])((?:\+\d{1,3}(?: ?\(0\))?|0\d{2})(?:[ ./-]?\d){7,12})(?![\w:]|[.,]\d)/g;
 
+/** Far quicker than linkify, which first builds its tables. Dates and times do not pass. */
+const mayHoldLink = /\.\p{L}{2}|:\/\/|mailto:/iu;
+
 const linksIn = (text: string): Found[] =>
-  /[.:]\S/.test(text) ? find(text, { defaultProtocol: 'https' }).filter(({ href }) => safeSchemes.test(href)) : [];
+  mayHoldLink.test(text) ? find(text, { defaultProtocol: 'https' }).filter(({ href }) => safeSchemes.test(href)) : [];
 
 const phonesIn = (text: string): Found[] =>
   [...text.matchAll(phoneNumber)].map(({ index, 0: whole, 2: number = '' }) => ({

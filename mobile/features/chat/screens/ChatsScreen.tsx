@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { searchRoutes, type SearchHit } from '@contract/core/search';
 import type { Chat } from '@contract/modules/chat/chat';
 import { chatHitPlaceSchema } from '@contract/modules/chat/routes';
@@ -19,11 +21,14 @@ import { ChatRow } from '../components/list/ChatRow';
 import { startChat } from '../components/start-chat';
 import { useChatState, useThread } from '../hooks/use-chats';
 import { useT } from '../locales';
-import { chatFilters, listedChats, type ChatFilter } from '../logic/chat-list';
+import { chatFilters, chatsNamed, listedChats, type ChatFilter } from '../logic/chat-list';
 import { chatPath } from '../logic/chat-path';
+import type { ChatState } from '../logic/chat-store';
 import { chatSyncOf } from '../logic/chat-sync';
 import { textDraftsOf } from '../logic/drafts';
 import { queuedIn } from '../logic/outgoing';
+
+const quietMs = 700;
 
 function HitRow({ hit, query, isFirst }: { hit: SearchHit; query: string; isFirst: boolean }) {
   const t = useT();
@@ -47,29 +52,34 @@ function HitRow({ hit, query, isFirst }: { hit: SearchHit; query: string; isFirs
   );
 }
 
-function useListedChats(query: string): Chat[] {
+interface ListProps {
+  /** All that the list can show, in its order. */
+  listed: Chat[];
+  source: ChatState['source'];
+}
+
+function useListedChats(): Chat[] {
   const workspace = useWorkspace();
-  const threads = useChatState((state) => state.threads);
   const queued = useStore(workspace.outbox.items);
-  // As one string, so that typing in a chat does not draw the list below it again.
+  // As one string, so that not every letter typed in a chat counts.
   const withDraft = useStore(textDraftsOf(workspace).byChat, (drafts) =>
     Object.keys(drafts)
       .filter((id) => drafts[id]?.text)
       .join(),
   );
-  return listedChats(threads, query, (id) => withDraft.includes(id) || queuedIn(queued, id).length > 0);
+  const hasUnsent = (id: string) => withDraft.includes(id) || queuedIn(queued, id).length > 0;
+  return useChatState(useShallow(({ threads }) => listedChats(threads, '', hasUnsent)));
 }
 
-export function ChatsScreen() {
+const ChatList = memo(function ChatList({ listed, source }: ListProps) {
   const [t, common] = [useT(), useCommonT()];
   const workspace = useWorkspace();
   const isOffline = useIsOffline();
-  const source = useChatState((state) => state.source);
   const [filter, setFilter] = useState<ChatFilter>('all');
   const [typed, setTyped] = useState('');
   const query = typed.trim();
   const q = useDebounced(query);
-  const all = useListedChats(query);
+  const all = chatsNamed(listed, query);
   const searches = query !== '' && q !== '' && !isOffline;
   const hits = useRouteList(
     searchRoutes.search,
@@ -117,4 +127,18 @@ export function ChatsScreen() {
       }
     />
   );
+});
+
+/** Under an open chat, whose bubbles and ticks must not wait for it, the list follows only in quiet moments. */
+export function ChatsScreen() {
+  const listed = useListedChats();
+  const source = useChatState((state) => state.source);
+  const current = useMemo(() => ({ listed, source }), [listed, source]);
+  const [shown, setShown] = useState(current);
+  if (useIsFocused() && shown !== current) setShown(current);
+  useEffect(() => {
+    const timer = setTimeout(() => setShown(current), quietMs);
+    return () => clearTimeout(timer);
+  }, [current]);
+  return <ChatList {...shown} />;
 }

@@ -1,7 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import type { Person } from '@contract/core/people';
-import type { Chat } from '@contract/modules/chat/chat';
 import { chatLimits } from '@contract/modules/chat/limits';
 import { isTextTooLong } from '@contract/modules/chat/message';
 import { chatOptionsSchema } from '@contract/modules/chat/options';
@@ -12,6 +11,7 @@ import { space, themedStyles, touchTarget, typeScale, useTheme } from '@/theme';
 import { useComposing } from '../../hooks/use-composing';
 import { useT } from '../../locales';
 import { typedMentionOf, withMention } from '../../logic/mentions';
+import type { ChatOutline } from '../../logic/outline';
 import { sendFile } from '../../logic/send-draft';
 import { VoiceComposer } from '../../voice';
 import type { ComposerHandle } from '../sheets/message-menu';
@@ -24,7 +24,7 @@ import { useKeyboardHabits } from './use-keyboard-habits';
 /** The microphone takes the send button's place only after the second tap of a double tap has passed. */
 const doubleTapMs = 400;
 
-export function Composer({ chat, ref }: { chat: Chat; ref: Ref<ComposerHandle> }) {
+export function Composer({ chat, ref }: { chat: ChatOutline; ref: Ref<ComposerHandle> }) {
   const [t, common] = [useT(), useCommonT()];
   const styles = useStyles();
   const { colors, scheme } = useTheme();

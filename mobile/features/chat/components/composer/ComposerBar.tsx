@@ -1,17 +1,17 @@
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Chat } from '@contract/modules/chat/chat';
 import { Button, Notice } from '@/components/ui';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { space, themedStyles } from '@/theme';
 import { useT } from '../../locales';
+import type { ChatOutline } from '../../logic/outline';
 import { deleteChat } from '../chat-actions';
 import type { ComposerHandle } from '../sheets/message-menu';
 import { Composer } from './Composer';
 
 /** The composer, or why there is none. */
-export function ComposerBar({ chat, ref }: { chat: Chat; ref: Ref<ComposerHandle> }) {
+export function ComposerBar({ chat, ref }: { chat: ChatOutline; ref: Ref<ComposerHandle> }) {
   const t = useT();
   const styles = useStyles();
   const workspace = useWorkspace();

@@ -1,14 +1,14 @@
-import type { Chat } from '@contract/modules/chat/chat';
 import { createMatcher, foldText } from '@contract/rules/matcher';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Column } from '@/components/ui';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { useNames } from '../../hooks/use-chats';
+import type { ChatOutline } from '../../logic/outline';
 
 const namesShown = 3;
 
 interface Props {
-  chat: Chat;
+  chat: ChatOutline;
   typed: string;
   onPick(person: { id: string; displayName: string }): void;
 }

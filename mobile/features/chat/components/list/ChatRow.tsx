@@ -7,7 +7,8 @@ import { formatWhen } from '@/lib/i18n/format';
 import { useCommonT } from '@/lib/i18n/locales';
 import type { IconName } from '@/lib/icon-name';
 import { useWorkspace } from '@/lib/session/use-workspace';
-import { space, themedStyles } from '@/theme';
+import { hasLargeText, space, themedStyles } from '@/theme';
+import { prepareToOpen } from '../../hooks/use-history';
 import { useT } from '../../locales';
 import { chatPath } from '../../logic/chat-path';
 import { deleteChat, showChatMenu } from '../chat-actions';
@@ -34,6 +35,7 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
   const row = (isSwiped = false) => (
     <Tappable
       testID="chat-row"
+      onPressIn={() => prepareToOpen(workspace, chat)}
       onPress={() => isSwiped || router.push(chatPath(chat.id))}
       {...menuGestures(() => isSwiped || showChatMenu(workspace, chat.id), common('more'))}
       style={styles.row}
@@ -42,14 +44,14 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
         <ChatAvatar chat={chat} size={54} />
       </View>
       <Column gap="xs" grow>
-        <Row gap="sm">
-          <Text variant="rowTitle" bold={isUnread} numberOfLines={1} grow>
+        <View style={!hasLargeText && styles.head}>
+          <Text variant="rowTitle" bold={isUnread} numberOfLines={hasLargeText ? 2 : 1} grow={!hasLargeText}>
             {chat.title}
           </Text>
           <Text variant="caption" ink={isUnread && !chat.muted ? 'accent' : 'secondary'} bold={isUnread}>
             {formatWhen(chat.lastMessageAt)}
           </Text>
-        </Row>
+        </View>
         <Row gap="sm">
           <LastLine chat={chat} />
           {isFormer && <StatusChip label={common('formerColleague')} />}
@@ -78,6 +80,7 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm + 1, userSelect: 'none' },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   faded: { opacity: 0.5 },
   quietBadge: { backgroundColor: colors.quietBadge },
 }));

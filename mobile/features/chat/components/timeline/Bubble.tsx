@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, Pressable, View } from 'react-native';
+import { Pressable, View, type ViewStyle } from 'react-native';
 import type { Message } from '@contract/modules/chat/message';
 import { Icon, Row, Tappable, Text } from '@/components/ui';
 import { formatTime } from '@/lib/i18n/format';
-import { space, themedStyles } from '@/theme';
+import { space, textScale, themedStyles } from '@/theme';
 import { useT } from '../../locales';
 import { menuGestures } from '../menu-gestures';
 import { Ticks, type SendState } from '../Ticks';
@@ -32,15 +32,20 @@ interface Props {
 const corner = 20;
 const joinedCorner = 4;
 
+const roomForTime = <View style={{ width: 38 * textScale, height: 1 }} />;
+const roomForTicks = <View style={{ width: 38 * textScale + 24, height: 1 }} />;
+
+type StampProps = Pick<Props, 'content' | 'state' | 'senderName' | 'onMenu'> & { style: ViewStyle };
+
 /** The time and ticks. They are also the way to the menu for a keyboard or a screen reader. */
-function Stamp({ content, state, senderName, onMenu }: Pick<Props, 'content' | 'state' | 'senderName' | 'onMenu'>) {
+function Stamp({ content, state, senderName, onMenu, style }: StampProps) {
   const t = useT();
   const styles = useStyles();
   const time = [content.editedAt && t('edited'), formatTime(content.createdAt)].filter(Boolean).join(' ');
   const tick = content.deleted ? undefined : state;
   const label = [senderName, time, tick && t(`tick.${tick}`), t('messageOptions')].filter(Boolean).join(', ');
   return (
-    <Tappable aria-label={label} onPress={onMenu} onLongPress={onMenu} style={styles.stamp}>
+    <Tappable aria-label={label} onPress={onMenu} onLongPress={onMenu} style={[styles.stamp, style]}>
       <Text variant="chip" ink={state ? 'onAccent' : 'secondary'} style={styles.time}>
         {time}
       </Text>
@@ -60,13 +65,10 @@ export function Bubble(props: Props) {
   const isPhoto = content.kind === 'image' && !deleted;
   const sharesLastLine = Boolean(text) && !content.editedAt;
 
-  const [top, bottom] = [joinsPrevious, joinsNext].map((joins) => (joins ? joinedCorner : corner));
   const corners = isOwn
-    ? { borderTopRightRadius: top, borderBottomRightRadius: bottom }
-    : { borderTopLeftRadius: top, borderBottomLeftRadius: bottom };
-  const spacer = sharesLastLine && (
-    <View style={{ width: 38 * PixelRatio.getFontScale() + (isOwn ? 24 : 0), height: 1 }} />
-  );
+    ? [joinsPrevious && styles.joinsTopRight, joinsNext && styles.joinsBottomRight]
+    : [joinsPrevious && styles.joinsTopLeft, joinsNext && styles.joinsBottomLeft];
+  const spacer = sharesLastLine && (isOwn ? roomForTicks : roomForTime);
 
   return (
     <Pressable
@@ -103,9 +105,7 @@ export function Bubble(props: Props) {
       {text ? (
         <MessageText text={text} mentionIds={content.mentionIds} isOwn={isOwn} spacer={spacer} onLongPress={onMenu} />
       ) : null}
-      <View style={sharesLastLine ? styles.onLastLine : styles.ownLine}>
-        <Stamp content={content} state={state} senderName={senderName} onMenu={onMenu} />
-      </View>
+      <Stamp {...{ content, state, senderName, onMenu }} style={sharesLastLine ? styles.onLastLine : styles.ownLine} />
     </Pressable>
   );
 }
@@ -124,6 +124,10 @@ const useStyles = themedStyles(({ colors }) => ({
     userSelect: 'none',
   },
   own: { backgroundColor: colors.accent },
+  joinsTopLeft: { borderTopLeftRadius: joinedCorner },
+  joinsBottomLeft: { borderBottomLeftRadius: joinedCorner },
+  joinsTopRight: { borderTopRightRadius: joinedCorner },
+  joinsBottomRight: { borderBottomRightRadius: joinedCorner },
   sender: { marginTop: -2, marginBottom: 1 },
   abovePhoto: { marginBottom: padY },
   quote: { marginHorizontal: -space.sm, marginTop: -2, marginBottom: 6, minWidth: 140 },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { formatDay } from '@/lib/i18n/format';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, space, textScale, themedStyles } from '@/theme';
 import { useT } from '../../locales';
 
 export function Pill({ text }: { text: string }) {
@@ -13,6 +13,8 @@ export function Pill({ text }: { text: string }) {
     </View>
   );
 }
+
+export const dayDividerHeight = 22 + 16 * textScale;
 
 export const DayDivider = ({ time }: { time: string }) => <Pill text={formatDay(time)} />;
 
@@ -41,6 +43,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.fill,
   },
-  unread: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginTop: space.md, marginBottom: space.xs },
+  unread: { flexDirection: 'row', alignItems: 'center', gap: space.md, margin: space.md, marginBottom: space.xs },
   line: { flex: 1, height: 1, backgroundColor: tones.accent.border },
 }));

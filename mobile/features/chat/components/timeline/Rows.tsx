@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { Message, SystemLine } from '@contract/modules/chat/message';
@@ -10,7 +10,7 @@ import { useCommonT } from '@/lib/i18n/locales';
 import { usePerson, useWorkspace } from '@/lib/session/use-workspace';
 import { showError } from '@/lib/toast';
 import { radius, space, themedStyles } from '@/theme';
-import { useChatState, useNames, useThread } from '../../hooks/use-chats';
+import { useChatState, useNames, useQueued, useThread } from '../../hooks/use-chats';
 import { useT } from '../../locales';
 import type { QueuedMessage } from '../../logic/outgoing';
 import { peopleIn, systemLineText } from '../../logic/preview';
@@ -51,13 +51,13 @@ function StoredBubble({ message, joinsPrevious, joinsNext, isLit }: StoredProps)
     message.chatId,
     ({ chat }) => messageRights(message, chat, workspace.userId, new Date()).canReply,
   );
-  const reply = useCallback(() => tools.reply(message), [tools, message]);
   const onMenu = () => showMessageMenu(workspace, message, tools);
 
   return (
     <SwipeToReply
-      onReply={canReply ? reply : undefined}
-      style={[styles.row, joinsPrevious && styles.joined, isLit && styles.lit]}
+      testID={`message-${message.seq}`}
+      onReply={canReply ? () => tools.reply(message) : undefined}
+      style={[styles.gutter, styles.row, joinsPrevious && styles.joined, isLit && styles.lit]}
     >
       <View style={[styles.line, isOwn && styles.ownLine]}>
         {hasAvatar && <View style={styles.avatar}>{!joinsNext && <Avatar of={sender} size={avatarSize} />}</View>}
@@ -84,42 +84,67 @@ function StoredBubble({ message, joinsPrevious, joinsNext, isLit }: StoredProps)
   );
 }
 
-/** Each row follows its own message, so a tick or a reaction renders no other row. */
-export const MessageRow = memo(function MessageRow(props: { seq: number; unreadCount: number; isLit: boolean }) {
-  const { seq, unreadCount, isLit } = props;
-  const styles = useStyles();
-  const { chatId } = useTimeline();
-  const { message, isNewDay, ...joins } = useChatState(
+interface RowProps {
+  seq: number;
+  unreadCount: number;
+  isLit: boolean;
+  /** Whatever its neighbours are. */
+  startsRun: boolean;
+  endsRun: boolean;
+}
+
+/** Of a neighbour, only what never changes. */
+function useNeighbour(chatId: string, seq: number): Pick<Message, 'senderId' | 'createdAt'> | undefined {
+  return useChatState(
     useShallow(({ threads }) => {
-      const [previous, message, next] = [seq - 1, seq, seq + 1].map((each) => threads[chatId]?.messages.get(each));
-      return {
-        message,
-        isNewDay: message && startsDay(previous, message),
-        joinsPrevious: areOneRun(previous, message),
-        joinsNext: areOneRun(message, next),
-      };
+      const message = threads[chatId]?.messages.get(seq);
+      return message && { senderId: message.senderId, createdAt: message.createdAt };
     }),
   );
+}
+
+/**
+ * Each row follows its own message, so a tick or a reaction renders no other row. A date belongs to the row before it,
+ * and the oldest floats above its row, so that no row changes its height when older ones arrive.
+ */
+export const MessageRow = memo(function MessageRow({ seq, unreadCount, isLit, startsRun, endsRun }: RowProps) {
+  const styles = useStyles();
+  const { chatId } = useTimeline();
+  const message = useThread(chatId, ({ messages }) => messages.get(seq));
+  const [previous, next] = [useNeighbour(chatId, seq - 1), useNeighbour(chatId, seq + 1)];
 
   if (!message) return <View style={styles.placeholder} />;
   return (
-    <View testID={`message-${seq}`} style={styles.gutter}>
-      {isNewDay && <DayDivider time={message.createdAt} />}
+    <>
+      {!previous && (
+        <View style={styles.above}>
+          <DayDivider time={message.createdAt} />
+        </View>
+      )}
       {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
       {message.system ? (
-        <SystemRow line={message.system} />
+        <View testID={`message-${seq}`} style={styles.gutter}>
+          <SystemRow line={message.system} />
+        </View>
       ) : (
-        <StoredBubble message={message} isLit={isLit} {...joins} />
+        <StoredBubble
+          message={message}
+          isLit={isLit}
+          joinsPrevious={!startsRun && areOneRun(previous, message)}
+          joinsNext={!endsRun && areOneRun(message, next)}
+        />
       )}
-    </View>
+      {next && startsDay(message, next) && <DayDivider time={next.createdAt} />}
+    </>
   );
 });
 
-export const QueuedRow = memo(function QueuedRow({ item, isFirst }: { item: QueuedMessage; isFirst: boolean }) {
+export const QueuedRow = memo(function QueuedRow({ item }: { item: QueuedMessage }) {
   const [t, common] = [useT(), useCommonT()];
   const styles = useStyles();
   const workspace = useWorkspace();
   const { id, payload, failure, createdAt } = item;
+  const isFirst = useQueued(payload.chatId)[0]?.id === id;
   const quoted = useThread(payload.chatId, ({ messages }) => messages.get(payload.replyToSeq ?? 0));
   const previous = useThread(payload.chatId, ({ chat }) => chat.lastMessage ?? undefined);
   const self = { senderId: workspace.userId, createdAt };
@@ -166,9 +191,10 @@ export const QueuedRow = memo(function QueuedRow({ item, isFirst }: { item: Queu
 
 const useStyles = themedStyles(({ colors }) => ({
   gutter: { paddingHorizontal: space.md },
+  above: { position: 'absolute', left: 0, right: 0, bottom: '100%' },
   row: { marginTop: space.sm + 2 },
   joined: { marginTop: 2 },
-  lit: { marginHorizontal: -space.md, paddingHorizontal: space.md, backgroundColor: colors.selected },
+  lit: { backgroundColor: colors.selected },
   line: { flexDirection: 'row', alignItems: 'flex-end' },
   ownLine: { justifyContent: 'flex-end' },
   avatar: { width: avatarSize + 6 },

@@ -1,53 +1,54 @@
-import { useMemo, useState, type ReactNode } from 'react';
-import { Animated, PanResponder, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Animated, PanResponder, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Icon } from '@/components/ui';
 import { fadeMs } from '@/theme';
 
 const startDistance = 16;
 const replyDistance = 56;
 
-interface Props {
+interface Props extends ViewProps {
   /** Without it, the row does not move. */
   onReply?(): void;
-  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** On the responder system, which costs a row far less than a gesture handler of its own. */
-export function SwipeToReply({ onReply, style, children }: Props) {
-  const [shift] = useState(() => new Animated.Value(0));
-  const [isSwiping, setSwiping] = useState(false);
+function createSwipe(currentReply: () => Props['onReply'], onShift: (shift: number) => void) {
+  const shift = new Animated.Value(0);
+  shift.addListener(({ value }) => onShift(value));
+  const slideBack = () => Animated.timing(shift, { toValue: 0, duration: fadeMs, useNativeDriver: false }).start();
+  return PanResponder.create({
+    onMoveShouldSetPanResponder: (_event, { dx, dy }) =>
+      Boolean(currentReply()) && dx > startDistance && dx > 3 * Math.abs(dy),
+    onPanResponderMove: (_event, { dx }) => shift.setValue(Math.max(0, Math.min(replyDistance, dx))),
+    onPanResponderTerminate: slideBack,
+    onPanResponderRelease(_event, { dx }) {
+      slideBack();
+      if (dx >= replyDistance) currentReply()?.();
+    },
+  }).panHandlers;
+}
 
-  const { panHandlers } = useMemo(() => {
-    const slideBack = () =>
-      Animated.timing(shift, { toValue: 0, duration: fadeMs, useNativeDriver: false }).start(() => setSwiping(false));
-    return PanResponder.create({
-      onMoveShouldSetPanResponder: (_event, { dx, dy }) =>
-        Boolean(onReply) && dx > startDistance && dx > 3 * Math.abs(dy),
-      onPanResponderGrant: () => setSwiping(true),
-      onPanResponderMove: (_event, { dx }) => shift.setValue(Math.max(0, Math.min(replyDistance, dx))),
-      onPanResponderTerminate: slideBack,
-      onPanResponderRelease(_event, { dx }) {
-        slideBack();
-        if (dx >= replyDistance) onReply?.();
-      },
-    });
-  }, [shift, onReply]);
+/** A plain view on the responder system, which costs a row far less than an animated one with a gesture handler. */
+export function SwipeToReply({ onReply, style, children, ...rest }: Props) {
+  const [shift, setShift] = useState(0);
+  const currentReply = useLatestCallback(() => onReply);
+  const [handlers] = useState(() => createSwipe(currentReply, setShift));
 
   return (
-    <Animated.View {...panHandlers} style={[style, styles.row, { transform: [{ translateX: shift }] }]}>
-      {isSwiping && (
-        <Animated.View style={[styles.hint, { opacity: Animated.divide(shift, replyDistance) }]}>
+    <View {...rest} {...handlers} style={[style, styles.row, shift > 0 && { transform: [{ translateX: shift }] }]}>
+      {shift > 0 && (
+        <View style={[styles.hint, { opacity: shift / replyDistance }]}>
           <Icon name="arrow-undo" ink="accent" />
-        </Animated.View>
+        </View>
       )}
       {children}
-    </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Keeps a browser from taking the swipe for its own way back.
   row: { touchAction: 'pan-y' } as ViewStyle,
-  hint: { position: 'absolute', left: -36, top: 0, bottom: 0, justifyContent: 'center' },
+  hint: { position: 'absolute', left: -24, top: 0, bottom: 0, justifyContent: 'center' },
 });

@@ -1,27 +1,25 @@
-import { FlashList, type FlashListRef, type ListRenderItem, type ViewToken } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem, ViewToken } from '@shopify/flash-list';
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { Chat } from '@contract/modules/chat/chat';
 import { OfflineError } from '@/api/errors';
+import { RecyclingList } from '@/components/layout/RecyclingList';
 import { EmptyState, ErrorState, IconButton, Tappable } from '@/components/ui';
 import { errorText } from '@/lib/i18n/error-text';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { space, useTheme } from '@/theme';
-import { useQueued } from '../../hooks/use-chats';
-import { useHistory, type Opening } from '../../hooks/use-history';
+import { useQueued, useThread } from '../../hooks/use-chats';
+import { firstRows, useHistory, type Opening } from '../../hooks/use-history';
 import { useStickToEnd } from '../../hooks/use-stick-to-end';
 import { useT } from '../../locales';
 import { chatStoreOf } from '../../logic/chat-store';
 import type { QueuedMessage } from '../../logic/outgoing';
-import { Pill } from './Dividers';
+import type { ChatOutline } from '../../logic/outline';
+import { dayDividerHeight, Pill } from './Dividers';
 import { MessageRow, QueuedRow } from './Rows';
 
-/**
- * A stored message's `seq`, one that waits, or the room for the header above a chat's very first. Until then nothing
- * stands above the oldest row: older ones would arrive on screen, and push it away as they are measured.
- */
-type Item = number | QueuedMessage | 'start';
+/** A stored message's `seq`, or one that waits. */
+type Item = number | QueuedMessage;
 
 export interface UnreadMark {
   seq: number;
@@ -35,7 +33,7 @@ export interface TimelineHandle {
 }
 
 interface Props {
-  chat: Chat;
+  chat: ChatOutline;
   opening: Opening;
   unread: UnreadMark | undefined;
   paddingTop: number;
@@ -45,7 +43,7 @@ interface Props {
 const litMs = 2_500;
 const rowsWithinReach = 40;
 /** Of a message that was looked for: clear of the header, with what follows it in view. */
-const roomAbove = { viewOffset: -220 };
+const placeOfHit = 220;
 const keyOf = (item: Item) => (typeof item === 'object' ? item.id : String(item));
 const keepsPlace = { startRenderingFromBottom: true };
 const anyPartVisible = { minimumViewTime: 0 };
@@ -64,33 +62,61 @@ function OlderStatus({ error, onRetry }: { error: unknown; onRetry(): void }) {
   );
 }
 
+/**
+ * The room above the oldest row, for the header, the offline notices and the date. FlashList holds the first row in view
+ * in place, and older rows that arrived in a padding would take that role and push the others away as they are
+ * measured. It does not see a gap, so its view begins below the room. A short chat has all its rows, and must not scroll.
+ */
+function useRoomAbove(length: number, paddingTop: number) {
+  const [gap] = useState(length > firstRows ? paddingTop + 3 * dayDividerHeight : 0);
+  return useMemo(
+    () => ({
+      style: [styles.rows, gap ? { rowGap: gap } : { paddingTop: paddingTop + dayDividerHeight }],
+      hit: { viewOffset: gap - placeOfHit },
+    }),
+    [gap, paddingTop],
+  );
+}
+
+async function scrollToMessage(list: FlashListRef<Item>, seq: number, viewOffset: number): Promise<void> {
+  const currentIndex = () => list.props.data!.indexOf(seq);
+  const index = currentIndex();
+  await list.scrollToIndex({ index, viewOffset });
+  // Older rows have arrived meanwhile.
+  if (index !== currentIndex()) return scrollToMessage(list, seq, viewOffset);
+  // Near the end, FlashList stops short by the room that it does not see.
+  const offset = (list.getLayout(index)?.y ?? 0) + viewOffset;
+  if (offset > list.getChildContainerDimensions().height - list.getWindowSize().height)
+    list.scrollToOffset({ offset, skipFirstItemOffset: false });
+}
+
 export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
   const t = useT();
-  const store = chatStoreOf(useWorkspace());
+  const workspace = useWorkspace();
+  const lastSeq = useThread(chat.id, (thread) => thread.chat.lastSeq) ?? chat.startSeq;
+  const room = useRoomAbove(lastSeq - chat.startSeq, paddingTop);
   const list = useRef<FlashListRef<Item>>(null);
-  const { fromSeq, error, retry, showNear } = useHistory(chat, opening);
+  const { fromSeq, seams, error, retry, showNear } = useHistory({ ...chat, lastSeq }, opening);
   const { isAtEnd, goToEnd, release, handlers } = useStickToEnd(list, opening.seq === undefined);
   const queued = useQueued(chat.id);
   const [litSeq, setLitSeq] = useState(opening.isHit ? opening.seq : undefined);
-  const [lastSeqAtEnd, setLastSeqAtEnd] = useState(chat.lastSeq);
-  if (isAtEnd && lastSeqAtEnd !== chat.lastSeq) setLastSeqAtEnd(chat.lastSeq);
+  const [lastSeqAtEnd, setLastSeqAtEnd] = useState(lastSeq);
+  if (isAtEnd && lastSeqAtEnd !== lastSeq) setLastSeqAtEnd(lastSeq);
 
   const [seqAtTop, setSeqAtTop] = useState<Item>();
   const hasOlder = fromSeq !== chat.startSeq + 1;
 
   const items = useMemo((): Item[] => {
-    const length = fromSeq === undefined ? 0 : chat.lastSeq - fromSeq + 1;
-    const rows = [...Array.from({ length }, (_, index) => fromSeq! + index), ...queued];
-    return hasOlder || rows.length === 0 ? rows : ['start', ...rows];
-  }, [fromSeq, hasOlder, chat.lastSeq, queued]);
+    const length = fromSeq === undefined ? 0 : lastSeq - fromSeq + 1;
+    return [...Array.from({ length }, (_, index) => fromSeq! + index), ...queued];
+  }, [fromSeq, lastSeq, queued]);
 
   // Rows that are put in above while the list is on its way to a message would make it miss.
   const isMoving = useRef(true);
   async function moveTo(seq: number | undefined): Promise<void> {
     isMoving.current = true;
-    const index = seq === undefined ? -1 : items.indexOf(seq);
-    if (index < 0) goToEnd();
-    else await list.current?.scrollToIndex({ index, ...roomAbove });
+    if (seq === undefined || !items.includes(seq)) goToEnd();
+    else if (list.current) await scrollToMessage(list.current, seq, room.hit.viewOffset);
     isMoving.current = false;
   }
 
@@ -112,22 +138,28 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
     return () => clearTimeout(timer);
   }, [isShown, litSeq]);
 
-  const firstQueuedId = queued[0]?.id;
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item }) =>
-      item === 'start' ? (
-        <View style={{ height: paddingTop }} />
-      ) : typeof item === 'number' ? (
-        <MessageRow seq={item} unreadCount={item === unread?.seq ? unread.count : 0} isLit={item === litSeq} />
+      typeof item === 'number' ? (
+        <MessageRow
+          seq={item}
+          unreadCount={item === unread?.seq ? unread.count : 0}
+          isLit={item === litSeq}
+          startsRun={seams.includes(item)}
+          endsRun={seams.includes(item + 1)}
+        />
       ) : (
-        <QueuedRow item={item} isFirst={item.id === firstQueuedId} />
+        <QueuedRow item={item} />
       ),
-    [unread, litSeq, firstQueuedId, paddingTop],
+    [unread, litSeq, seams],
   );
   const typeOf = useCallback(
-    (item: Item) =>
-      typeof item === 'number' ? (store.threadOf(chat.id)?.messages.get(item)?.kind ?? 'text') : typeof item,
-    [store, chat.id],
+    (item: Item) => {
+      if (typeof item === 'object') return 'queued';
+      const message = chatStoreOf(workspace).threadOf(chat.id)?.messages.get(item);
+      return `${message?.senderId === workspace.userId ? 'own' : 'their'} ${message?.kind ?? 'text'}`;
+    },
+    [workspace, chat.id],
   );
   const loadAround = useCallback(
     ({ viewableItems: [first] }: { viewableItems: ViewToken<Item>[] }) => {
@@ -157,7 +189,7 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
   const openingIndex = opening.seq === undefined ? -1 : items.indexOf(opening.seq);
   return (
     <View style={styles.fill}>
-      <FlashList
+      <RecyclingList
         ref={list}
         testID="messages"
         data={items}
@@ -166,13 +198,13 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
         renderItem={renderItem}
         initialScrollIndex={openingIndex < 0 ? undefined : openingIndex}
         // The list sets its first position again for a moment, so that must be the one that `moveTo` aims at too.
-        initialScrollIndexParams={openingIndex < 0 ? undefined : roomAbove}
+        initialScrollIndexParams={openingIndex < 0 ? undefined : room.hit}
+        drawsAheadAtOnce={openingIndex >= 0}
         onLoad={() => moveTo(opening.seq)}
         maintainVisibleContentPosition={keepsPlace}
         onViewableItemsChanged={loadAround}
         viewabilityConfig={anyPartVisible}
-        contentContainerStyle={styles.rows}
-        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={room.style}
         {...handlers}
       />
       {hasOlder && seqAtTop === fromSeq && (
@@ -187,7 +219,7 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
             size={44}
             icon="chevron-down"
             label={t('jumpToNewest')}
-            badge={chat.lastSeq - lastSeqAtEnd}
+            badge={lastSeq - lastSeqAtEnd}
             onPress={goToEnd}
           />
         </View>
