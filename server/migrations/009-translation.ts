@@ -4,7 +4,7 @@ create table translations (
   engine text not null,
   source_hash text not null,
   target_lang text not null,
-  text text not null,
+  sealed_text bytea not null,
   created_at timestamptz not null,
   primary key (company_id, engine, source_hash, target_lang)
 );

@@ -35,6 +35,18 @@ test('it speaks LibreTranslate’s protocol, once for each text', async () => {
   ]);
 });
 
+test('the cache holds no readable translation, which would outlast a deleted message', async () => {
+  const { admin } = await server.company();
+  answer = () => [200, { translatedText: 'Quarto 12: febre à noite' }];
+  const first = await translate(admin, 'Zimmer 12: nachts Fieber');
+  answer = () => [500, {}];
+  expect(await translate(admin, 'Zimmer 12: nachts Fieber')).toEqual(first);
+
+  const ofCompany = server.ctx.db.selectFrom('translations').selectAll().where('companyId', '=', admin.user.companyId);
+  const stored = Object.values(await ofCompany.executeTakeFirstOrThrow()).map((value) => Buffer.from(value));
+  expect(Buffer.concat(stored).toString()).not.toMatch(/febre|Fieber/);
+});
+
 test.each([
   [429, { error: 'Slow down' }],
   [200, { unexpected: true }],

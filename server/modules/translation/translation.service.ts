@@ -10,6 +10,7 @@ import { days, timestamp } from '@server/platform/clock';
 import type { Engine, TranslationRequest } from './engine';
 import { createLibreTranslate } from './libre-translate';
 import { createModelEngine } from './model/model-engine';
+import { seal, unseal } from './sealed-text';
 import { translationSettings } from './settings';
 
 declare module '@server/platform/database/tables' {
@@ -19,7 +20,7 @@ declare module '@server/platform/database/tables' {
       engine: string;
       sourceHash: string;
       targetLang: string;
-      text: string;
+      sealedText: Uint8Array;
       createdAt: string;
     };
   }
@@ -74,22 +75,21 @@ export async function translate(
   };
   const cached = await ctx.db
     .selectFrom('translations')
-    .select('text')
+    .select('sealedText')
     .where((eb) => eb.and(key))
     .executeTakeFirst();
-  if (cached) return cached;
+  if (cached) return { text: unseal(cached.sealedText, text) };
 
   const request = { text, targetLang, likelyLang: await likelyLanguage(ctx, companyId, authorId) };
   const translated = await ctx.instance(createQueue)(caller.id, request).catch(unavailable(ctx));
   await ctx.db
     .insertInto('translations')
-    .values({ ...key, text: translated, createdAt: timestamp(ctx.clock) })
+    .values({ ...key, sealedText: seal(translated, text), createdAt: timestamp(ctx.clock) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return { text: translated };
 }
 
-/** So that a deleted message does not live on as its translation. */
 export async function forgetOldTranslations(ctx: Context): Promise<void> {
   await ctx.db
     .deleteFrom('translations')
