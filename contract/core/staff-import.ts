@@ -68,6 +68,7 @@ export const importRoutes = defineRoutes(null, {
     summary: 'Create and update accounts from a CSV or .xlsx staff list; `skipProblems` leaves bad rows out',
     access: 'admin',
     upload: true,
+    slow: true,
     query: z.object({ dryRun: flagSchema, skipProblems: flagSchema }),
     response: importResultSchema,
   },

@@ -7,18 +7,14 @@ import { limits } from '@contract/limits';
 import { OfflineError } from './errors';
 import { formFileOf } from './form-file';
 import type { LocalFile } from './local-file';
-
-interface Transfer {
-  signal?: AbortSignal;
-  /** From 0 to 1. */
-  onProgress?(fraction: number): void;
-}
+import { untilStalled, type Transfer } from './stall-guard';
 
 /** The input may be left out when the route needs none. */
 export type InputArgument<R extends Route> = object extends InputOf<R> ? [input?: InputOf<R>] : [input: InputOf<R>];
 
 const callTimeoutMs = 20_000;
-const transferTimeoutMs = 5 * 60_000;
+const slowCallTimeoutMs = 5 * 60_000;
+const stallMsOf = (route: Route) => (route.slow ? slowCallTimeoutMs : 60_000);
 
 function refusalOf(status: number, data: unknown): Refusal {
   const isBytes = data instanceof ArrayBuffer || ArrayBuffer.isView(data);
@@ -68,39 +64,29 @@ export function createApi(serverUrl: string, session?: { token: string; onEnded(
     serverUrl,
 
     async call<R extends Route>(route: R, ...[input]: InputArgument<R>): Promise<ResponseOf<R>> {
-      return (await send<ResponseOf<R>>(route, input, route.slow ? { timeout: transferTimeoutMs } : {})).data;
+      return (await send<ResponseOf<R>>(route, input, route.slow ? { timeout: slowCallTimeoutMs } : {})).data;
     },
 
     async upload<R extends Route & { upload: true }>(
       route: R,
       input: InputOf<R>,
       file: LocalFile,
-      { signal, onProgress }: Transfer = {},
+      transfer: Transfer = {},
     ): Promise<ResponseOf<R>> {
       if (file.size > limits.uploadBytes) throw refuseLargeFile();
       const data = new FormData();
       data.append('file', await formFileOf(file));
-      const response = await send<ResponseOf<R>>(route, input, {
-        data,
-        signal,
-        headers: { 'content-type': 'multipart/form-data' },
-        timeout: transferTimeoutMs,
-        onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
-      });
+      const headers = { 'content-type': 'multipart/form-data' };
+      const response = await untilStalled(stallMsOf(route), transfer, (signal, onUploadProgress) =>
+        send<ResponseOf<R>>(route, input, { data, headers, signal, onUploadProgress, timeout: 0 }),
+      );
       return response.data;
     },
 
-    async download<R extends Route & { download: true }>(
-      route: R,
-      input: InputOf<R>,
-      { signal, onProgress }: Transfer = {},
-    ) {
-      const { data, headers } = await send<ArrayBuffer>(route, input, {
-        signal,
-        responseType: 'arraybuffer',
-        timeout: transferTimeoutMs,
-        onDownloadProgress: ({ progress }) => onProgress?.(progress ?? 0),
-      });
+    async download<R extends Route & { download: true }>(route: R, input: InputOf<R>, transfer: Transfer = {}) {
+      const { data, headers } = await untilStalled(stallMsOf(route), transfer, (signal, onDownloadProgress) =>
+        send<ArrayBuffer>(route, input, { responseType: 'arraybuffer', signal, onDownloadProgress, timeout: 0 }),
+      );
       return { bytes: new Uint8Array(data), mimeType: String(headers['content-type']) };
     },
   };
