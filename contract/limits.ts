@@ -30,4 +30,7 @@ export const limits = {
   badTokensPerMinute: 6_000,
   signInsWaiting: 1_000,
   eventsPerSecond: 2_000,
+  /** On one node. Sockets that a bad network has left behind count until they time out. */
+  socketsPerPerson: 200,
+  unreadSocketBytes: 16 * 1024 * 1024,
 } as const;

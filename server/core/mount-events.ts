@@ -104,6 +104,9 @@ export function mountEvents(ctx: Context): void {
 
   io.on('connection', (socket) => {
     const { id, caller, dataEpoch } = sessionOf(socket);
+    // The oldest goes, since the newest is the one in the person's hand.
+    const earlier = ctx.realtime.socketsIn(caller.id);
+    if (earlier.length >= limits.socketsPerPerson) earlier[0]!.conn.close(true);
     // A room's name is the id of a person, a company or a session.
     void socket.join([caller.id, caller.companyId, id]);
     socket.onAny((name: unknown, ...args: unknown[]) => {

@@ -43,3 +43,11 @@ test('on public routes, the addresses of one IPv6 network count as one', async (
   for (const address of ['2001:db8::1', '2001:db8::2', '2001:db8:1::1']) codes.push(await ask(address, '', '/health'));
   expect(codes).toEqual(['ok', 'too-fast', 'ok']);
 });
+
+test('past the limit, a person’s oldest socket makes way', async () => {
+  const { anna, marc } = await server.company('Anna', 'Marc');
+  lower('socketsPerPerson', 2);
+  const sockets = [];
+  for (const person of [marc, anna, anna, anna]) sockets.push(await person.connect());
+  await expect.poll(() => sockets.map(({ connected }) => connected)).toEqual([true, false, true, true]);
+});

@@ -4,7 +4,7 @@ import { io } from 'socket.io-client';
 import { expect, onTestFinished, test } from 'vitest';
 import { openRealtime } from './realtime';
 
-test('events arrive whole and in order at each length where a frame’s header changes', async () => {
+async function connectOne() {
   const realtime = await openRealtime({}, console);
   const http = createServer();
   realtime.attach(http);
@@ -13,7 +13,11 @@ test('events arrive whole and in order at each length where a frame’s header c
   const client = io(`http://127.0.0.1:${http.address().port}`, { transports: ['websocket'], reconnection: false });
   onTestFinished(() => realtime.io.close());
   await new Promise((resolve) => client.once('connect', resolve));
+  return { realtime, client };
+}
 
+test('events arrive whole and in order at each length where a frame’s header changes', async () => {
+  const { realtime, client } = await connectOne();
   const received = [];
   client.on('text', (text) => received.push(text));
   const upTo = (length) => Array.from({ length: 24 }, (_, less) => `ü😀${'x'.repeat(length - less)}`);
@@ -22,4 +26,12 @@ test('events arrive whole and in order at each length where a frame’s header c
 
   await expect.poll(() => received.at(-1) === texts.at(-1)).toBe(true);
   expect(received).toEqual(texts);
+});
+
+test('a socket that falls far behind is closed', async () => {
+  const { realtime } = await connectOne();
+  // The client shares this thread, so it reads nothing meanwhile.
+  for (let sent = 0; sent < 64; sent++)
+    realtime.deliver({ rooms: ['room'], event: 'text', payload: 'x'.repeat(2 ** 20) });
+  await expect.poll(() => realtime.socketsIn('room').length).toBe(0);
 });

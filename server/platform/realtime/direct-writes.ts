@@ -1,4 +1,5 @@
 import type { Socket } from 'socket.io';
+import { limits } from '@contract/limits';
 
 const finalTextFrame = 0x81;
 const engineMessage = '4'.charCodeAt(0);
@@ -24,6 +25,8 @@ function frameOf(packet: string): Buffer {
 export function writeDirectly(connection: Socket['conn']): void {
   const stream = connection.request.socket;
   connection.write = (packet) => {
+    // A device that does not read would fill the memory. It catches up once it is back.
+    if (stream.writableLength > limits.unreadSocketBytes) stream.destroy();
     if (connection.readyState === 'open' && stream.writable) stream.write(frameOf(packet as string));
     return connection;
   };
