@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { accountRoutes, Me } from '@contract/core/accounts';
+import type { accountRoutes } from '@contract/core/accounts';
 import type { IssuedLogin, User } from '@contract/core/people';
 import { refuse } from '@contract/core/refusals';
 import type { BodyOf, ResponseOf } from '@contract/kit/route';
@@ -11,7 +11,6 @@ import { recordAction, type Actor } from '../audit/audit';
 import { found } from '../caller';
 import { getCompany } from '../companies/companies.queries';
 import { transact, type Context } from '../context';
-import { listModuleSettings } from '../modules/modules.queries';
 import { notify } from '../notifications/notify';
 import { getUser, hasNeverSignedIn, selectActivePeople, toUser, userColumns } from '../people/people.queries';
 import { countAttempt, liftLocks, lockKey } from './lock';
@@ -137,20 +136,4 @@ export async function resetPassword(ctx: Context, actor: Actor, userId: string):
     });
     return { user, password };
   });
-}
-
-export async function describeMe(ctx: Context, { caller, dataEpoch }: Session): Promise<Me> {
-  const [user, company, settings] = await Promise.all([
-    getUser(ctx, caller.companyId, caller.id),
-    getCompany(ctx, caller.companyId),
-    listModuleSettings(ctx, caller.companyId),
-  ]);
-  const visible = settings.filter(({ id }) => caller.isAdmin || caller.modules.includes(id));
-  return {
-    user,
-    company,
-    modules: caller.modules,
-    moduleViews: Object.fromEntries(visible.map((view) => [view.id, view])),
-    dataEpoch,
-  };
 }

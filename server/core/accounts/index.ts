@@ -2,9 +2,10 @@ import { accountRoutes } from '@contract/core/accounts';
 import { minutes } from '@server/platform/clock';
 import type { Part } from '../part';
 import { handle } from '../route-handler';
-import { changePassword, describeMe, signIn } from './accounts.service';
+import { changePassword, signIn } from './accounts.service';
 import { queueAttempt } from './attempt-queue';
 import { forgetOldFailures } from './lock';
+import { describeMe } from './me';
 import { revokeSessions } from './sessions';
 
 export const accounts: Part = {

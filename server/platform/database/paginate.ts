@@ -21,6 +21,12 @@ export function decodeCursor<Schema extends z.ZodType>(cursor: string, schema: S
   }
 }
 
+/** `rows` are fetched with one more than `limit`, which shows whether there is a next page. */
+export const pageOf = <Row>(rows: Row[], limit: number, positionOf: (last: Row) => unknown): Page<Row> => ({
+  items: rows.slice(0, limit),
+  nextCursor: rows.length > limit ? encodeCursor(positionOf(rows[limit - 1]!)) : null,
+});
+
 /** One page by keyset, so that the last page costs as little as the first. */
 export async function paginate<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
@@ -41,10 +47,7 @@ export async function paginate<DB, Table extends keyof DB, Row>(
     const rows = (await page.select(position.as('pagePosition')).execute()) as unknown as (Row & {
       pagePosition: string[];
     })[];
-    return {
-      items: rows.slice(0, limit),
-      nextCursor: rows.length > limit ? encodeCursor(rows[limit - 1]!.pagePosition) : null,
-    };
+    return pageOf(rows, limit, (last) => last.pagePosition);
   } catch (error) {
     const isBadValue = errorCodeOf(error).startsWith('22');
     throw cursor && isBadValue ? refuse('invalid-cursor') : error;

@@ -4,7 +4,7 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { refuseLargeFile } from '@contract/core/media';
 import { refuse } from '@contract/core/refusals';
 import { Refusal } from '@contract/kit/refusal';
@@ -81,11 +81,10 @@ export async function createHttpServer(config: Config, log: Log): Promise<Fastif
       return { error: error as Error };
     }
   });
-  http.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (value) =>
-        JSON.stringify(schema.parse(value)),
-  );
+  http.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (value) => JSON.stringify((compiled ??= z.compile(schema)).parse(value));
+  });
 
   // Many HTTP clients announce JSON on a POST or DELETE that has no body.
   const parseJson = http.getDefaultJsonParser('error', 'error');
@@ -94,8 +93,16 @@ export async function createHttpServer(config: Config, log: Log): Promise<Fastif
   );
 
   await http.register(helmet, { contentSecurityPolicy });
-  // No client packs its requests, and a packed one could be a bomb.
-  await http.register(compress, { threshold: 4096, globalDecompression: false });
+  await http.register(compress, {
+    // Answers are mostly ids, which more effort hardly shrinks.
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    threshold: 4096,
+    // Up to here, packing takes less than setting up a stream.
+    syncThreshold: 64 * 1024,
+    // No client packs its requests, and a packed one could be a bomb.
+    globalDecompression: false,
+  });
   await http.register(multipart, { limits: { fileSize: limits.uploadBytes, files: 1, fields: 10, fieldSize: 1024 } });
   await http.register(swagger, {
     transform: jsonSchemaTransform,
