@@ -27,17 +27,10 @@ const selectCredentials = (ctx: Context) =>
 
 const selectAccount = prepared((ctx: Context, { companyCode, username }: { companyCode: string; username: string }) =>
   selectCredentials(ctx)
+    .clearSelect()
+    .select([...userColumns, 'passwordHash', 'passwordIssuedAt'])
     .where('companyId', '=', (eb) => eb.selectFrom('companies').select('companies.id').where('code', '=', companyCode))
     .where('username', '=', username),
-);
-
-const selectUnchanged = prepared((ctx: Context, { id, passwordHash }: { id: string; passwordHash: string }) =>
-  selectCredentials(ctx)
-    .clearSelect()
-    .select(userColumns)
-    .where('id', '=', id)
-    .where('passwordHash', '=', passwordHash)
-    .forShare(),
 );
 
 export async function signIn(
@@ -49,15 +42,11 @@ export async function signIn(
   await countAttempt(ctx, lockKey(companyCode, username), isRight);
   if (!account || !isRight) throw refuse('wrong-credentials');
 
-  const issuedAt = account.passwordIssuedAt;
+  const { passwordHash, passwordIssuedAt: issuedAt, ...user } = account;
   if (issuedAt && issuedAt < timestamp(ctx.clock, -days(limits.issuedPasswordDays))) throw refuse('password-expired');
 
-  const token = await startSession(ctx, account);
-  // A reset or a deactivation either comes after this read and cuts the session, or is seen here, and then nobody
-  // learns the token. A transaction would do the same, but hold up chat on the embedded database.
-  const [unchanged] = await selectUnchanged(ctx, account);
-  if (!unchanged) throw refuse('wrong-credentials');
-  return { token, user: toUser(unchanged), mustChangePassword: issuedAt !== null };
+  const token = await startSession(ctx, { id: user.id, passwordHash });
+  return { token, user: toUser(user), mustChangePassword: issuedAt !== null };
 }
 
 export async function changePassword(

@@ -32,12 +32,34 @@ export interface Session {
 
 const hashToken = (token: string): string => createHash('sha256').update(token).digest('hex');
 
-export async function startSession(ctx: Context, user: Pick<Caller, 'id' | 'companyId'>): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
-  await ctx.db
+type NewSession = { id: string; passwordHash: string | null; tokenHash: string; usedAt: string };
+
+// One statement, since a transaction would hold up chat on the embedded database.
+const insertSession = prepared((ctx: Context, { id, passwordHash, tokenHash, usedAt }: NewSession) =>
+  ctx.db
     .insertInto('sessions')
-    .values({ companyId: user.companyId, userId: user.id, tokenHash: hashToken(token), usedAt: timestamp(ctx.clock) })
-    .execute();
+    .columns(['companyId', 'userId', 'tokenHash', 'usedAt'])
+    .expression((eb) =>
+      eb
+        .selectFrom('users')
+        .select(['users.companyId', 'users.id', eb.val(tokenHash).as('tokenHash'), eb.val(usedAt).as('usedAt')])
+        .where('users.id', '=', id)
+        .where('status', '=', 'active')
+        .where('passwordHash', '=', sql<string>`coalesce(${passwordHash}, password_hash)`)
+        .forShare(),
+    )
+    .returning('id'),
+);
+
+/** Pass the hash that a password was checked against, so that a reset meanwhile leaves no session behind. */
+export async function startSession(
+  ctx: Context,
+  { id, passwordHash }: { id: string; passwordHash?: string },
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  const session = { id, passwordHash: passwordHash ?? null, tokenHash: hashToken(token), usedAt: timestamp(ctx.clock) };
+  const [started] = await insertSession(ctx, session);
+  if (!started) throw refuse('wrong-credentials');
   return token;
 }
 
