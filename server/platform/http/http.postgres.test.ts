@@ -62,6 +62,18 @@ test.each([
   upload.destroy();
 });
 
+test('an upload that breaks off halfway stores nothing', async () => {
+  const { admin } = await server.company();
+  const upload = startUpload(admin);
+  // More than the sockets' buffers hold, so the server is reading when it is cut.
+  await new Promise((resolve) => upload.write(Buffer.alloc(limits.uploadBytes - 2 ** 16), resolve));
+  upload.destroy();
+
+  const key = await admin.upload(Buffer.alloc(limits.uploadBytes));
+  const stored = await server.ctx.db.selectFrom('media').select('key').where('uploaderId', '=', admin.id).execute();
+  expect(stored).toEqual([{ key }]);
+});
+
 test('a stop cuts sockets, but finishes the upload under way', async () => {
   const { admin } = await server.company();
   const socket = await admin.connect();
