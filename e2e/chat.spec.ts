@@ -269,6 +269,18 @@ test('an admin gives a group its team chat, which can be muted but not left', as
   await expect(listRow(annas, 'Kitchen')).toHaveAccessibleName(/Muted/);
 });
 
+test('a link opens in a tab of its own', async ({ company, phone }) => {
+  const { anna, luca } = await company('Anna Keller', 'Luca Rossi');
+  const annas = await phone(anna, `/chat/${(await startChat(anna, [luca])).id}`);
+  await annas.context().route('https://example.invalid/**', (route) => route.fulfill({ body: 'Rota' }));
+  await write(annas, 'See https://example.invalid/rota.');
+
+  const opened = annas.context().waitForEvent('page');
+  await tap(annas, 'https://example.invalid/rota', 'link');
+  await expect(await opened).toHaveURL('https://example.invalid/rota');
+  await expect(field(annas)).toBeVisible();
+});
+
 test('markup in names and messages stays text, and no other host is contacted', async ({ company, phone }) => {
   const markup = '<img src="https://example.invalid/x" onerror="window.ran=1"> {{count}} $t(back)';
   const { anna, luca } = await company('Anna Keller', { username: 'luca', displayName: markup });

@@ -16,6 +16,7 @@ export const companyCreate = dataCommand('create', 'create a company and its fir
   .requiredOption('--code <code>', 'what its people type at sign-in')
   .requiredOption('--name <name>', 'the company’s name')
   .requiredOption('--admin <username>', 'the first admin’s username')
+  .option('--admin-name <name>', 'the name that colleagues see (default: the username)')
   .option('--language <code>', 'the default language, such as de')
   .option('--modules <ids>', `the modules to switch on (default: ${moduleIds.join(',')})`, (list) =>
     list.split(/[\s,]+/).filter(Boolean),

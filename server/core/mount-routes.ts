@@ -35,7 +35,12 @@ function checkDeclaration(route: Route, part: Part): void {
   }
 }
 
-function mountRoute(http: FastifyInstance, ctx: Context, { route, run }: RouteHandler, sessionOf: (request: FastifyRequest) => Promise<Session>): void {
+function mountRoute(
+  http: FastifyInstance,
+  ctx: Context,
+  { route, run }: RouteHandler,
+  sessionOf: (request: FastifyRequest) => Promise<Session>,
+): void {
   const params = paramsSchemaOf(route);
 
   const identify = async (request: FastifyRequest) => void (request.session = await sessionOf(request));

@@ -8,6 +8,7 @@ import { limits } from '@contract/limits';
 import { builtInServerUrl } from '@/api/built-in-server';
 import { createApi } from '@/api/create-api';
 import { tokenStore } from '@/api/token-store';
+import { removeCachedCopies } from '@/services/files/cached-copies';
 import { deviceFiles } from '@/services/storage/device-files';
 import { createShelf } from '@/services/storage/key-values';
 import { openPersonStorage } from '@/services/storage/person-storage';
@@ -51,6 +52,7 @@ async function forget(token: string, userId: string, reason?: Refusal): Promise<
   if (!reason || reason.code === 'session-revoked') await storage.clear('unsent');
   // Another browser tab may have started a new session since.
   if ((await tokenStore.read()) === token) await Promise.all([tokenStore.clear(), remembered.clear()]);
+  removeCachedCopies();
 }
 
 async function enter(token: string, me: Me): Promise<void> {

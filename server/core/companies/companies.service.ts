@@ -11,6 +11,7 @@ export const newCompanySchema = z.object({
   code: newLoginNameSchema,
   name: nameSchema,
   admin: newLoginNameSchema,
+  adminName: nameSchema.optional(),
   language: languageSchema.optional(),
   modules: z.array(moduleIdSchema).default([...moduleIds]),
 });
@@ -18,7 +19,7 @@ export const newCompanySchema = z.object({
 /** Creates a company and returns the login of its first admin. */
 export async function createCompany(
   ctx: Context,
-  { code, name, admin, language, modules }: z.output<typeof newCompanySchema>,
+  { code, name, admin, adminName = admin, language, modules }: z.output<typeof newCompanySchema>,
 ): Promise<IssuedLogin> {
   const { password, passwordHash } = await issuePassword();
   return transact(ctx, async (ctx) => {
@@ -38,7 +39,7 @@ export async function createCompany(
       )
       .execute();
     const [user] = await createUsers(ctx, companyId, [
-      { username: admin, displayName: admin, isAdmin: true, passwordHash },
+      { username: admin, displayName: adminName, isAdmin: true, passwordHash },
     ]);
     return { user: user!, password };
   });

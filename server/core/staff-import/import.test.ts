@@ -46,6 +46,7 @@ test.each([
   ['Macintosh CSV', () => iconv.encode(german.replaceAll('\n', ''), 'macintosh')],
   ['MS-DOS CSV', () => iconv.encode(german, 'cp850')],
   ['a formatted staff number', () => german.replace('1042', '1’042.00')],
+  ['a staff number formatted in English', () => german.replace('1042', '1,042')],
   ['UTF-8 CSV', () => `\ufeffsep=;\n${german}`],
   ['Unicode text', () => Buffer.from(`\ufeff${german.replace(/;(?! )/g, '\t')}`, 'utf16le')],
   [

@@ -42,7 +42,7 @@ const formulaError = /^#(N\/A|NV|N\/D|\p{Lu}[\p{Lu}/0]+[!?])$/u;
 /** A staff number that a spreadsheet has formatted, such as 1'042 or 1042.00, is still 1042. */
 function plainNumber(cell: string): string {
   const digits = cell.normalize('NFKC');
-  return /^(\d+|\d{1,3}(['’ ]\d{3})+)([.,]00?)?$/.test(digits) ? digits.replace(/[.,]0+$|\D/g, '') : cell;
+  return /^(\d+|\d{1,3}(['’ ,]\d{3})+)([.,]00?)?$/.test(digits) ? digits.replace(/[.,]0+$|\D/g, '') : cell;
 }
 
 function check<Value>(schema: z.ZodType<Value>, cell: string): Value {

@@ -1,16 +1,14 @@
-import { openURL } from 'expo-linking';
-import { router, type Href } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, Text as Span, View } from 'react-native';
 import { showPerson } from '@/components/people/PersonRow';
 import { Text } from '@/components/ui';
+import { openLink } from '@/lib/open-link';
 import { appPathOf, moduleOfPath } from '@/lib/parts/navigation-rules';
 import { useParts } from '@/lib/parts/use-parts';
 import { useWorkspace } from '@/lib/session/use-workspace';
-import { showError } from '@/lib/toast';
+import { piecesOf, type TextPiece } from '@/lib/text-pieces';
 import { radius, space, useTheme } from '@/theme';
 import { useNames } from '../../hooks/use-chats';
-import { piecesOf, type TextPiece } from '../../logic/text-pieces';
 
 interface Props {
   text: string;
@@ -41,10 +39,8 @@ export function MessageText({ text, mentionIds, isOwn, spacer, onLongPress }: Pr
   const appPath = pieces.map(({ href = '' }) => appPathOf(href, serverUrl)).find(Boolean);
 
   function open({ href = '', mentionId }: TextPiece): void {
-    const path = appPathOf(href, serverUrl);
     if (mentionId) showPerson(workspace, workspace.people.byId.getState()[mentionId]!);
-    else if (path) router.push(path as Href);
-    else openURL(href).catch(showError);
+    else openLink(href, serverUrl);
   }
 
   return (

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { mentionIdsIn, typedMentionOf, withMention } from './mentions';
 import { piecesOf } from './text-pieces';
 
 const hrefsIn = (text) => piecesOf(text).flatMap(({ href }) => href ?? []);
@@ -19,11 +18,4 @@ test.each([
       .map((piece) => piece.text)
       .join(''),
   ).toBe(text);
-});
-
-test('a picked mention counts while its name stands in the text', () => {
-  expect(['Hi @lu', 'Hi @', 'hr@lu', 'Hi @Luca '].map(typedMentionOf)).toEqual(['lu', '', undefined, undefined]);
-  const draft = withMention({ text: 'Hi @lu' }, { id: '1', displayName: 'Luca Rossi' });
-  expect(piecesOf(draft.text, draft.mentions)[1]).toMatchObject({ text: '@Luca Rossi', mentionId: '1' });
-  expect([mentionIdsIn(draft), mentionIdsIn({ ...draft, text: 'Hi' })]).toEqual([['1'], []]);
 });
