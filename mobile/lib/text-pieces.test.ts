@@ -19,3 +19,7 @@ test.each([
       .join(''),
   ).toBe(text);
 });
+
+test('finds a mentioned name', () => {
+  expect(piecesOf('Hi @Luca Rossi!', { luca: 'Luca Rossi' })[1]).toEqual({ text: '@Luca Rossi', mentionId: 'luca' });
+});

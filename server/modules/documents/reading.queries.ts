@@ -12,7 +12,7 @@ import { lookUpIsAddressee } from './audiences';
 import { tallyReaders } from './reader-counts';
 import type { DocumentRow } from './tables';
 
-export function stateOf({ binId, requiresReading }: DocumentRow): ReportSummary['state'] {
+function stateOf({ binId, requiresReading }: DocumentRow): ReportSummary['state'] {
   if (binId) return 'deleted';
   return requiresReading ? 'open' : 'ended';
 }

@@ -113,11 +113,19 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
 
   // Rows that are put in above while the list is on its way to a message would make it miss.
   const isMoving = useRef(true);
+  const goesOnToEnd = useRef(false);
   async function moveTo(seq: number | undefined): Promise<void> {
     isMoving.current = true;
     if (seq === undefined || !items.includes(seq)) goToEnd();
     else if (list.current) await scrollToMessage(list.current, seq, room.hit.viewOffset);
     isMoving.current = false;
+    if (goesOnToEnd.current) jumpToNewest();
+  }
+
+  /** FlashList cannot give up a move, and would undo the jump, so the jump is made again after it. */
+  function jumpToNewest(): void {
+    goesOnToEnd.current = isMoving.current;
+    goToEnd();
   }
 
   function show(seq: number): boolean {
@@ -130,7 +138,7 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
     setLitSeq(seq);
     return true;
   }
-  useImperativeHandle(ref, () => ({ goToEnd, show }));
+  useImperativeHandle(ref, () => ({ goToEnd: jumpToNewest, show }));
 
   const isShown = fromSeq !== undefined;
   useEffect(() => {
@@ -220,7 +228,7 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
             icon="chevron-down"
             label={t('jumpToNewest')}
             badge={lastSeq - lastSeqAtEnd}
-            onPress={goToEnd}
+            onPress={jumpToNewest}
           />
         </View>
       )}
