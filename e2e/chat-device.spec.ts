@@ -66,7 +66,7 @@ const storedText = (page) =>
       for (const table of database.objectStoreNames) {
         const store = database.transaction(table).objectStore(table);
         const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
-        parts.push(...keys, ...(await Promise.all(values.map((value) => value.blob?.text()))));
+        parts.push(...keys, ...(await Promise.all(values.map(({ content }) => new Blob([content]).text()))));
       }
       database.close();
     }

@@ -1,7 +1,9 @@
 import type { FileStore } from './file-store';
 
 interface BlobEntry {
-  blob: Blob;
+  /** Text stays a string, since a browser hands over a blob's content only in further, slow steps. */
+  content: Blob | string;
+  size: number;
   writtenAt: number;
 }
 
@@ -11,6 +13,8 @@ interface BlobTable {
   delete(paths: string[]): Promise<void>;
   keys(): Promise<string[]>;
 }
+
+const blobOf = (content: BlobEntry['content']) => (typeof content === 'string' ? new Blob([content]) : content);
 
 /** Files as blobs in a table, which is IndexedDB in a browser. */
 export function createBlobFileStore(table: BlobTable): FileStore {
@@ -23,26 +27,29 @@ export function createBlobFileStore(table: BlobTable): FileStore {
     urls.delete(path);
   }
 
-  async function put(path: string, blob: Blob): Promise<void> {
-    await table.set(path, { blob, writtenAt: Date.now() });
+  async function put(path: string, content: BlobEntry['content']): Promise<void> {
+    await table.set(path, { content, size: blobOf(content).size, writtenAt: Date.now() });
     forgetUrl(path);
   }
 
   return {
     async uriOf(path) {
       const entry = await table.get(path);
-      if (entry && !urls.has(path)) urls.set(path, URL.createObjectURL(entry.blob));
+      if (entry && !urls.has(path)) urls.set(path, URL.createObjectURL(blobOf(entry.content)));
       return entry && urls.get(path);
     },
-    readText: async (path) => (await table.get(path))?.blob.text(),
-    write: (path, content, type) => put(path, new Blob([content], { type })),
+    async readText(path) {
+      const content = (await table.get(path))?.content;
+      return typeof content === 'string' ? content : content?.text();
+    },
+    write: (path, content, type) => put(path, typeof content === 'string' ? content : new Blob([content], { type })),
     copyIn: async (path, sourceUri) => put(path, await (await fetch(sourceUri)).blob()),
     async list(folder) {
       const entries = await Promise.all(
         (await pathsBelow(folder)).map(async (path) => ({ path, entry: await table.get(path) })),
       );
       return entries.flatMap(({ path, entry }) =>
-        entry ? { path, size: entry.blob.size, writtenAt: entry.writtenAt } : [],
+        entry ? { path, size: entry.size, writtenAt: entry.writtenAt } : [],
       );
     },
     async remove(path) {

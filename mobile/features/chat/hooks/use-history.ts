@@ -2,7 +2,6 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Chat } from '@contract/modules/chat/chat';
 import { useWorkspace } from '@/lib/session/use-workspace';
-import type { Workspace } from '@/services/workspace/workspace';
 import { chatStoreOf } from '../logic/chat-store';
 import { holeIn, loadMessages } from '../logic/history';
 import { useThread } from './use-chats';
@@ -28,12 +27,19 @@ const extendedTo = (seq: number, isSeam: boolean, reach: Reach): Reach =>
     ? reach
     : { oldestSeq: seq, seams: isSeam ? [...reach.seams, seq] : reach.seams };
 
-/** For the moment a finger comes down on a chat: when it lifts, the newest messages are in memory. */
-export function prepareToOpen(workspace: Workspace, { id, lastSeq }: Chat): void {
-  // If the disk fails, the opened chat says so.
-  chatStoreOf(workspace)
-    .recall(id, Math.max(1, lastSeq - firstRows - 1), lastSeq)
-    .catch(() => undefined);
+const lingerMs = 150;
+
+/** For a chat that stays in view in a list: its newest messages come into memory, so that opening it waits for no disk. */
+export function useReadyToOpen({ id, lastSeq }: Chat): void {
+  const store = chatStoreOf(useWorkspace());
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      const hole = holeIn(store.threadOf(id), lastSeq - firstRows - 1, lastSeq);
+      // If the disk fails, the opened chat says so.
+      if (hole) store.recall(id, hole.first, hole.last).catch(() => undefined);
+    }, lingerMs);
+    return () => clearTimeout(timer);
+  }, [store, id, lastSeq]);
 }
 
 /**

@@ -4,9 +4,10 @@ import type { KeyboardHabits } from './use-keyboard-habits';
 
 const hasDesktopKeyboard = () => matchMedia('(hover: hover) and (pointer: fine)').matches;
 
-function fitToText(area: HTMLElement): void {
+function fitToText(area: HTMLTextAreaElement): void {
   area.style.height = 'auto';
-  if (area.scrollHeight > 0) area.style.height = `${area.scrollHeight}px`;
+  // Measuring lays out the whole page, which an empty field can do without.
+  if (area.value && area.scrollHeight > 0) area.style.height = `${area.scrollHeight}px`;
 }
 
 /** Makes a text area behave as a messenger's field does. */
@@ -16,7 +17,7 @@ export function useKeyboardHabits(
   onEnter: () => void,
 ): KeyboardHabits {
   useLayoutEffect(() => {
-    if (input.current) fitToText(input.current as unknown as HTMLElement);
+    if (input.current) fitToText(input.current as unknown as HTMLTextAreaElement);
   }, [input, text]);
 
   return {

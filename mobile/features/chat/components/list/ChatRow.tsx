@@ -8,7 +8,7 @@ import { useCommonT } from '@/lib/i18n/locales';
 import type { IconName } from '@/lib/icon-name';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { hasLargeText, space, themedStyles } from '@/theme';
-import { prepareToOpen } from '../../hooks/use-history';
+import { useReadyToOpen } from '../../hooks/use-history';
 import { useT } from '../../locales';
 import { chatPath } from '../../logic/chat-path';
 import { deleteChat, showChatMenu } from '../chat-actions';
@@ -31,11 +31,11 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
   const workspace = useWorkspace();
   const isUnread = chat.unreadCount > 0;
   const isFormer = chat.readOnlyReason === 'former-colleague';
+  useReadyToOpen(chat);
 
   const row = (isSwiped = false) => (
     <Tappable
       testID="chat-row"
-      onPressIn={() => prepareToOpen(workspace, chat)}
       onPress={() => isSwiped || router.push(chatPath(chat.id))}
       {...menuGestures(() => isSwiped || showChatMenu(workspace, chat.id), common('more'))}
       style={styles.row}
