@@ -12,7 +12,7 @@ const server = useServer();
 
 const filesOf = (app) => [...app.disk.blobs.keys()].filter((path) => path.includes('/chat/'));
 const diskTextOf = async (app) =>
-  (await Promise.all([...app.disk.blobs.values()].map(({ blob }) => blob.text()))).join();
+  (await Promise.all([...app.disk.blobs.values()].map(({ content }) => new Blob([content]).text()))).join();
 
 async function restartOffline(app) {
   for (const id of Object.keys(app.store().state.getState().threads)) await app.store().flush(id);
