@@ -27,6 +27,22 @@ test('a second server on the same folder exits non-zero', async () => {
   });
 });
 
+test('a new company’s admin gets the name that the operator gives', async () => {
+  const options = [
+    '--code',
+    randomUUID(),
+    '--name',
+    'Acme AG',
+    '--admin',
+    'rk',
+    '--admin-name',
+    'Rita Käser',
+    '--json',
+  ];
+  const admin = await signIn(server.url, JSON.parse(await runCli(storage, 'company', 'create', ...options)));
+  expect((await admin.call(accountRoutes.me)).user).toMatchObject({ username: 'rk', displayName: 'Rita Käser' });
+});
+
 test('commands work while the server runs, and a reset cuts its sockets', async () => {
   const admin = await newAdmin();
   const cut = nextEvent(await admin.connect(), 'disconnect');

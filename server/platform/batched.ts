@@ -1,26 +1,30 @@
 import { setImmediate as endOfTurn } from 'node:timers/promises';
 
+const longestGatheringMs = 20;
+
 /**
- * Answers all look-ups of one turn of the event loop with one call of `load`, so that a crowd costs few queries.
- * Nothing is cached: each answer is read after its question.
+ * Answers the look-ups of a crowd with one call of `load`. It gathers them for as long as each turn of the event loop
+ * brings more, so a quiet node does not wait. Nothing is cached: each answer is read after its question.
  */
 export function batched<Key, Value>(
   load: (keys: Key[]) => Promise<Map<Key, Value>>,
 ): (key: Key) => Promise<Value | undefined> {
-  let next: { keys: Set<Key>; values: Promise<Map<Key, Value>> } | undefined;
+  let next: { keys: Key[]; values: Promise<Map<Key, Value>> } | undefined;
 
-  async function loadSoon(keys: Set<Key>): Promise<Map<Key, Value>> {
+  async function loadSoon(keys: Key[]): Promise<Map<Key, Value>> {
+    const deadline = performance.now() + longestGatheringMs;
     await endOfTurn();
+    for (let known = 0; keys.length > known && performance.now() < deadline; await endOfTurn()) known = keys.length;
     next = undefined;
-    return load([...keys]);
+    return load([...new Set(keys)]);
   }
 
   return async (key) => {
     if (!next) {
-      const keys = new Set<Key>();
+      const keys: Key[] = [];
       next = { keys, values: loadSoon(keys) };
     }
-    next.keys.add(key);
+    next.keys.push(key);
     return (await next.values).get(key);
   };
 }

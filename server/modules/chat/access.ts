@@ -9,9 +9,10 @@ import type { ChatRow } from './chat.tables';
 export const mediaKinds = { message: 'chat-message', photo: 'chat-photo' };
 
 export type Member = Pick<Caller, 'id' | 'companyId'>;
+export type MemberInSql = Record<keyof Member, string | Expression<string>>;
 
 /** The one access rule: the caller's `chats`, each with their membership as `me`. */
-export const selectOwnChats = (ctx: Context, caller: Member) =>
+export const selectOwnChats = (ctx: Context, caller: MemberInSql) =>
   ctx.db
     .selectFrom('chatMembers as me')
     .innerJoin('chats', 'chats.id', 'me.chatId')

@@ -8,9 +8,10 @@ import { chatLimits } from '@contract/modules/chat/limits';
 import { found, type Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import { personColumns } from '@server/core/people/people.queries';
+import { batched } from '@server/platform/batched';
 import { decodeCursor, pageOf } from '@server/platform/database/paginate';
 import { opaque, prepared } from '@server/platform/database/prepared';
-import { chatColumns, readOnlyReason, rightsIn, selectOwnChats, type Member } from './access';
+import { chatColumns, readOnlyReason, rightsIn, selectOwnChats, type Member, type MemberInSql } from './access';
 import { selectMessages, toMessage } from './message-view';
 
 /** The ids of the members of `chats` that meet an SQL condition, the longest-standing first. JSON parses fastest. */
@@ -25,9 +26,10 @@ const counterpart = sql<Person | null>`(
   select json_build_object(${sql.join(personColumns.flatMap((column) => [sql.lit(column.split('.')[1]), sql.ref(column)]))})
   from users where id = ${counterpartId})`;
 
-const selectChatRows = (ctx: Context, caller: Member) =>
+const selectChatRows = (ctx: Context, caller: MemberInSql) =>
   selectOwnChats(ctx, caller).select([
     ...chatColumns,
+    'me.userId',
     'me.isAdmin',
     'me.startSeq',
     'me.playedRev',
@@ -39,7 +41,7 @@ const selectChatRows = (ctx: Context, caller: Member) =>
     'me.muted',
     readOnlyReason,
     counterpart.as('counterpart'),
-    sql<string[]>`coalesce(to_json(chats.pair_ids), ${memberIdsWhere("state = 'active'")})`.as('memberIds'),
+    sql<string[] | null>`to_json(chats.pair_ids)`.as('pairIds'),
     memberIdsWhere("chats.type = 'group' and state = 'active' and is_admin").as('adminIds'),
     memberIdsWhere("chats.type = 'direct' and hidden_seq = chats.last_seq").as('hiddenFor'),
     sql<number>`case when me.seen_seq < chats.last_seq
@@ -53,40 +55,68 @@ const selectLastMessages = prepared((ctx: Context, { chatIds, seqs }: { chatIds:
   ),
 );
 
-async function toChats(ctx: Context, caller: Caller, rows: Row[]): Promise<Chat[]> {
-  const written = rows.filter(({ lastSeq, startSeq }) => lastSeq > startSeq);
-  const lastMessages = await selectLastMessages(ctx, {
-    chatIds: written.map(({ id }) => id),
-    seqs: written.map(({ lastSeq }) => lastSeq),
-  });
-  const lastByChat = new Map(lastMessages.map((stored) => [stored.chatId, stored]));
+const selectMemberIds = prepared((ctx: Context, { chatIds }: { chatIds: string[] }) =>
+  ctx.db
+    .selectFrom('chats')
+    .select(['id', memberIdsWhere("state = 'active'").as('memberIds')])
+    .where(sql<boolean>`id = any(${opaque(chatIds, 'uuid[]')})`),
+);
 
-  return rows.map((row) => {
-    const last = lastByChat.get(row.id);
-    return Object.assign(row, rightsIn(row), {
+/** Reads what all members of a chat share once, however many of their rows there are. */
+async function toChats(ctx: Context, rows: Row[]): Promise<Chat[]> {
+  const distinct = [...new Map(rows.map((row) => [row.id, row])).values()];
+  const groupIds = distinct.filter(({ pairIds }) => !pairIds).map(({ id }) => id);
+  const [lastMessages, groups] = await Promise.all([
+    selectLastMessages(ctx, { chatIds: distinct.map(({ id }) => id), seqs: distinct.map(({ lastSeq }) => lastSeq) }),
+    groupIds.length > 0 ? selectMemberIds(ctx, { chatIds: groupIds }) : [],
+  ]);
+  const lastByChat = new Map(lastMessages.map((stored) => [stored.chatId, stored]));
+  const membersByChat = new Map(groups.map(({ id, memberIds }) => [id, memberIds]));
+
+  return rows.map((row) =>
+    Object.assign(row, rightsIn(row), {
       title: row.counterpart?.displayName ?? row.name!,
       photoKey: row.counterpart?.photoKey ?? row.photoKey,
-      lastMessage: last ? toMessage(last, { userId: caller.id, startSeq: row.startSeq }) : null,
-    });
-  });
+      memberIds: row.pairIds ?? membersByChat.get(row.id) ?? [],
+      lastMessage:
+        row.lastSeq > row.startSeq && lastByChat.has(row.id) ? toMessage(lastByChat.get(row.id)!, row) : null,
+    }),
+  );
 }
 
-const selectChatsBefore = prepared(
-  (ctx: Context, { time, chatId, count, ...caller }: Member & { time: string; chatId: string; count: number }) =>
-    selectChatRows(ctx, caller)
-      .where(sql<boolean>`(chats.last_message_at, chats.id) < (${opaque(time, 'timestamptz')}, ${chatId})`)
-      .orderBy(sql`chats.last_message_at desc, chats.id desc`)
-      .limit(opaque(count, 'integer')),
-);
+/** A member's `count` chats before a position. */
+type Wish = Member & { time: string; chatId: string; count: number };
+
+const selectWishedChats = prepared((ctx: Context, { wishes }: { wishes: string }) => {
+  const chats = selectChatRows(ctx, { id: sql.ref('wish.id'), companyId: sql.raw('wish."companyId"') })
+    .where(sql<boolean>`(chats.last_message_at, chats.id) < (wish.time, wish."chatId")`)
+    .orderBy(sql`chats.last_message_at desc, chats.id desc`)
+    .limit(sql<number>`wish.count`);
+  return sql<Row & { turn: number }>`
+    select wish.ordinality::integer as turn, listed.*
+    from rows from (json_to_recordset(${wishes}::text::json)
+      as (id uuid, "companyId" uuid, time timestamptz, "chatId" uuid, count integer)) with ordinality wish
+    cross join lateral ${chats} listed
+    order by turn, listed.last_message_at desc, listed.id desc`;
+});
+
+// Everyone asks at once after a restart.
+const createListLookUp = (ctx: Context) =>
+  batched(async (wishes: Wish[]) => {
+    const rows = await selectWishedChats(ctx, { wishes: JSON.stringify(wishes) });
+    const lists = new Map(wishes.map((wish) => [wish, [] as Chat[]]));
+    for (const [index, chat] of (await toChats(ctx, rows)).entries())
+      lists.get(wishes[rows[index]!.turn - 1]!)!.push(chat);
+    return lists;
+  });
 
 const positionSchema = z.tuple([instantSchema, idSchema]);
 
 export async function listChats(ctx: Context, caller: Caller, { limit, cursor }: PageQuery): Promise<Page<Chat>> {
   const { id, companyId } = caller;
   const [time, chatId] = cursor ? decodeCursor(cursor, positionSchema) : ['infinity', id];
-  const rows = await selectChatsBefore(ctx, { id, companyId, time, chatId, count: limit + 1 });
-  const { items, nextCursor } = pageOf(rows, limit, (last) => [last.lastMessageAt, last.id]);
-  return { items: await toChats(ctx, caller, items), nextCursor };
+  const chats = await ctx.instance(createListLookUp)({ id, companyId, time, chatId, count: limit + 1 });
+  return pageOf(chats!, limit, (last) => [last.lastMessageAt, last.id]);
 }
 
 const selectChat = prepared((ctx: Context, { chatId, ...caller }: Member & { chatId: string }) =>
@@ -95,5 +125,5 @@ const selectChat = prepared((ctx: Context, { chatId, ...caller }: Member & { cha
 
 export async function getChat(ctx: Context, caller: Caller, chatId: string): Promise<Chat> {
   const [row] = await selectChat(ctx, { id: caller.id, companyId: caller.companyId, chatId });
-  return (await toChats(ctx, caller, [found(row)]))[0]!;
+  return (await toChats(ctx, [found(row)]))[0]!;
 }

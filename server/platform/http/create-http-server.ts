@@ -1,9 +1,9 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { z } from 'zod';
 import { refuseLargeFile } from '@contract/core/media';
 import { refuse } from '@contract/core/refusals';
@@ -92,7 +92,9 @@ export async function createHttpServer(config: Config, log: Log): Promise<Fastif
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
 
-  await http.register(helmet, { contentSecurityPolicy });
+  // Fastify's plugin for it would read the options anew for each request.
+  const setSecurityHeaders = helmet({ contentSecurityPolicy });
+  http.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await http.register(compress, {
     // Answers are mostly ids, which more effort hardly shrinks.
     encodings: ['gzip'],
