@@ -11,7 +11,7 @@ const server = useServer();
 const keptOn = ({ workspace }) => workspace.queries.getQueryData(receivedCardsQuery(workspace).queryKey);
 
 async function isOnDisk({ disk }, pattern) {
-  const texts = await Promise.all([...disk.blobs.values()].map(({ blob }) => blob.text()));
+  const texts = await Promise.all([...disk.blobs.values()].map(({ content }) => new Blob([content]).text()));
   return texts.some((text) => pattern.test(text));
 }
 

@@ -35,7 +35,7 @@ async function setUp() {
     /** The content of every document file on the device. */
     async files() {
       const media = [...device.disk.blobs].filter(([path]) => path.includes('/documents/media/'));
-      return (await Promise.all(media.map(([, { blob }]) => blob.text()))).sort();
+      return (await Promise.all(media.map(([, { content }]) => content.text()))).sort();
     },
     async restartWith(mode) {
       device.kill();
