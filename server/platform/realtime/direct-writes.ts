@@ -1,6 +1,8 @@
 import type { Socket } from 'socket.io';
 import { limits } from '@contract/limits';
+import { createRun } from './runs';
 
+const afterAllPackets = createRun(process.nextTick);
 const finalTextFrame = 0x81;
 const engineMessage = '4'.charCodeAt(0);
 
@@ -24,10 +26,14 @@ function frameOf(packet: string): Buffer {
  */
 export function writeDirectly(connection: Socket['conn']): void {
   const stream = connection.request.socket;
+  const flush = () => stream.uncork();
   connection.write = (packet) => {
     // A device that does not read would fill the memory. It catches up once it is back.
     if (stream.writableLength > limits.unreadSocketBytes) stream.destroy();
-    if (connection.readyState === 'open' && stream.writable) stream.write(frameOf(packet as string));
+    if (connection.readyState !== 'open' || !stream.writable) return connection;
+    stream.cork();
+    stream.write(frameOf(packet as string));
+    afterAllPackets(flush);
     return connection;
   };
 }
