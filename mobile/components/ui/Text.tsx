@@ -2,9 +2,9 @@ import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import {
   hasLargeText,
   mostScaleOf,
+  themedStyles,
   typeScale,
   typeStyle,
-  useTheme,
   type Theme,
   type Tone,
   type TypeVariant,
@@ -25,17 +25,17 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', ink = 'text', centered, bold, grow, style, ...rest }: Props) {
-  const color = inkOf(useTheme(), ink);
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={mostScaleOf(variant)}
       android_hyphenationFrequency={hasLargeText ? 'normal' : 'none'}
       style={[
         rest.maxFontSizeMultiplier ? typeStyle(variant, rest.maxFontSizeMultiplier) : variants[variant],
-        { color },
+        inks[ink],
         centered && styles.centered,
         bold && styles.bold,
-        grow && { flex: 1 },
+        grow && styles.grow,
         style,
       ]}
       {...rest}
@@ -45,4 +45,12 @@ export function Text({ variant = 'body', ink = 'text', centered, bold, grow, sty
 
 // On the web a sheet's styles are compiled once, and plain objects at each render.
 const variants = StyleSheet.create(typeScale);
-const styles = StyleSheet.create({ centered: { textAlign: 'center', maxWidth: '100%' }, bold: { fontWeight: '700' } });
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center', maxWidth: '100%' },
+  bold: { fontWeight: '700' },
+  grow: { flex: 1 },
+});
+const useInks = themedStyles((theme) => {
+  const inks = ['text', 'secondary', 'onAccent', ...Object.keys(theme.tones)] as Ink[];
+  return Object.fromEntries(inks.map((ink) => [ink, { color: inkOf(theme, ink) }]));
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Message } from '@contract/modules/chat/message';
 import { Icon, Row, Tappable, Text } from '@/components/ui';
 import { formatTime } from '@/lib/i18n/format';
@@ -32,8 +32,12 @@ interface Props {
 const corner = 20;
 const joinedCorner = 4;
 
-const roomForTime = <View style={{ width: 38 * textScale, height: 1 }} />;
-const roomForTicks = <View style={{ width: 38 * textScale + 24, height: 1 }} />;
+const room = StyleSheet.create({
+  time: { width: 38 * textScale, height: 1 },
+  ticks: { width: 38 * textScale + 24, height: 1 },
+});
+const roomForTime = <View style={room.time} />;
+const roomForTicks = <View style={room.ticks} />;
 
 type StampProps = Pick<Props, 'content' | 'state' | 'senderName' | 'onMenu'> & { style: ViewStyle };
 
