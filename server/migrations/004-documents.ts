@@ -53,7 +53,7 @@ create unique index documents_name_unique on documents (folder_id, name_key) whe
 create index documents_by_name on documents (folder_id, name, id);
 create index documents_by_date on documents (folder_id, uploaded_at, id);
 create index documents_by_size on documents (folder_id, size_bytes, id);
-create index documents_newest on documents (company_id, uploaded_at, id);
+create index documents_newest on documents (company_id, uploaded_at, id) include (search_name, version_id);
 create index documents_search on documents using gin (search_name gin_trgm_ops) with (fastupdate = off);
 create index documents_by_group on documents using gin (target_group_ids) with (fastupdate = off);
 create index documents_with_report on documents (company_id) where confirm_from_version is not null;
@@ -126,12 +126,13 @@ create table document_pages (
   primary key (version_id, page)
 ) with (toast_tuple_target = 8160);
 
--- A version's distinct folded words, separated by spaces.
+-- A version's distinct folded words, separated by spaces, and the first page of each.
 create table document_terms (
   company_id uuid not null,
   version_id uuid not null,
   slice integer not null,
   words text collate "C" not null,
+  first_pages integer[] not null,
   primary key (version_id, slice)
 ) with (toast_tuple_target = 8160);
 create index document_terms_by_word on document_terms using gin (string_to_array(words, ' ')) with (fastupdate = off);

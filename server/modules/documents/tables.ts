@@ -71,7 +71,7 @@ declare module '@server/platform/database/tables' {
       confirmedAt: string;
     };
     documentPages: { companyId: string; versionId: string; page: number; text: string; searchText: string };
-    documentTerms: { companyId: string; versionId: string; slice: number; words: string };
+    documentTerms: { companyId: string; versionId: string; slice: number; words: string; firstPages: number[] };
     documentWords: { companyId: string; word: string; uses: number };
   }
 }

@@ -8,22 +8,31 @@ export const uuidArray = (ids: readonly string[]): RawBuilder<string[]> => sql<s
 export const isAnyOf = (column: string, ids: readonly string[]): Expression<SqlBool> =>
   sql<SqlBool>`${sql.ref(column)} = any(${uuidArray(ids)})`;
 
-/** LIKE is several times cheaper than a regular expression, also once for each spelling of a few umlauts. */
-function matchesPattern(column: string, pattern: string): Expression<unknown> {
+type Contains = (text: Expression<unknown>, spelling: string) => Expression<unknown>;
+
+/** Plain letters are several times cheaper to find than a regular expression, also once for each spelling of a few umlauts. */
+function matchesPattern(text: Expression<unknown>, pattern: string, contains: Contains): Expression<unknown> {
   const [first, ...afterOptionalE] = pattern.split('e?');
-  if (/[\\%_]/.test(pattern) || afterOptionalE.length > 2) return sql`${sql.ref(column)} ~ ${pattern}`;
+  if (/[\\%_]/.test(pattern) || afterOptionalE.length > 2) return sql`${text} ~ ${pattern}`;
   const spellings = afterOptionalE.reduce(
     (starts, rest) => starts.flatMap((start) => [start + rest, `${start}e${rest}`]),
     [first!],
   );
   return sql`(${sql.join(
-    spellings.map((spelling) => sql`${sql.ref(column)} like ${`%${spelling}%`}`),
+    spellings.map((spelling) => contains(text, spelling)),
     sql` or `,
   )})`;
 }
 
+const matcherOf =
+  (contains: Contains) =>
+  (column: string, query: string): Expression<SqlBool> => {
+    const tests = wordPatterns(query).map((pattern) => matchesPattern(sql.ref(column), pattern, contains));
+    return sql<SqlBool>`(${sql.join([sql`true`, ...tests], sql` and `)})`;
+  };
+
 /** The shared matcher, on a column written with `foldText`. A `gin_trgm_ops` index serves it. */
-export function matchesWords(column: string, query: string): Expression<SqlBool> {
-  const tests = wordPatterns(query).map((pattern) => matchesPattern(column, pattern));
-  return sql<SqlBool>`(${sql.join([sql`true`, ...tests], sql` and `)})`;
-}
+export const matchesWords = matcherOf((text, spelling) => sql`${text} like ${`%${spelling}%`}`);
+
+/** The same for long texts, which it skips through. No index serves it. */
+export const skimsForWords = matcherOf((text, spelling) => sql`strpos(${text}, ${spelling}) > 0`);

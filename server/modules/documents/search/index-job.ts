@@ -38,10 +38,10 @@ async function storeText(ctx: Context, companyId: string, versionId: string, tex
       .onConflict((conflict) => conflict.doNothing())
       .execute(),
   );
-  await stepByStep(text.slices.entries(), ([slice, words]) =>
+  await stepByStep(text.slices.entries(), ([slice, { words, firstPages }]) =>
     sql`
       with slice as (
-        insert into document_terms values (${companyId}, ${versionId}, ${slice}, ${words})
+        insert into document_terms values (${companyId}, ${versionId}, ${slice}, ${words}, ${firstPages})
         on conflict do nothing returning words)
       ${countWords(companyId, 1)}`.execute(ctx.db),
   );

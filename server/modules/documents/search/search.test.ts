@@ -40,6 +40,18 @@ test('words are found in PDF, Word and text files, in compounds, with a snippet 
   for (const q of ['antrag gesperrt', '_', '\u00ad']) expect(await titles(anna, q)).toEqual([]);
 });
 
+test('the page is right for a word’s first use, and for words that first meet on a later page', async () => {
+  const { admin } = await server.company();
+  const rooms = (floor) => Array.from({ length: 90 }, (_, room) => `raum${floor}x${room}`).join(' ');
+  const chapters = ['Lift', 'Keller', 'Dach', 'Küche', 'Warenlift Keller'].map((title, floor) => [title, rooms(floor)]);
+  await addDocument(admin, '/Plan.pdf', await writePdf('Haus', chapters));
+  await server.runBackgroundWork();
+
+  const pages = { lift: 1, raum0x89: 1, keller: 2, raum2x0: 3, raum2x89: 3, kueche: 4, 'keller lift': 5, '4x89': 5 };
+  for (const [q, page] of Object.entries(pages))
+    expect(await findDocuments(admin, q), q).toMatchObject([{ place: { page } }]);
+});
+
 test('a text file is read however it was saved', async () => {
   const { admin } = await server.company();
   const text = 'Größe der Übersicht: 5 € für ein Œuvre';

@@ -3,17 +3,17 @@ import { z } from 'zod';
 import type { SearchHit } from '@contract/core/search';
 import type { Page, PageQuery } from '@contract/kit/fields';
 import { readableFormatOf } from '@contract/modules/documents/formats';
-import { createMatcher, queryWords, snippetOf } from '@contract/rules/matcher';
+import { createMatcher, queryWords, snippetOf, wordPatterns } from '@contract/rules/matcher';
 import type { Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
-import { matchesWords, uuidArray } from '@server/platform/database/conditions';
+import { matchesWords, skimsForWords, uuidArray } from '@server/platform/database/conditions';
 import { decodeCursor, encodeCursor, paginate } from '@server/platform/database/paginate';
 import { selectDocuments } from '../access';
 import { holdsEveryWord } from './word-tests';
 
 type Hit = Omit<SearchHit, 'module'>;
 
-const newestFirst = { by: ['documents.uploadedAt', 'documents.id'], direction: 'desc' as const };
+const newestFirst = { by: ['candidate.uploadedAt', 'candidate.id'], direction: 'desc' as const };
 const positionSchema = z.object({ stage: z.enum(['names', 'texts']), cursor: z.string().optional() });
 
 interface Match {
@@ -25,12 +25,19 @@ interface Match {
   path: string;
 }
 
+/** In the version `wanted.id`. It spares reading the pages before. */
+const firstUseOf = (word: string) => sql`(
+  select first_pages[cardinality(string_to_array(left(words, regexp_instr(words, ${wordPatterns(word)[0]})), ' '))]
+  from document_terms where version_id = wanted.id and ${skimsForWords('words', word)}
+  order by slice limit 1)`;
+
 /** For each version the first page with all of the words or, failing that, with one that its name lacks. */
 async function matchingPages(ctx: Context, matches: Match[], q: string) {
   const words = queryWords(q);
   const wordToShow = ({ searchName }: Match) => words.find((word) => !createMatcher(word)(searchName)) ?? q;
   const firstPage = (query: string) => sql`(
-    select page from document_pages where version_id = wanted.id and ${matchesWords('searchText', query)}
+    select page from document_pages
+    where version_id = wanted.id and page >= ${firstUseOf(queryWords(query)[0]!)} and ${skimsForWords('searchText', query)}
     order by page limit 1)`;
 
   const pages = new Map<string, { page: number; text: string }>();
@@ -68,15 +75,19 @@ export async function searchDocuments(
 ): Promise<Page<Hit>> {
   if (queryWords(q).length === 0) return { items: [], nextCursor: null };
   const start = cursor ? decodeCursor(cursor, positionSchema) : { stage: 'names', cursor: undefined };
-  const inName = matchesWords('documents.searchName', q);
-  const documents = selectDocuments(ctx, caller).select([
-    'documents.id',
-    'documents.name',
-    'searchName',
-    'versionId',
-    'mimeType',
-    'folder.path',
-  ]);
+  const inName = matchesWords('candidate.searchName', q);
+  // A candidate is tested in the index alone, so only a hit's row is read.
+  const documents = selectDocuments(ctx, caller)
+    .innerJoin('documents as candidate', 'candidate.id', 'documents.id')
+    .where('candidate.companyId', '=', caller.companyId)
+    .select([
+      'documents.id',
+      'documents.name',
+      'documents.searchName',
+      'documents.versionId',
+      'documents.mimeType',
+      'folder.path',
+    ]);
   const finish = async (matches: Match[], next: z.infer<typeof positionSchema> | null) => ({
     items: await toHits(ctx, matches, q),
     nextCursor: next && encodeCursor(next),

@@ -12,7 +12,7 @@ export const extractionLimits = {
 export interface SearchableText {
   pages: { page: number; text: string; searchText: string }[];
   /** Every folded word once, separated by spaces, in pieces that the database stores in a few milliseconds. */
-  slices: string[];
+  slices: { words: string; firstPages: number[] }[];
 }
 
 const wordsPerSlice = 200;
@@ -42,18 +42,23 @@ const cleaned = (text: string) =>
 
 export function toSearchableText(rawPages: string[]): SearchableText {
   const pages: SearchableText['pages'] = [];
-  const words = new Set<string>();
+  const firstPages = new Map<string, number>();
   let characters = 0;
   for (const [index, raw] of rawPages.entries()) {
     characters += raw.length;
-    if (characters > extractionLimits.characters || words.size > extractionLimits.distinctWords) break;
+    if (characters > extractionLimits.characters || firstPages.size > extractionLimits.distinctWords) break;
     const text = cleaned(raw);
     if (!text) continue;
     const searchText = foldText(text);
     pages.push({ page: index + 1, text, searchText });
-    for (const word of searchText.match(/\S+/g) ?? []) for (const piece of piecesOf(word)) words.add(piece);
+    for (const word of searchText.match(/\S+/g) ?? [])
+      for (const piece of piecesOf(word)) if (!firstPages.has(piece)) firstPages.set(piece, index + 1);
   }
 
   // In the order of their first use, so that a common word is found in the first slice.
-  return { pages, slices: batchesOf([...words], wordsPerSlice).map((slice) => slice.join(' ')) };
+  const slices = batchesOf([...firstPages.keys()], wordsPerSlice).map((words) => ({
+    words: words.join(' '),
+    firstPages: words.map((word) => firstPages.get(word)!),
+  }));
+  return { pages, slices };
 }

@@ -5,7 +5,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { queryWords } from '@contract/rules/matcher';
 import type { Context } from '@server/core/context';
-import { isAnyOf, matchesWords } from '@server/platform/database/conditions';
+import { isAnyOf, matchesWords, skimsForWords } from '@server/platform/database/conditions';
 
 /** Reading one document's words takes as long as listing this many holders. */
 const holdersPerRead = 3;
@@ -55,15 +55,15 @@ async function isAmongHolders(ctx: Context, companyId: string, { forms }: Usage)
         select company_id, version_id from document_terms
         where string_to_array(words, ' ') @> array[form] offset 0) holder
       where holder.company_id = ${companyId})) as ids`.execute(ctx.db);
-  return isAnyOf('documents.versionId', rows[0]!.ids);
+  return isAnyOf('candidate.versionId', rows[0]!.ids);
 }
 
 // As a value, not `exists`, which the planner may answer by reading the words of every document.
 const isInText = (word: string) => sql`(
   select true from document_terms terms
-  where terms.version_id = documents.version_id and ${matchesWords('terms.words', word)} limit 1)`;
+  where terms.version_id = candidate.version_id and ${skimsForWords('terms.words', word)} limit 1)`;
 
-/** A condition on `documents`: each word is in the name or in the text. */
+/** A condition on the document `candidate`: each word is in the name or in the text. */
 export async function holdsEveryWord(
   ctx: Context,
   companyId: string,
@@ -77,7 +77,7 @@ export async function holdsEveryWord(
   for (const word of words) {
     const usage = rare.find((candidate) => candidate.word === word);
     const inText = usage ? await isAmongHolders(ctx, companyId, usage) : isInText(word);
-    tests.push(sql`(${matchesWords('documents.searchName', word)} or ${inText})`);
+    tests.push(sql`(${matchesWords('candidate.searchName', word)} or ${inText})`);
   }
   return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
 }
