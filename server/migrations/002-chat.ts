@@ -94,7 +94,7 @@ create index chat_messages_with_media on chat_messages (id) where media_key is n
 create index chat_messages_replies on chat_messages (chat_id, reply_to_seq) where reply_to_seq is not null;
 create index chat_messages_played on chat_messages (chat_id, played_at_rev) where played_at_rev is not null;
 
--- The search texts of the 128 messages after after_seq, a line each. They are stored apart from the signature,
+-- The search texts of the 32 messages after after_seq, a line each. They are stored apart from the signature,
 -- which most searches go no further than, and uncompressed.
 create table chat_search_blocks (
   chat_id uuid not null references chats,

@@ -13,9 +13,9 @@ import type { ChatRow } from './chat.tables';
 import { signatureOf } from './search-signature';
 
 export const indexEveryMs = 5_000;
-export const blockSize = 128;
+export const blockSize = 32;
 // Short enough not to hold up these chats, or on the embedded database, everyone.
-const blocksPerTransaction = 8;
+const blocksPerTransaction = 32;
 
 export const searchTextOf = (text: string): string => foldText(text).replace(/[^\S ]/g, ' ');
 

@@ -4,7 +4,7 @@
  */
 import { wordPatterns } from '@contract/rules/matcher';
 
-const bitsOfIndex = 14;
+const bitsOfIndex = 12;
 
 const scatter = (value: number) => Math.imul(value, 0x9e3779b1);
 const threeLetters = (text: string, start: number) =>

@@ -27,7 +27,7 @@ test('search finds the same before and after indexing, and follows edits and del
   }
   const blocks = () =>
     server.ctx.db.selectFrom('chatSearchBlocks').select('lines').where('chatId', '=', chat.id).execute();
-  expect(await blocks()).toHaveLength(2);
+  expect(await blocks()).toHaveLength(9);
 
   await anna.call(messageRoutes.edit, { params: placeOf(old), body: { text: 'Im Stationszimmer' } });
   expect([await searchIn(luca, chat, 'büro'), await searchIn(luca, chat, 'zimmer')]).toEqual([
