@@ -11,6 +11,8 @@ export async function keepHouse(db: Database): Promise<void> {
   const { rows } = await sql<{ name: string }>`
     select relname as name from pg_stat_user_tables
     where n_dead_tup + n_mod_since_analyze > 200 + 0.1 * n_live_tup`.execute(db);
+  // The default sample of 30,000 rows would hold up chat for a second.
+  await sql`set default_statistics_target = 10`.execute(db);
   for (const { name } of rows) await sql`vacuum (analyze) ${sql.id(name)}`.execute(db);
   await sql`checkpoint`.execute(db);
 }
