@@ -13,7 +13,8 @@ export const chatSchema = z.object({
   photoKey: idSchema.nullable(),
   counterpart: personSchema.nullable(),
   /** With the viewer. A group lists those who are active and have chat. */
-  memberIds: z.array(idSchema),
+  // The database's own ids, and too many to check in each answer.
+  memberIds: z.array(z.string().meta({ format: 'uuid' })),
   adminIds: z.array(idSchema),
   hiddenFor: z.array(idSchema),
   /** Set for a team chat, whose members follow this group. */

@@ -123,7 +123,11 @@ const selectChat = prepared((ctx: Context, { chatId, ...caller }: Member & { cha
   selectChatRows(ctx, caller).where('me.chatId', '=', chatId),
 );
 
+// All members of a group ask for it at once when it changes.
+const createChatLookUp = (ctx: Context) =>
+  batched(async (rows: Row[]) => new Map((await toChats(ctx, rows)).map((chat, index) => [rows[index]!, chat])));
+
 export async function getChat(ctx: Context, caller: Caller, chatId: string): Promise<Chat> {
-  const [row] = await selectChat(ctx, { id: caller.id, companyId: caller.companyId, chatId });
-  return (await toChats(ctx, [found(row)]))[0]!;
+  const row = found((await selectChat(ctx, { id: caller.id, companyId: caller.companyId, chatId }))[0]);
+  return (ctx.db.isTransaction ? (await toChats(ctx, [row]))[0] : await ctx.instance(createChatLookUp)(row))!;
 }

@@ -53,17 +53,14 @@ function receiptsOf(message: StoredMessage, members: Marks): Pick<Message, 'deli
 
 async function withReceipts(ctx: Context, caller: Caller, chat: ChatWindow, rows: StoredMessage[]): Promise<Message[]> {
   const most = chatLimits.membersWithListedReceipts;
-  const members =
-    rows.length === 0
-      ? []
-      : await selectMarks(ctx, chat.id)
-          .orderBy('userId')
-          .limit(most + 1)
-          .execute();
+  const hasReceipts = ({ senderId }: StoredMessage) => chat.type === 'direct' || senderId === caller.id;
+  const marks = selectMarks(ctx, chat.id).orderBy('userId');
+  const members = rows.some(hasReceipts) ? await marks.limit(most + 1).execute() : [];
   return rows.map((stored) => {
     const message = toMessage(stored, viewerIn(chat, caller));
-    const isListed = members.length <= most && (chat.type === 'direct' || stored.senderId === caller.id);
-    return isListed ? Object.assign(message, receiptsOf(stored, members)) : message;
+    return members.length <= most && hasReceipts(stored)
+      ? Object.assign(message, receiptsOf(stored, members))
+      : message;
   });
 }
 
