@@ -12,8 +12,7 @@ export const chatSchema = z.object({
   title: z.string(),
   photoKey: idSchema.nullable(),
   counterpart: personSchema.nullable(),
-  /** With the viewer. A group lists those who are active and have chat. */
-  // The database's own ids, and too many to check in each answer.
+  /** With the viewer. A group lists those who are active and have chat, too many to check each one's form. */
   memberIds: z.array(z.string().meta({ format: 'uuid' })),
   adminIds: z.array(idSchema),
   hiddenFor: z.array(idSchema),

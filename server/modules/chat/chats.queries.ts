@@ -62,26 +62,26 @@ const selectMemberIds = prepared((ctx: Context, { chatIds }: { chatIds: string[]
     .where(sql<boolean>`id = any(${opaque(chatIds, 'uuid[]')})`),
 );
 
-/** Reads what all members of a chat share once, however many of their rows there are. */
+/** Reads what members share once. Their rows can be of different moments, so each gets its own last message. */
 async function toChats(ctx: Context, rows: Row[]): Promise<Chat[]> {
-  const distinct = [...new Map(rows.map((row) => [row.id, row])).values()];
+  const distinct = [...new Map(rows.map((row) => [row.id + row.lastSeq, row])).values()];
   const groupIds = distinct.filter(({ pairIds }) => !pairIds).map(({ id }) => id);
   const [lastMessages, groups] = await Promise.all([
     selectLastMessages(ctx, { chatIds: distinct.map(({ id }) => id), seqs: distinct.map(({ lastSeq }) => lastSeq) }),
     groupIds.length > 0 ? selectMemberIds(ctx, { chatIds: groupIds }) : [],
   ]);
-  const lastByChat = new Map(lastMessages.map((stored) => [stored.chatId, stored]));
+  const messagesByPlace = new Map(lastMessages.map((stored) => [stored.chatId + stored.seq, stored]));
   const membersByChat = new Map(groups.map(({ id, memberIds }) => [id, memberIds]));
 
-  return rows.map((row) =>
-    Object.assign(row, rightsIn(row), {
+  return rows.map((row) => {
+    const last = row.lastSeq > row.startSeq && messagesByPlace.get(row.id + row.lastSeq);
+    return Object.assign(row, rightsIn(row), {
       title: row.counterpart?.displayName ?? row.name!,
       photoKey: row.counterpart?.photoKey ?? row.photoKey,
       memberIds: row.pairIds ?? membersByChat.get(row.id) ?? [],
-      lastMessage:
-        row.lastSeq > row.startSeq && lastByChat.has(row.id) ? toMessage(lastByChat.get(row.id)!, row) : null,
-    }),
-  );
+      lastMessage: last ? toMessage(last, row) : null,
+    });
+  });
 }
 
 /** A member's `count` chats before a position. */
