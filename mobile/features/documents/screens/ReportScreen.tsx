@@ -77,7 +77,8 @@ interface GroupsProps {
 function Groups({ groups, chosenId, onChoose }: GroupsProps) {
   const t = useT();
   const sorted = [...groups].sort((a, b) => a.confirmed / a.total - b.confirmed / b.total);
-  const labelOf = ({ name, confirmed, total }: (typeof groups)[number]) => `${name} · ${confirmed}\u00a0/\u00a0${total}`;
+  const labelOf = ({ name, confirmed, total }: (typeof groups)[number]) =>
+    `${name} · ${confirmed}\u00a0/\u00a0${total}`;
   const choose = async () =>
     onChoose(
       (await chooseOne(
