@@ -20,7 +20,6 @@ export function useStickToEnd<Item>(list: RefObject<FlashListRef<Item> | null>, 
 
   return {
     isAtEnd,
-    release: () => stick(false),
 
     goToEnd(): void {
       stick(true);

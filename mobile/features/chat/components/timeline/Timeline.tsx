@@ -28,7 +28,7 @@ export interface UnreadMark {
 
 export interface TimelineHandle {
   goToEnd(): void;
-  /** Scrolls to a message and lights it up. False if it is too far away for that. */
+  /** Lights up a message that is on screen. False for any other, at which the list must open anew. */
   show(seq: number): boolean;
 }
 
@@ -41,7 +41,6 @@ interface Props {
 }
 
 const litMs = 2_500;
-const rowsWithinReach = 40;
 /** Of a message that was looked for: clear of the header, with what follows it in view. */
 const placeOfHit = 220;
 const keyOf = (item: Item) => (typeof item === 'object' ? item.id : String(item));
@@ -97,7 +96,7 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
   const room = useRoomAbove(lastSeq - chat.startSeq, paddingTop);
   const list = useRef<FlashListRef<Item>>(null);
   const { fromSeq, seams, error, retry, showNear } = useHistory({ ...chat, lastSeq }, opening);
-  const { isAtEnd, goToEnd, release, handlers } = useStickToEnd(list, opening.seq === undefined);
+  const { isAtEnd, goToEnd, handlers } = useStickToEnd(list, opening.seq === undefined);
   const queued = useQueued(chat.id);
   const [litSeq, setLitSeq] = useState(opening.isHit ? opening.seq : undefined);
   const [lastSeqAtEnd, setLastSeqAtEnd] = useState(lastSeq);
@@ -132,8 +131,8 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
     if (!list.current || fromSeq === undefined || seq < fromSeq) return false;
     const index = items.indexOf(seq);
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
-    if (Math.abs(index - startIndex) > rowsWithinReach) return false;
-    if (index < startIndex || index > endIndex) release();
+    // A longer move could be undone by the list's first position, or by its sticking to the end.
+    if (index < startIndex || index > endIndex) return false;
     void moveTo(seq);
     setLitSeq(seq);
     return true;
