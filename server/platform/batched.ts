@@ -14,7 +14,11 @@ export function batched<Key, Value>(
   async function loadSoon(keys: Key[]): Promise<Map<Key, Value>> {
     const deadline = performance.now() + longestGatheringMs;
     await endOfTurn();
-    for (let known = 0; keys.length > known && performance.now() < deadline; await endOfTurn()) known = keys.length;
+    let gathered = 0;
+    while (keys.length > gathered && performance.now() < deadline) {
+      gathered = keys.length;
+      await endOfTurn();
+    }
     next = undefined;
     return load([...new Set(keys)]);
   }
