@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useState, type Ref } from 'react';
 import { ScrollView } from 'react-native';
+import { beforePaint } from './before-paint';
 import { ListCell } from './ListCell';
 
 const drawDistance = 500;
@@ -16,6 +17,7 @@ interface Props<Item> extends FlashListProps<Item> {
 /** FlashList, which here draws the rows on screen first, and those around them a moment later. */
 export function RecyclingList<Item>({ drawsAheadAtOnce = false, ...props }: Props<Item>) {
   const [isLoaded, setLoaded] = useState(false);
+  const [hasMoved, setMoved] = useState(false);
   const [drawsAhead, setDrawsAhead] = useState(drawsAheadAtOnce);
   useEffect(() => {
     const timer = isLoaded ? setTimeout(() => setDrawsAhead(true), firstPaintMs) : undefined;
@@ -30,6 +32,11 @@ export function RecyclingList<Item>({ drawsAheadAtOnce = false, ...props }: Prop
       drawDistance={drawsAhead ? drawDistance : 0}
       keyboardShouldPersistTaps="handled"
       {...props}
+      onScroll={(event) => {
+        props.onScroll?.(event);
+        // A list that opens at its end has only its last row until it has scrolled there.
+        if (!hasMoved) beforePaint(() => setMoved(true));
+      }}
       onLoad={(info) => {
         setLoaded(true);
         props.onLoad?.(info);

@@ -2,13 +2,13 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useDeviceSettings } from '@/lib/device-settings';
 import { useSession } from '@/lib/session/session';
 import { WorkspaceContext } from '@/lib/session/use-workspace';
 import type { Workspace } from '@/services/workspace/workspace';
 import { buildTheme, ThemeContext, type Theme } from '@/theme';
+import { GestureRoot } from '../gestures/GestureRoot';
 import { OverlayHost } from '../ui/OverlayHost';
 
 const signedOutQueries = new QueryClient();
@@ -30,7 +30,7 @@ export function RootProviders({ children }: { children: ReactNode }) {
   const workspace = useSession((session) => (session.phase === 'signed-in' ? session.workspace : null));
   const theme = useChosenTheme(workspace);
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <KeyboardProvider>
         <ThemeContext value={theme}>
           <QueryClientProvider client={workspace?.queries ?? signedOutQueries}>
@@ -42,6 +42,6 @@ export function RootProviders({ children }: { children: ReactNode }) {
           </QueryClientProvider>
         </ThemeContext>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

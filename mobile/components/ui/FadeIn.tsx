@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated, Platform, type ViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '@/lib/hooks/use-reduced-motion';
 import { fadeMs } from '@/theme';
 
 /** Fades in, moving by `rise` points, unless the person prefers reduced motion. */

@@ -1,7 +1,9 @@
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { space } from '@/theme';
+import { Box } from './primitives';
+import type { BoxProps } from './primitives/props';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   gap?: keyof typeof space | 'none';
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
@@ -13,7 +15,7 @@ interface Props extends ViewProps {
 function flexOf(isRow: boolean) {
   return function Flex({ gap = 'md', align, justify, grow, wrap, style, ...rest }: Props) {
     return (
-      <View
+      <Box
         style={[
           isRow && styles.row,
           gap !== 'none' && gaps[gap],

@@ -1,10 +1,9 @@
-import { View } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
 import { radius, touchTarget, useTheme } from '@/theme';
 import { CountBadge } from './CountBadge';
 import { Glass } from './Glass';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { Box, Tappable } from './primitives';
 import type { Ink } from './Text';
 
 interface Props {
@@ -51,7 +50,7 @@ export function IconButton({
           {glyph}
         </Glass>
       ) : (
-        <View style={[disc, kind === 'accent' && { backgroundColor: colors.accent, boxShadow: shadow }]}>{glyph}</View>
+        <Box style={[disc, kind === 'accent' && { backgroundColor: colors.accent, boxShadow: shadow }]}>{glyph}</Box>
       )}
       <CountBadge count={badge} urgent style={{ position: 'absolute', top: -2, right: -2 }} />
     </Tappable>

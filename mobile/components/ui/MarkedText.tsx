@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
-import { Text } from 'react-native';
 import { matchRanges } from '@contract/rules/matcher';
 import { useTheme } from '@/theme';
+import { Span } from './primitives';
 
 /** Marks a search's words. It goes inside a `Text`, or in a `ListRow`'s title or subtitle. */
 export function MarkedText({ text, query }: { text: string; query: string }) {
@@ -12,7 +12,7 @@ export function MarkedText({ text, query }: { text: string; query: string }) {
       {ranges.map(({ start, end }, index) => (
         <Fragment key={index}>
           {text.slice(ranges[index - 1]?.end ?? 0, start)}
-          <Text style={{ color, backgroundColor: fill, fontWeight: '700' }}>{text.slice(start, end)}</Text>
+          <Span style={{ color, backgroundColor: fill, fontWeight: '700' }}>{text.slice(start, end)}</Span>
         </Fragment>
       ))}
       {text.slice(ranges.at(-1)?.end ?? 0)}

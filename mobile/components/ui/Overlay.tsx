@@ -1,9 +1,9 @@
 import { use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { nextOverlayId, useOverlays } from '@/lib/overlays';
 import { useTheme } from '@/theme';
+import { GestureRoot } from '../gestures/GestureRoot';
 import { FadeIn } from './FadeIn';
 import { IsHostedContext, OverlayHost } from './OverlayHost';
 
@@ -57,7 +57,7 @@ export function Overlay({ label, onClose, justify = 'center', children }: Props)
 
   return (
     <Frame label={label} onClose={onClose}>
-      <GestureHandlerRootView>
+      <GestureRoot>
         <FadeIn style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
           <Pressable aria-hidden {...neverFocused} onPress={onClose} style={styles.fill} />
         </FadeIn>
@@ -65,7 +65,7 @@ export function Overlay({ label, onClose, justify = 'center', children }: Props)
           <IsHostedContext value={false}>{children}</IsHostedContext>
         </KeyboardAvoidingView>
         <OverlayHost layer={layer} />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Frame>
   );
 }

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import { radius, space, textScale, themedStyles, touchTarget } from '@/theme';
 import { CountBadge } from './CountBadge';
-import { Tappable } from './Tappable';
+import { Box, Tappable } from './primitives';
 import { Text } from './Text';
 
 export interface Choice<Value extends string> {
@@ -26,7 +25,7 @@ interface Props<Value extends string> extends ChoiceProps<Value> {
 export function Segments<Value extends string>({ choices, value, onChange, loose, fieldLabel }: Props<Value>) {
   const styles = useStyles();
   return (
-    <View
+    <Box
       role={fieldLabel ? 'radiogroup' : 'tablist'}
       aria-label={fieldLabel}
       style={loose ? styles.looseRow : styles.track}
@@ -40,7 +39,7 @@ export function Segments<Value extends string>({ choices, value, onChange, loose
             onPress={() => onChange(choice.value)}
             style={[styles.target, !loose && styles.shared]}
           >
-            <View style={[styles.segment, loose && styles.loose, isChosen && styles.chosen]}>
+            <Box style={[styles.segment, loose && styles.loose, isChosen && styles.chosen]}>
               <Text
                 variant={loose ? 'body' : 'button'}
                 ink={isChosen ? 'text' : 'secondary'}
@@ -50,11 +49,11 @@ export function Segments<Value extends string>({ choices, value, onChange, loose
                 {choice.label}
               </Text>
               <CountBadge count={choice.badge ?? 0} />
-            </View>
+            </Box>
           </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import { radius, themedStyles, touchTarget } from '@/theme';
 import { ListRow, type ListRowProps } from './ListRow';
-import { Tappable } from './Tappable';
+import { Box, Tappable } from './primitives';
 
 interface Props extends Omit<ListRowProps, 'onPress' | 'trailing'> {
   value: boolean;
@@ -11,9 +10,9 @@ interface Props extends Omit<ListRowProps, 'onPress' | 'trailing'> {
 function Track({ value }: { value: boolean }) {
   const styles = useStyles();
   return (
-    <View style={[styles.track, value && styles.on]}>
-      <View style={styles.thumb} />
-    </View>
+    <Box style={[styles.track, value && styles.on]}>
+      <Box style={styles.thumb} />
+    </Box>
   );
 }
 

@@ -1,4 +1,4 @@
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   hasLargeText,
   mostScaleOf,
@@ -9,13 +9,17 @@ import {
   type Tone,
   type TypeVariant,
 } from '@/theme';
+import { TextBlock } from './primitives';
+import type { TextBlockProps } from './primitives/props';
 
-export type Ink = 'text' | 'secondary' | 'onAccent' | Tone;
+const plainInks = ['text', 'secondary', 'onAccent'] as const;
+type PlainInk = (typeof plainInks)[number];
+export type Ink = PlainInk | Tone;
 
 export const inkOf = ({ colors, tones }: Theme, ink: Ink): string =>
-  ink === 'text' || ink === 'secondary' || ink === 'onAccent' ? colors[ink] : tones[ink].text;
+  tones[ink as Tone]?.text ?? colors[ink as PlainInk];
 
-interface Props extends TextProps {
+interface Props extends TextBlockProps {
   variant?: TypeVariant;
   ink?: Ink;
   centered?: boolean;
@@ -27,7 +31,7 @@ interface Props extends TextProps {
 export function Text({ variant = 'body', ink = 'text', centered, bold, grow, style, ...rest }: Props) {
   const inks = useInks();
   return (
-    <NativeText
+    <TextBlock
       maxFontSizeMultiplier={mostScaleOf(variant)}
       android_hyphenationFrequency={hasLargeText ? 'normal' : 'none'}
       style={[
@@ -51,6 +55,6 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
 });
 const useInks = themedStyles((theme) => {
-  const inks = ['text', 'secondary', 'onAccent', ...Object.keys(theme.tones)] as Ink[];
+  const inks = [...plainInks, ...Object.keys(theme.tones)] as Ink[];
   return Object.fromEntries(inks.map((ink) => [ink, { color: inkOf(theme, ink) }]));
 });

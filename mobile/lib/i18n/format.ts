@@ -43,3 +43,7 @@ export function formatBytes(bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1024);
   return kilobytes < 1000 ? `${kilobytes} KB` : `${formatNumber(kilobytes / 1024, { maximumFractionDigits: 1 })} MB`;
 }
+
+/** Swiss numbers in their usual groups; others as stored. */
+export const formatPhone = (number: string): string =>
+  number.replace(/^(\+41)(\d\d)(\d{3})(\d\d)(\d\d)$/, '$1 $2 $3 $4 $5');

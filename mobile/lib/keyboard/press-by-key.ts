@@ -1,13 +1,7 @@
-/** What react-native-web leaves out: it knows Space only on buttons, and takes every link for an `<a>`. */
-const pressedBy: Record<string, string> = {
-  ' ': '[role=checkbox], [role=radio], [role=switch], [role=tab]',
-  Enter: '[role=link]:not(a)',
-};
-
+/** A link inside a text is no `<a>`, so a browser does not follow it by itself. */
 export function pressByKey(event: KeyboardEvent): void {
   const { key, target, repeat } = event;
-  const controls = pressedBy[key];
-  if (!controls || !(target instanceof HTMLElement) || !target.matches(controls)) return;
+  if (key !== 'Enter' || !(target instanceof HTMLElement) || !target.matches('span[role=link]')) return;
   event.preventDefault();
   if (!repeat) target.click();
 }

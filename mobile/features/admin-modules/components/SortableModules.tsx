@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Column, Glass, Icon, IconButton, IconTile, Text } from '@/components/ui';
+import { DragHandle } from '@/components/gestures';
+import { Box, Column, Glass, Icon, IconButton, IconTile, Text } from '@/components/ui';
 import { radius, space, themedStyles, touchTarget } from '@/theme';
 import type { ShownModule } from '../hooks/use-modules';
 import { useT } from '../locales';
@@ -30,14 +29,6 @@ export function SortableModules({
   const targetOf = (from: number, offset: number) => from + Math.round(bounded(from, offset) / step);
   const shown = drag ? moved(modules, drag.from, targetOf(drag.from, drag.offset)) : modules;
 
-  const dragOf = (from: number) =>
-    Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(1)
-      .onUpdate(({ translationY }) => setDrag({ from, offset: bounded(from, translationY) }))
-      .onEnd(({ translationY }, isDropped) => isDropped && onChange(moved(modules, from, targetOf(from, translationY))))
-      .onFinalize(() => setDrag(undefined));
-
   return (
     <Column gap="sm" role="list">
       {modules.map((module, index) => {
@@ -45,14 +36,18 @@ export function SortableModules({
         const isHeld = drag?.from === index;
         const translateY = isHeld ? drag.offset : (shown.indexOf(module) - index) * step;
         return (
-          <View key={id} role="listitem" style={{ zIndex: isHeld ? 1 : 0, transform: [{ translateY }] }}>
+          <Box key={id} role="listitem" style={{ zIndex: isHeld ? 1 : 0, transform: [{ translateY }] }}>
             <Glass strength={isHeld ? 'high' : 'low'} corner={radius.row} style={styles.row}>
-              <GestureDetector gesture={dragOf(index)}>
-                <View collapsable={false} testID={`drag-${id}`} style={styles.handle}>
-                  <Icon name="reorder-three-outline" size={24} ink="secondary" />
-                  <IconTile icon={declaration.icon} tone={enabled ? declaration.tone : 'neutral'} size={34} />
-                </View>
-              </GestureDetector>
+              <DragHandle
+                testID={`drag-${id}`}
+                onDrag={(offset) => setDrag({ from: index, offset: bounded(index, offset) })}
+                onDrop={(offset) => onChange(moved(modules, index, targetOf(index, offset)))}
+                onEnd={() => setDrag(undefined)}
+                style={styles.handle}
+              >
+                <Icon name="reorder-three-outline" size={24} ink="secondary" />
+                <IconTile icon={declaration.icon} tone={enabled ? declaration.tone : 'neutral'} size={34} />
+              </DragHandle>
               <Column gap="none" grow>
                 <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                   {title}
@@ -76,7 +71,7 @@ export function SortableModules({
                 onPress={() => onChange(moved(modules, index, index + 1))}
               />
             </Glass>
-          </View>
+          </Box>
         );
       })}
     </Column>

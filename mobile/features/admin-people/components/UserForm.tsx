@@ -4,6 +4,7 @@ import { useLeaveGuard } from '@/components/layout';
 import { AudienceField } from '@/components/people/AudienceField';
 import { Button, FieldRow, FormSwitch, FormText, Notice, RowGroup, Select } from '@/components/ui';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
+import { formatPhone } from '@/lib/i18n/format';
 import { isLanguage, languageChoices } from '@/lib/i18n/languages';
 import { commonT } from '@/lib/i18n/locales';
 import { useMe } from '@/lib/session/use-workspace';
@@ -32,7 +33,7 @@ export function UserForm({ user, onSave, onSaved }: Props) {
   };
   const { control, submit, isSubmitting, failure, hasUnsavedChanges, formState } = useZodForm(
     newUserSchema,
-    { ...blank, language: company.defaultLanguage, ...user, workPhone: user?.workPhone ?? '' },
+    { ...blank, language: company.defaultLanguage, ...user, workPhone: formatPhone(user?.workPhone ?? '') },
     async (values): Promise<void> => {
       const initial: Record<string, unknown> = formState.defaultValues!;
       const changed = Object.entries(values).filter(([name, value]) => String(value) !== String(initial[name]));

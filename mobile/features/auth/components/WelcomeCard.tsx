@@ -1,10 +1,9 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '@/assets/mark.png';
-import { Button, chooseOne, Column, Text } from '@/components/ui';
+import { Box, Button, chooseOne, Column, Text } from '@/components/ui';
 import { useDeviceSettings } from '@/lib/device-settings';
 import { i18n } from '@/lib/i18n/define-texts';
 import { languageChoices, languageNames, type Language } from '@/lib/i18n/languages';
@@ -25,7 +24,7 @@ export function WelcomeCard({ title, caption, children }: { title: string; capti
   }
 
   return (
-    <View style={styles.screen}>
+    <Box style={styles.screen}>
       <NightSky />
       <KeyboardAwareScrollView
         bottomOffset={96}
@@ -49,7 +48,7 @@ export function WelcomeCard({ title, caption, children }: { title: string; capti
         </Column>
         <Button kind="text" icon="globe-outline" label={languageNames[current]} onPress={chooseLanguage} />
       </KeyboardAwareScrollView>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '@/lib/hooks/use-reduced-motion';
 import type { Look } from '../designs/card';
 import type { EnvelopeLayer } from '../designs/envelope';
 import { CardFrame } from './CardFrame';

@@ -1,9 +1,8 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { View } from 'react-native';
 import type { Occasion } from '@contract/modules/cards/designs';
 import type { CardTotal } from '@contract/modules/cards/routes';
-import { Card, Column, Row, Segments, Select, Text } from '@/components/ui';
+import { Box, Card, Column, Row, Segments, Select, Text } from '@/components/ui';
 import { formatNumber } from '@/lib/i18n/format';
 import { radius, useTheme, type Tone } from '@/theme';
 import { useT } from '../locales';
@@ -49,7 +48,7 @@ export function TotalsChart({ months, totals }: { months: string[]; totals: Card
             <Text variant="chip" centered numberOfLines={1} maxFontSizeMultiplier={1}>
               {monthTotals[index] ? formatNumber(monthTotals[index], { notation: 'compact' }) : ' '}
             </Text>
-            <View
+            <Box
               style={{
                 minHeight: 3,
                 borderRadius: 4,
@@ -59,9 +58,9 @@ export function TotalsChart({ months, totals }: { months: string[]; totals: Card
               }}
             >
               {series.map(({ name, color, counts }) => (
-                <View key={name} style={{ height: counts[index]! * unit, backgroundColor: color }} />
+                <Box key={name} style={{ height: counts[index]! * unit, backgroundColor: color }} />
               ))}
-            </View>
+            </Box>
             <Text variant="chip" ink="secondary" centered maxFontSizeMultiplier={1}>
               {monthName(month)[0]!.toUpperCase()}
             </Text>
@@ -80,7 +79,7 @@ export function TotalsChart({ months, totals }: { months: string[]; totals: Card
       {listed.length === 0 && <Text ink="secondary">{t('noTotals')}</Text>}
       {listed.map(({ name, color, inPeriod }) => (
         <Row key={name} gap="sm">
-          <View style={{ width: 12, height: 12, borderRadius: radius.pill, backgroundColor: color }} />
+          <Box style={{ width: 12, height: 12, borderRadius: radius.pill, backgroundColor: color }} />
           <Text grow>{name}</Text>
           <Text bold>{formatNumber(inPeriod)}</Text>
         </Row>

@@ -1,4 +1,5 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
+import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import type { Chat } from '@contract/modules/chat/chat';
 import { Loaded, ScrollScreen } from '@/components/layout';

@@ -9,8 +9,8 @@ import { chatStoreOf } from '../logic/chat-store';
 import { pointOf } from '../logic/thread';
 import { ChatScreen } from './ChatScreen';
 
-jest.mock('expo-router', () => ({
-  useLocalSearchParams: () => ({ id: 'ward' }),
+jest.mock('expo-router', () => ({ useLocalSearchParams: () => ({ id: 'ward' }) }));
+jest.mock('@react-navigation/native', () => ({
   useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
 }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));

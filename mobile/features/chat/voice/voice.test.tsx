@@ -36,7 +36,8 @@ jest.mock('expo-file-system', () => ({
     };
   },
 }));
-jest.mock('expo-router', () => ({
+jest.mock('expo-router', () => ({}));
+jest.mock('@react-navigation/native', () => ({
   useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
 }));
 

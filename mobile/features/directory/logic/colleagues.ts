@@ -69,7 +69,3 @@ export function sectionsOf(colleagues: Colleague[], query: string): (Colleague |
   }
   return Object.values(sections).flat();
 }
-
-/** Swiss numbers in their usual groups; others as stored. */
-export const formatPhone = (number: string): string =>
-  number.replace(/^(\+41)(\d\d)(\d{3})(\d\d)(\d\d)$/, '$1 $2 $3 $4 $5');

@@ -4,11 +4,12 @@ import { ListScreen } from '@/components/layout';
 import { Avatar } from '@/components/people/Avatar';
 import { jobOf } from '@/components/people/PersonRow';
 import { ListRow, MarkedText, SearchPill, Section } from '@/components/ui';
+import { formatPhone } from '@/lib/i18n/format';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useModuleTitle } from '@/lib/parts/use-parts';
 import { useDirectory } from '../hooks/use-directory';
 import { useT } from '../locales';
-import { formatPhone, sectionsOf, type Colleague } from '../logic/colleagues';
+import { sectionsOf, type Colleague } from '../logic/colleagues';
 
 const ColleagueRow = memo(function ColleagueRow({ colleague, query }: { colleague: Colleague; query: string }) {
   const detail = colleague.workPhone && /\d/.test(query) ? formatPhone(colleague.workPhone) : jobOf(colleague);

@@ -1,18 +1,34 @@
 import { openURL } from 'expo-linking';
 import { useLocalSearchParams } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { directoryRoutes } from '@contract/modules/directory/routes';
 import { Loaded, ScrollScreen } from '@/components/layout';
 import { Avatar } from '@/components/people/Avatar';
-import { Button, Column, ListRow, Row, RowGroup, Text } from '@/components/ui';
+import { Column, Glass, Icon, ListRow, Row, RowGroup, Tappable, Text } from '@/components/ui';
 import { useRouteQuery } from '@/lib/hooks/use-route';
-import { personActionsFor } from '@/lib/parts/use-parts';
+import { formatPhone } from '@/lib/i18n/format';
+import { personActionsFor, type ReadyAction } from '@/lib/parts/use-parts';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { showError } from '@/lib/toast';
+import { radius, space, textScale } from '@/theme';
 import { useDirectory } from '../hooks/use-directory';
 import { useT } from '../locales';
-import { formatPhone, type Colleague } from '../logic/colleagues';
+import type { Colleague } from '../logic/colleagues';
 
 type Profile = Omit<Colleague, 'searchText'>;
+
+function Action({ icon, label, onPress }: ReadyAction) {
+  return (
+    <Tappable shrinks onPress={onPress} style={styles.action}>
+      <Glass corner={radius.row} style={styles.actionFace}>
+        <Icon name={icon} size={22} ink="accent" />
+        <Text ink="accent" bold centered>
+          {label}
+        </Text>
+      </Glass>
+    </Tappable>
+  );
+}
 
 function ProfileView({ person }: { person: Profile }) {
   const t = useT();
@@ -33,17 +49,12 @@ function ProfileView({ person }: { person: Profile }) {
           {person.displayName}
         </Text>
       </Column>
-      <Row wrap justify="center" gap="sm">
+      <Row wrap justify="center" align="stretch" gap="sm">
         {actions.map((action) => (
-          <Button key={action.label} kind="tinted" {...action} />
+          <Action key={action.label} {...action} />
         ))}
         {workPhone && (
-          <Button
-            kind="tinted"
-            icon="call-outline"
-            label={t('call')}
-            onPress={() => openURL(`tel:${workPhone}`).catch(showError)}
-          />
+          <Action icon="call-outline" label={t('call')} onPress={() => openURL(`tel:${workPhone}`).catch(showError)} />
         )}
       </Row>
       {facts.some(({ value }) => value) && (
@@ -70,3 +81,14 @@ export function ProfileScreen() {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, flexBasis: 88 * textScale, borderRadius: radius.row },
+  actionFace: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+  },
+});

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
 import type { StoredNotification } from '@contract/core/notifications';
-import { Column, ListRow, RowGroup, Text } from '@/components/ui';
+import { Box, Column, ListRow, RowGroup, Text } from '@/components/ui';
 import { formatWhen } from '@/lib/i18n/format';
 import { moduleById } from '@/lib/parts/registry';
 import { useMe, useWorkspace } from '@/lib/session/use-workspace';
@@ -41,7 +40,7 @@ export function NotificationRow({ notification }: { notification: StoredNotifica
               {when}
             </Text>
             {!readAt && (
-              <View style={{ width: 10, height: 10, borderRadius: radius.pill, backgroundColor: tones.accent.text }} />
+              <Box style={{ width: 10, height: 10, borderRadius: radius.pill, backgroundColor: tones.accent.text }} />
             )}
           </Column>
         }

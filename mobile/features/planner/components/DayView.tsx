@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import type { Booking } from '@contract/modules/planner/schemas';
-import { Notice, Tappable, Text } from '@/components/ui';
+import { Box, Notice, Tappable, Text } from '@/components/ui';
 import { radius, space, textScale, themedStyles, useTheme } from '@/theme';
 import { usePlannerClock } from '../hooks/use-planner-clock';
 import { useT } from '../locales';
@@ -66,13 +65,13 @@ export function DayView({ date, bookings }: { date: string; bookings: Booking[] 
   return (
     <>
       <Notice icon="calendar-outline" tone="neutral" text={bookings.length === 0 ? t('emptyDay') : undefined} />
-      <View>
+      <Box>
         {Array.from({ length: last - first }, (_, index) => (
           <Hour key={index} {...clock.read(Date.parse(day.start) + (first + index) * hourMs)} />
         ))}
-        <View style={styles.lanes}>
+        <Box style={styles.lanes}>
           {blocks.map(({ booking, from, to, lane, lanes }) => (
-            <View
+            <Box
               key={booking.id}
               style={[
                 styles.place,
@@ -85,10 +84,10 @@ export function DayView({ date, bookings }: { date: string; bookings: Booking[] 
               ]}
             >
               <Block booking={booking} date={date} hours={to - from} />
-            </View>
+            </Box>
           ))}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </>
   );
 }

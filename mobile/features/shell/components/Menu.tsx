@@ -1,31 +1,26 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { StackActions } from '@react-navigation/native';
-import { useNavigationContainerRef, usePathname } from 'expo-router';
-import { memo, startTransition, useDeferredValue, useEffect, useState } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useLatestCallback from 'use-latest-callback';
 import { confirmSignOut } from '@/components/confirm-sign-out';
 import { MediaImage } from '@/components/media/MediaImage';
 import { Avatar } from '@/components/people/Avatar';
 import { jobOf } from '@/components/people/PersonRow';
-import { Button, Column, Glass, IconTile, Row, Text } from '@/components/ui';
+import { Button, Column, IconTile, Row, Text } from '@/components/ui';
 import { Gradient } from '@/components/ui/Gradient';
 import { useCommonT } from '@/lib/i18n/locales';
 import { menuEntriesFor } from '@/lib/parts/menu-entries';
 import { useMe, useWorkspace } from '@/lib/session/use-workspace';
 import { radius, space, useTheme } from '@/theme';
-import { hrefOfRoute } from '../menu-routes';
-import { MenuRow } from './MenuRow';
+import { MenuLinks } from './MenuLinks';
 
 const startMs = 2_000;
 
-const Content = memo(function Content({ activeHref, open }: { activeHref: string; open(href: string): void }) {
+const Content = memo(function Content({ onNavigate }: Pick<MenuProps, 'onNavigate'>) {
   const t = useCommonT();
   const insets = useSafeAreaInsets();
   const workspace = useWorkspace();
-  const me = useMe();
-  const { user, company } = me;
+  const { user, company } = useMe();
 
   return (
     <ScrollView
@@ -59,11 +54,7 @@ const Content = memo(function Content({ activeHref, open }: { activeHref: string
           {company.name}
         </Text>
       </Row>
-      <Glass strength="low" corner={20} role="navigation" aria-label={t('menu')} style={styles.panel}>
-        {menuEntriesFor(me).map((entry) => (
-          <MenuRow key={entry.href} {...entry} isActive={entry.href === activeHref} onOpen={open} />
-        ))}
-      </Glass>
+      <MenuLinks onNavigate={onNavigate} />
       <Column grow justify="flex-end">
         <Button kind="danger" icon="log-out-outline" label={t('signOut')} onPress={() => confirmSignOut(workspace)} />
       </Column>
@@ -81,12 +72,9 @@ export interface MenuProps {
 export function Menu({ staysOpen, onNavigate, preloadScreen }: MenuProps) {
   const { colors } = useTheme();
   const me = useMe();
-  const pathname = usePathname();
-  const stack = useNavigationContainerRef();
   const isShown = useDrawerStatus() === 'open' || staysOpen;
 
-  // The screen is drawn first, at the start and after each choice.
-  const activeHref = useDeferredValue(`/${pathname.split('/')[1]}`);
+  // At the start, the screen is drawn first.
   const [isDrawn, setDrawn] = useState(false);
   if (isShown && !isDrawn) setDrawn(true);
   useEffect(() => {
@@ -98,16 +86,6 @@ export function Menu({ staysOpen, onNavigate, preloadScreen }: MenuProps) {
     if (isShown) menuEntriesFor(me).forEach(({ href }) => preloadScreen(href));
   }, [isShown, me, preloadScreen]);
 
-  // Home stays at the bottom of the stack, so that Back leads there and the stack never grows.
-  // The router would act only after a render, so that all navigators rendered twice.
-  const open = useLatestCallback((href: string) => {
-    onNavigate();
-    if (href === pathname) return;
-    if (pathname !== '/') stack.dispatch(StackActions.popTo('index'));
-    if (href !== '/')
-      stack.dispatch(({ routeNames }) => StackActions.push(routeNames.find((name) => hrefOfRoute(name) === href)!));
-  });
-
   return (
     // A closed drawer is only moved off screen, where a keyboard or a screen reader would still find it.
     <Gradient
@@ -117,7 +95,7 @@ export function Menu({ staysOpen, onNavigate, preloadScreen }: MenuProps) {
       {...{ inert: !isShown }}
       style={styles.menu}
     >
-      {isDrawn && <Content activeHref={activeHref} open={open} />}
+      {isDrawn && <Content onNavigate={onNavigate} />}
     </Gradient>
   );
 }
@@ -127,5 +105,4 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg },
   company: { paddingLeft: 7 },
   logo: { width: 34, height: 34, borderRadius: radius.tile - 4 },
-  panel: { padding: 6, gap: 2 },
 });

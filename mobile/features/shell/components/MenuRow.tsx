@@ -1,6 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { CountBadge, Icon, Tappable, Text } from '@/components/ui';
+import { Box, CountBadge, Icon, Tappable, Text } from '@/components/ui';
 import type { MenuEntry } from '@/lib/parts/menu-entries';
 import { radius, space, themedStyles } from '@/theme';
 
@@ -11,9 +10,9 @@ interface Props extends MenuEntry {
   onOpen(href: string): void;
 }
 
-export function MenuRow({ useBadge = useNoBadge, ...row }: Props) {
+export const MenuRow = memo(function MenuRow({ useBadge = useNoBadge, ...row }: Props) {
   return <Link {...row} count={useBadge()} />;
-}
+});
 
 const Link = memo(function Link({ href, icon, title, isActive, onOpen, count }: Props & { count: number }) {
   const styles = useStyles();
@@ -25,9 +24,9 @@ const Link = memo(function Link({ href, icon, title, isActive, onOpen, count }: 
       onPress={() => onOpen(href)}
       style={[styles.row, isActive && styles.activeRow]}
     >
-      <View style={[styles.tile, isActive && styles.activeTile]}>
+      <Box style={[styles.tile, isActive && styles.activeTile]}>
         <Icon name={icon} size={18} ink={isActive ? 'onAccent' : 'secondary'} />
-      </View>
+      </Box>
       <Text variant="button" ink={isActive ? 'text' : 'secondary'} numberOfLines={2} grow>
         {title}
       </Text>

@@ -1,7 +1,6 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
-import { View } from 'react-native';
-import { Button, EmptyState } from '@/components/ui';
+import { Box, Button, EmptyState } from '@/components/ui';
 import { dismissOverlays } from '@/lib/overlays';
 import { reportCrash } from '@/services/crash-reports';
 import { space, useTheme } from '@/theme';
@@ -20,7 +19,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   }
 
   return (
-    <View style={{ flex: 1, justifyContent: 'center', padding: space.lg, backgroundColor: colors.screen[0] }}>
+    <Box style={{ flex: 1, justifyContent: 'center', padding: space.lg, backgroundColor: colors.screen[0] }}>
       <EmptyState
         icon="bandage-outline"
         tone="warning"
@@ -28,6 +27,6 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
         caption={t('crashCaption')}
         action={<Button label={t('goHome')} onPress={startOver} />}
       />
-    </View>
+    </Box>
   );
 }

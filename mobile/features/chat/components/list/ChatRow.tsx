@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
 import type { Chat } from '@contract/modules/chat/chat';
-import { Column, CountBadge, Icon, Row, StatusChip, Tappable, Text } from '@/components/ui';
+import { SwipeToDelete } from '@/components/gestures';
+import { Box, Column, CountBadge, Icon, Row, StatusChip, Tappable, Text } from '@/components/ui';
 import { formatWhen } from '@/lib/i18n/format';
 import { useCommonT } from '@/lib/i18n/locales';
 import type { IconName } from '@/lib/icon-name';
@@ -10,18 +10,16 @@ import { useWorkspace } from '@/lib/session/use-workspace';
 import { hasLargeText, space, themedStyles } from '@/theme';
 import { useReadyToOpen } from '../../hooks/use-history';
 import { useT } from '../../locales';
-import { chatPath } from '../../logic/chat-path';
 import { deleteChat, showChatMenu } from '../chat-actions';
 import { ChatAvatar } from '../ChatAvatar';
 import { menuGestures } from '../menu-gestures';
 import { LastLine } from './LastLine';
-import { SwipeToDelete } from './SwipeToDelete';
 
 function Mark({ icon, label }: { icon: IconName; label: string }) {
   return (
-    <View role="img" aria-label={label}>
+    <Box role="img" aria-label={label}>
       <Icon name={icon} size={16} ink="secondary" />
-    </View>
+    </Box>
   );
 }
 
@@ -33,25 +31,29 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
   const isFormer = chat.readOnlyReason === 'former-colleague';
   useReadyToOpen(chat);
 
+  // The router would first match the path against every route, and render once more.
+  const stack = useNavigation();
+  const open = () => stack.dispatch(StackActions.push('chat/[id]/index', { id: chat.id }));
+
   const row = (isSwiped = false) => (
     <Tappable
       testID="chat-row"
-      onPress={() => isSwiped || router.push(chatPath(chat.id))}
+      onPress={() => isSwiped || open()}
       {...menuGestures(() => isSwiped || showChatMenu(workspace, chat.id), common('more'))}
       style={styles.row}
     >
-      <View style={isFormer && styles.faded}>
+      <Box style={isFormer && styles.faded}>
         <ChatAvatar chat={chat} size={54} />
-      </View>
+      </Box>
       <Column gap="xs" grow>
-        <View style={!hasLargeText && styles.head}>
+        <Box style={!hasLargeText && styles.head}>
           <Text variant="rowTitle" bold={isUnread} numberOfLines={hasLargeText ? 2 : 1} grow={!hasLargeText}>
             {chat.title}
           </Text>
           <Text variant="caption" ink={isUnread && !chat.muted ? 'accent' : 'secondary'} bold={isUnread}>
             {formatWhen(chat.lastMessageAt)}
           </Text>
-        </View>
+        </Box>
         <Row gap="sm">
           <LastLine chat={chat} />
           {isFormer && <StatusChip label={common('formerColleague')} />}
@@ -61,9 +63,9 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
           {chat.muted && <Mark icon="notifications-off" label={t('muted')} />}
           {chat.pinned && <Mark icon="pin" label={t('pinned')} />}
           {isUnread && (
-            <View role="img" aria-label={t('unreadMessages', { count: chat.unreadCount })}>
+            <Box role="img" aria-label={t('unreadMessages', { count: chat.unreadCount })}>
               <CountBadge count={chat.unreadCount} style={chat.muted && styles.quietBadge} />
-            </View>
+            </Box>
           )}
         </Row>
       </Column>

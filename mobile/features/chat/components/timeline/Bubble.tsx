@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, type ViewStyle } from 'react-native';
 import type { Message } from '@contract/modules/chat/message';
-import { Icon, Row, Tappable, Text } from '@/components/ui';
+import { Box, Icon, Row, Tappable, Text } from '@/components/ui';
 import { formatTime } from '@/lib/i18n/format';
-import { space, textScale, themedStyles } from '@/theme';
+import { space, themedStyles } from '@/theme';
 import { useT } from '../../locales';
 import { menuGestures } from '../menu-gestures';
 import { Ticks, type SendState } from '../Ticks';
@@ -32,12 +32,9 @@ interface Props {
 const corner = 20;
 const joinedCorner = 4;
 
-const room = StyleSheet.create({
-  time: { width: 38 * textScale, height: 1 },
-  ticks: { width: 38 * textScale + 24, height: 1 },
-});
-const roomForTime = <View style={room.time} />;
-const roomForTicks = <View style={room.ticks} />;
+/** Blanks that wrap as one word. */
+const roomOf = (blanks: number) => ` ${'\u00a0'.repeat(blanks)}`;
+const [roomForTime, roomForTicks] = [roomOf(9), roomOf(15)];
 
 type StampProps = Pick<Props, 'content' | 'state' | 'senderName' | 'onMenu'> & { style: ViewStyle };
 
@@ -49,7 +46,7 @@ function Stamp({ content, state, senderName, onMenu, style }: StampProps) {
   const tick = content.deleted ? undefined : state;
   const label = [senderName, time, tick && t(`tick.${tick}`), t('messageOptions')].filter(Boolean).join(', ');
   return (
-    <Tappable aria-label={label} onPress={onMenu} onLongPress={onMenu} style={[styles.stamp, style]}>
+    <Tappable aria-label={label} onPress={onMenu} style={[styles.stamp, style]}>
       <Text variant="chip" ink={state ? 'onAccent' : 'secondary'} style={styles.time}>
         {time}
       </Text>
@@ -72,7 +69,7 @@ export function Bubble(props: Props) {
   const corners = isOwn
     ? [joinsPrevious && styles.joinsTopRight, joinsNext && styles.joinsBottomRight]
     : [joinsPrevious && styles.joinsTopLeft, joinsNext && styles.joinsBottomLeft];
-  const spacer = sharesLastLine && (isOwn ? roomForTicks : roomForTime);
+  const spacer = !sharesLastLine ? '' : isOwn ? roomForTicks : roomForTime;
 
   return (
     <Pressable
@@ -97,7 +94,7 @@ export function Bubble(props: Props) {
           <QuoteBlock quoted={quoted} onAccent={isOwn} />
         </Tappable>
       )}
-      {children && <View style={isPhoto ? styles.photo : styles.player}>{children}</View>}
+      {children && <Box style={isPhoto ? styles.photo : styles.player}>{children}</Box>}
       {deleted && (
         <Row gap="xs">
           <Icon name="ban-outline" size={15} ink={isOwn ? 'onAccent' : 'secondary'} />

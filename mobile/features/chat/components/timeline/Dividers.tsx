@@ -1,16 +1,15 @@
-import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Box, Text } from '@/components/ui';
 import { formatDay } from '@/lib/i18n/format';
 import { radius, space, textScale, themedStyles } from '@/theme';
 import { useT } from '../../locales';
 
 export function Pill({ text }: { text: string }) {
   return (
-    <View style={useStyles().pill}>
+    <Box style={useStyles().pill}>
       <Text variant="caption" ink="secondary" centered>
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -22,13 +21,13 @@ export function UnreadDivider({ count }: { count: number }) {
   const t = useT();
   const styles = useStyles();
   return (
-    <View style={styles.unread}>
-      <View style={styles.line} />
+    <Box style={styles.unread}>
+      <Box style={styles.line} />
       <Text variant="caption" ink="accent" bold>
         {t('unreadMessages', { count })}
       </Text>
-      <View style={styles.line} />
-    </View>
+      <Box style={styles.line} />
+    </Box>
   );
 }
 

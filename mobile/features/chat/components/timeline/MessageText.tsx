@@ -1,7 +1,7 @@
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, Text as Span, View } from 'react-native';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { showPerson } from '@/components/people/PersonRow';
-import { Text } from '@/components/ui';
+import { Box, Span, Text } from '@/components/ui';
 import { openLink } from '@/lib/open-link';
 import { appPathOf, moduleOfPath } from '@/lib/parts/navigation-rules';
 import { useParts } from '@/lib/parts/use-parts';
@@ -15,7 +15,7 @@ interface Props {
   mentionIds?: string[];
   isOwn: boolean;
   /** Keeps the end of the last line free for the time. */
-  spacer: ReactNode;
+  spacer: string;
   onLongPress(): void;
 }
 
@@ -25,9 +25,9 @@ function AppLinkPreview({ path }: { path: string }) {
   const LinkPreview = useParts().find(({ id }) => id !== null && id === moduleOfPath(path))?.LinkPreview;
   if (!LinkPreview) return null;
   return (
-    <View style={[styles.preview, { backgroundColor: colors.surface }]}>
+    <Box style={[styles.preview, { backgroundColor: colors.surface }]}>
       <LinkPreview key={path} path={path} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import type { Message } from '@contract/modules/chat/message';
 import { MediaImage } from '@/components/media/MediaImage';
-import { Column, Text } from '@/components/ui';
+import { Box, Column, Text } from '@/components/ui';
 import { usePerson, useWorkspace } from '@/lib/session/use-workspace';
 import { radius, space, themedStyles } from '@/theme';
 import { useT } from '../../locales';
@@ -17,7 +16,7 @@ export function QuoteBlock({ quoted, onAccent }: { quoted: Quoted | undefined; o
   const name = quoted?.senderId === useWorkspace().userId ? t('you') : (sender?.displayName ?? '…');
   const ink = onAccent ? 'onAccent' : 'text';
   return (
-    <View style={[styles.block, onAccent && styles.onAccent]}>
+    <Box style={[styles.block, onAccent && styles.onAccent]}>
       <Column gap="none" style={styles.words}>
         {quoted && (
           <Text variant="caption" ink={ink} bold numberOfLines={1}>
@@ -31,7 +30,7 @@ export function QuoteBlock({ quoted, onAccent }: { quoted: Quoted | undefined; o
       {quoted?.kind === 'image' && quoted.mediaKey && (
         <MediaImage media={{ key: quoted.mediaKey, owner: 'chat', size: 'thumbnail' }} style={styles.thumbnail} />
       )}
-    </View>
+    </Box>
   );
 }
 

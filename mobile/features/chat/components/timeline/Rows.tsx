@@ -1,10 +1,9 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { Message, SystemLine } from '@contract/modules/chat/message';
 import { messageRights, tickOf } from '@contract/modules/chat/rules';
 import { Avatar } from '@/components/people/Avatar';
-import { Button, Row, Text } from '@/components/ui';
+import { Box, Button, Row, Text } from '@/components/ui';
 import { refusalText } from '@/lib/i18n/error-text';
 import { useCommonT } from '@/lib/i18n/locales';
 import { usePerson, useWorkspace } from '@/lib/session/use-workspace';
@@ -25,6 +24,7 @@ import { SwipeToReply } from './SwipeToReply';
 import { useTimeline } from './timeline-context';
 
 const avatarSize = 28;
+const avatarGap = 6;
 
 function SystemRow({ line }: { line: SystemLine }) {
   const names = useNames(peopleIn(line));
@@ -59,8 +59,8 @@ function StoredBubble({ message, joinsPrevious, joinsNext, isLit }: StoredProps)
       onReply={canReply ? () => tools.reply(message) : undefined}
       style={[styles.gutter, styles.row, joinsPrevious && styles.joined, isLit && styles.lit]}
     >
-      <View style={[styles.line, isOwn && styles.ownLine]}>
-        {hasAvatar && <View style={styles.avatar}>{!joinsNext && <Avatar of={sender} size={avatarSize} />}</View>}
+      <Box style={[styles.line, isOwn && styles.ownLine, hasAvatar && joinsNext && styles.besideAvatar]}>
+        {hasAvatar && !joinsNext && <Avatar of={sender} size={avatarSize} />}
         <Bubble
           content={message}
           quoted={message.quote}
@@ -74,11 +74,11 @@ function StoredBubble({ message, joinsPrevious, joinsNext, isLit }: StoredProps)
             <VoiceMessage key={message.id} message={message} />
           )}
         </Bubble>
-      </View>
+      </Box>
       {message.reactions && (
-        <View style={[styles.line, isOwn && styles.ownLine, hasAvatar && styles.besideAvatar]}>
+        <Box style={[styles.line, isOwn && styles.ownLine, hasAvatar && styles.besideAvatar]}>
           <Reactions message={message} />
-        </View>
+        </Box>
       )}
     </SwipeToReply>
   );
@@ -113,19 +113,19 @@ export const MessageRow = memo(function MessageRow({ seq, unreadCount, isLit, st
   const message = useThread(chatId, ({ messages }) => messages.get(seq));
   const [previous, next] = [useNeighbour(chatId, seq - 1), useNeighbour(chatId, seq + 1)];
 
-  if (!message) return <View style={styles.placeholder} />;
+  if (!message) return <Box style={styles.placeholder} />;
   return (
     <>
       {!previous && (
-        <View style={styles.above}>
+        <Box style={styles.above}>
           <DayDivider time={message.createdAt} />
-        </View>
+        </Box>
       )}
       {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
       {message.system ? (
-        <View testID={`message-${seq}`} style={styles.gutter}>
+        <Box testID={`message-${seq}`} style={styles.gutter}>
           <SystemRow line={message.system} />
-        </View>
+        </Box>
       ) : (
         <StoredBubble
           message={message}
@@ -151,9 +151,9 @@ export const QueuedRow = memo(function QueuedRow({ item }: { item: QueuedMessage
   const joinsPrevious = !isFirst || areOneRun(previous, self);
 
   return (
-    <View testID={`queued-${id}`} style={styles.gutter}>
+    <Box testID={`queued-${id}`} style={styles.gutter}>
       {isFirst && startsDay(previous, self) && <DayDivider time={createdAt} />}
-      <View style={[styles.row, joinsPrevious && styles.joined, styles.line, styles.ownLine]}>
+      <Box style={[styles.row, joinsPrevious && styles.joined, styles.line, styles.ownLine]}>
         <Bubble
           content={{ ...payload, createdAt, replyToSeq: quoted?.seq }}
           quoted={quoted}
@@ -169,9 +169,9 @@ export const QueuedRow = memo(function QueuedRow({ item }: { item: QueuedMessage
             <VoiceMessage key={id} queued={item} />
           )}
         </Bubble>
-      </View>
+      </Box>
       {failure && (
-        <View style={styles.failure}>
+        <Box style={styles.failure}>
           <Text role="alert" variant="caption" ink="danger" style={styles.reason}>
             {t('notSent', { reason: refusalText(failure) })}
           </Text>
@@ -183,9 +183,9 @@ export const QueuedRow = memo(function QueuedRow({ item }: { item: QueuedMessage
             />
             <Button kind="text" label={common('retry')} onPress={() => workspace.outbox.retry(id).catch(showError)} />
           </Row>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 });
 
@@ -195,10 +195,9 @@ const useStyles = themedStyles(({ colors }) => ({
   row: { marginTop: space.sm + 2 },
   joined: { marginTop: 2 },
   lit: { backgroundColor: colors.selected },
-  line: { flexDirection: 'row', alignItems: 'flex-end' },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: avatarGap },
   ownLine: { justifyContent: 'flex-end' },
-  avatar: { width: avatarSize + 6 },
-  besideAvatar: { paddingLeft: avatarSize + 6 },
+  besideAvatar: { paddingLeft: avatarSize + avatarGap },
   placeholder: {
     width: '55%',
     height: 40,

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Animated, PanResponder, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { Icon } from '@/components/ui';
+import { Box, Icon } from '@/components/ui';
 import { fadeMs } from '@/theme';
 
 const startDistance = 16;
@@ -38,9 +38,9 @@ export function SwipeToReply({ onReply, style, children, ...rest }: Props) {
   return (
     <View {...rest} {...handlers} style={[style, styles.row, shift > 0 && { transform: [{ translateX: shift }] }]}>
       {shift > 0 && (
-        <View style={[styles.hint, { opacity: shift / replyDistance }]}>
+        <Box style={[styles.hint, { opacity: shift / replyDistance }]}>
           <Icon name="arrow-undo" ink="accent" />
-        </View>
+        </Box>
       )}
       {children}
     </View>

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { chatLimits } from '@contract/modules/chat/limits';
-import { Row, Text } from '@/components/ui';
+import { Box, Row, Text } from '@/components/ui';
 import { radius, useTheme } from '@/theme';
 import { useT } from '../locales';
 import { clockText } from '../logic/clock-text';
@@ -22,19 +21,19 @@ export function RecordingMeter({ recorder, barCount }: { recorder: Recorder; bar
 
   return (
     <Row gap="sm" grow>
-      <View style={{ width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.badge }} />
-      <View accessible role="timer" aria-label={t('recording', { time: clockText(seconds) })}>
+      <Box style={{ width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.badge }} />
+      <Box accessible role="timer" aria-label={t('recording', { time: clockText(seconds) })}>
         <Text variant="rowTitle" ink={isNearLimit ? 'danger' : 'text'} style={{ fontVariant: ['tabular-nums'] }}>
           {clockText(seconds)}
         </Text>
-      </View>
-      <View style={{ flex: 1 }}>
+      </Box>
+      <Box style={{ flex: 1 }}>
         <Waveform
           bars={barsOf(latest, Math.max(...amplitudes))}
           progress={Math.max(0, 1 - amplitudes.length / barCount)}
           colors={[colors.divider, tones.accent.text]}
         />
-      </View>
+      </Box>
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Animated, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Column, Glass, Icon, IconButton, Row, Text } from '@/components/ui';
+import { Box, Column, Glass, Icon, IconButton, Row, Text } from '@/components/ui';
 import { space, touchTarget, useTheme } from '@/theme';
 import { useRecorder } from '../hooks/use-recorder';
 import { useT } from '../locales';
@@ -102,21 +102,21 @@ export function VoiceComposer({ chatId, onSend, showMicrophone, children }: Prop
             />
             {state.phase === 'draft' ? (
               <Strip bare>
-                <View style={styles.fills}>
+                <Box style={styles.fills}>
                   <ClipPlayer track={draftTrackOf(state.clip)} waveform={state.clip.waveform} />
-                </View>
+                </Box>
               </Strip>
             ) : (
               <Strip>
                 <RecordingMeter recorder={recorder} barCount={28} />
-                <View style={styles.stop}>
+                <Box style={styles.stop}>
                   <IconButton
                     icon="stop-circle"
                     ink="danger"
                     label={t('stop')}
                     onPress={() => dispatch({ type: 'stop' })}
                   />
-                </View>
+                </Box>
               </Strip>
             )}
             <IconButton kind="accent" icon="send" label={t('send')} onPress={() => dispatch({ type: 'send' })} />

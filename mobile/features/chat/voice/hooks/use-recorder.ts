@@ -1,5 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { recorderOf, type Recorder } from '../logic/recorder';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { Icon, Tappable, Text } from '@/components/ui';
 import { useCommonT } from '@/lib/i18n/locales';
 import { radius, space, themedStyles } from '@/theme';
+import { Icon, Tappable, Text } from '../ui';
 
 const actionWidth = 96;
 

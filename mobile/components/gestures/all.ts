@@ -1,0 +1,3 @@
+export { DragHandle } from './DragHandle';
+export { SwipeToDelete } from './SwipeToDelete';
+export { Zoomable } from './Zoomable';

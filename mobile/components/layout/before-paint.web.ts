@@ -1,0 +1,1 @@
+export { flushSync as beforePaint } from 'react-dom';

@@ -1,0 +1,1 @@
+export const useReducedMotion = (): boolean => matchMedia('(prefers-reduced-motion: reduce)').matches;
