@@ -19,7 +19,12 @@ export const searchRoutes = defineRoutes(null, {
     path: '/search',
     summary: 'Search all that the person may see, grouped by module; `module` searches one alone',
     access: 'person',
-    query: pageQuerySchema.extend({ q: searchTextSchema.min(1), module: moduleIdSchema.optional() }),
+    query: pageQuerySchema.extend({
+      // Three screens of hits. Each costs a snippet, far more than a row of a list.
+      limit: pageQuerySchema.shape.limit.default(24),
+      q: searchTextSchema.min(1),
+      module: moduleIdSchema.optional(),
+    }),
     response: pageSchema(searchHitSchema),
   },
 });

@@ -5,7 +5,14 @@ import { matchesWords, uuidArray } from '@server/platform/database/conditions';
 import { mapPage, paginate } from '@server/platform/database/paginate';
 import { found } from '../caller';
 import type { Context } from '../context';
-import { byName, hasNeverSignedIn, selectActivePeople, selectPeople, toUser, userColumns } from './people.queries';
+import {
+  byNameAmongHits,
+  hasNeverSignedIn,
+  selectActivePeople,
+  selectPeople,
+  toUser,
+  userColumns,
+} from './people.queries';
 
 const selectAccounts = (ctx: Context, companyId: string) =>
   selectPeople(ctx, companyId).select([...userColumns, hasNeverSignedIn.as('neverSignedIn')]);
@@ -24,7 +31,7 @@ export async function listAccounts(
     .$if(only === 'admins', (query) => query.where('isAdmin', '=', true))
     .$if(only === 'approvers', (query) => query.where('isApprover', '=', true))
     .$if(only === 'never-signed-in', (query) => query.where(hasNeverSignedIn));
-  return mapPage(await paginate(accounts, byName, page), toAccount);
+  return mapPage(await paginate(accounts, byNameAmongHits(q), page), toAccount);
 }
 
 export const getAccount = async (ctx: Context, companyId: string, userId: string): Promise<Account> =>

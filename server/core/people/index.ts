@@ -5,15 +5,15 @@ import { reissuePasswords, resetPassword } from '../accounts/accounts.service';
 import type { Part } from '../part';
 import { handle } from '../route-handler';
 import { getAccount, listAccounts, listNeverSignedIn } from './accounts.queries';
-import { byName, lookUpPeople, personColumns, selectActivePeople } from './people.queries';
+import { byNameAmongHits, lookUpPeople, personColumns, selectActivePeople } from './people.queries';
 import { createUser, setUserStatus, signOutUser, updateUser } from './people.service';
 
 export const people: Part = {
   id: null,
   routes: [
-    handle(peopleRoutes.list, ({ ctx, caller, query }) => {
-      const colleagues = selectActivePeople(ctx, caller.companyId, query.module ?? null).select(personColumns);
-      return paginate(colleagues.where(matchesWords('searchText', query.q ?? '')), byName, query);
+    handle(peopleRoutes.list, ({ ctx, caller, query: { q = '', module = null, ...page } }) => {
+      const colleagues = selectActivePeople(ctx, caller.companyId, module).select(personColumns);
+      return paginate(colleagues.where(matchesWords('searchText', q)), byNameAmongHits(q), page);
     }),
     handle(peopleRoutes.lookUp, async ({ ctx, caller, body }) => ({
       items: await lookUpPeople(ctx, caller.companyId, body.ids),

@@ -63,6 +63,13 @@ export const hasNeverSignedIn = sql<boolean>`(users.password_issued_at is not nu
 /** For `paginate`. */
 export const byName = { by: ['users.displayName', 'users.id'], direction: 'asc' as const };
 
+/**
+ * The same order for a search. Names that match lie together, so walking the index by name could pass everyone else
+ * first. An expression rules that out wherever a word is long enough for the trigram index.
+ */
+export const byNameAmongHits = (q: string) =>
+  /[\p{L}\d]{3}/u.test(q) ? { ...byName, by: [sql`users.display_name || ''`, 'users.id'] } : byName;
+
 export function toUser(row: Pick<Selectable<UsersTable>, Exclude<keyof User, 'photoUrl'>>): User {
   return { ...row, photoUrl: row.photoKey && pathOf(mediaRoutes.read, { key: row.photoKey }) };
 }

@@ -38,7 +38,7 @@ export function SearchScreen() {
   const isMixed = scope === 'all';
   const hits = useRouteList(
     searchRoutes.search,
-    { query: { q, module: isMixed ? undefined : scope, limit: 30 } },
+    { query: { q, module: isMixed ? undefined : scope } },
     { enabled: q !== '', keepPrevious: true },
   );
   const rows =
