@@ -19,6 +19,7 @@ create table chats (
   history_days integer not null default 0,
   last_seq integer not null default 0,
   rev integer not null default 0,
+  members_version integer not null default 1,
   -- Messages up to here are in chat_search_blocks.
   indexed_seq integer not null default 0,
   last_message_at timestamptz not null

@@ -14,6 +14,8 @@ export const chatSchema = z.object({
   counterpart: personSchema.nullable(),
   /** With the viewer. A group lists those who are active and have chat, too many to check each one's form. */
   memberIds: z.array(z.string().meta({ format: 'uuid' })),
+  /** Rises when `memberIds` changes. */
+  membersVersion: z.number(),
   adminIds: z.array(idSchema),
   hiddenFor: z.array(idSchema),
   /** Set for a team chat, whose members follow this group. */

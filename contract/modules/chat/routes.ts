@@ -18,9 +18,9 @@ export const chatRoutes = defineRoutes('chat', {
   list: {
     method: 'GET',
     path: '/chats',
-    summary: 'The person’s chats, the latest message first',
+    summary: 'The person’s chats, the latest message first; `members=false` leaves each group’s `memberIds` empty',
     access: 'person',
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({ members: z.stringbool().default(true) }),
     response: pageSchema(chatSchema),
   },
   get: { method: 'GET', path: '/chats/:id', summary: 'One chat', access: 'person', response: chatSchema },

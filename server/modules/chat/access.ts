@@ -32,6 +32,7 @@ export const chatColumns = [
   'chats.teamGroupId',
   'chats.lastSeq',
   'chats.rev',
+  'chats.membersVersion',
   'chats.lastMessageAt',
 ] as const;
 

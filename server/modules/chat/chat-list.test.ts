@@ -26,7 +26,7 @@ test('people who ask at once each get their own chats, as they see them', async 
   ];
   const sessions = await Promise.all(wishes.map(([{ token }]) => authenticate(server.ctx, token)));
   const pages = await Promise.all(
-    wishes.map(([, limit], index) => listChats(server.ctx, sessions[index].caller, { limit })),
+    wishes.map(([, limit], index) => listChats(server.ctx, sessions[index].caller, { limit, members: true })),
   );
 
   for (const [index, [person, , chats]] of wishes.entries()) {

@@ -16,6 +16,7 @@ interface ChatsTable {
   historyDays: Generated<number>;
   lastSeq: Generated<number>;
   rev: Generated<number>;
+  membersVersion: Generated<number>;
   indexedSeq: Generated<number>;
   lastMessageAt: string;
 }

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Person } from '@contract/core/people';
-import { idSchema, type Page, type PageQuery } from '@contract/kit/fields';
+import { idSchema, type Page } from '@contract/kit/fields';
 import { instantSchema } from '@contract/kit/instant';
+import type { QueryOf } from '@contract/kit/route';
 import type { Chat } from '@contract/modules/chat/chat';
 import { chatLimits } from '@contract/modules/chat/limits';
+import type { chatRoutes } from '@contract/modules/chat/routes';
 import { found, type Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import { personColumns } from '@server/core/people/people.queries';
@@ -63,12 +65,12 @@ const selectMemberIds = prepared((ctx: Context, { chatIds }: { chatIds: string[]
 );
 
 /** Reads what members share once. Their rows can be of different moments, so each gets its own last message. */
-async function toChats(ctx: Context, rows: Row[]): Promise<Chat[]> {
+async function toChats(ctx: Context, rows: Row[], withMembers = true): Promise<Chat[]> {
   const distinct = [...new Map(rows.map((row) => [row.id + row.lastSeq, row])).values()];
   const groupIds = distinct.filter(({ pairIds }) => !pairIds).map(({ id }) => id);
   const [lastMessages, groups] = await Promise.all([
     selectLastMessages(ctx, { chatIds: distinct.map(({ id }) => id), seqs: distinct.map(({ lastSeq }) => lastSeq) }),
-    groupIds.length > 0 ? selectMemberIds(ctx, { chatIds: groupIds }) : [],
+    withMembers && groupIds.length > 0 ? selectMemberIds(ctx, { chatIds: groupIds }) : [],
   ]);
   const messagesByPlace = new Map(lastMessages.map((stored) => [stored.chatId + stored.seq, stored]));
   const membersByChat = new Map(groups.map(({ id, memberIds }) => [id, memberIds]));
@@ -101,21 +103,27 @@ const selectWishedChats = prepared((ctx: Context, { wishes }: { wishes: string }
 });
 
 // Everyone asks at once after a restart.
-const createListLookUp = (ctx: Context) =>
+const listLookUp = (withMembers: boolean) => (ctx: Context) =>
   batched(async (wishes: Wish[]) => {
     const rows = await selectWishedChats(ctx, { wishes: JSON.stringify(wishes) });
     const lists = new Map(wishes.map((wish) => [wish, [] as Chat[]]));
-    for (const [index, chat] of (await toChats(ctx, rows)).entries())
+    for (const [index, chat] of (await toChats(ctx, rows, withMembers)).entries())
       lists.get(wishes[rows[index]!.turn - 1]!)!.push(chat);
     return lists;
   });
+const [createFullLookUp, createBriefLookUp] = [listLookUp(true), listLookUp(false)];
 
 const positionSchema = z.tuple([instantSchema, idSchema]);
 
-export async function listChats(ctx: Context, caller: Caller, { limit, cursor }: PageQuery): Promise<Page<Chat>> {
+export async function listChats(
+  ctx: Context,
+  caller: Caller,
+  { limit, cursor, members }: QueryOf<typeof chatRoutes.list>,
+): Promise<Page<Chat>> {
   const { id, companyId } = caller;
   const [time, chatId] = cursor ? decodeCursor(cursor, positionSchema) : ['infinity', id];
-  const chats = await ctx.instance(createListLookUp)({ id, companyId, time, chatId, count: limit + 1 });
+  const lookUp = ctx.instance(members ? createFullLookUp : createBriefLookUp);
+  const chats = await lookUp({ id, companyId, time, chatId, count: limit + 1 });
   return pageOf(chats!, limit, (last) => [last.lastMessageAt, last.id]);
 }
 

@@ -37,7 +37,7 @@ async function updateStates(ctx: Context, userIds: string[]): Promise<void> {
   );
 
   await sql`
-    update chats set rev = rev + 1, closed_reason = (
+    update chats set rev = rev + 1, members_version = members_version + 1, closed_reason = (
       select case when bool_or(status = 'deactivated') then 'former-colleague'
         when not bool_and('chat' = any(modules)) then 'colleague-without-chat' end
       from users where id = any(chats.pair_ids))

@@ -37,6 +37,9 @@ export async function addSystemLine(ctx: Context, chatId: string, { userIds = []
   await publishMessages(ctx, chatEvents.messageNew, { chatId, afterRev: rev - 1 });
 }
 
+const raiseMembersVersion = (ctx: Context, chatId: string) =>
+  sql`update chats set members_version = members_version + 1 where id = ${chatId}`.execute(ctx.db);
+
 /** Newcomers count from the next message on, and see from there, or a team chat's last days too. */
 export async function joinChat(ctx: Context, chat: ChatRow, userIds: readonly string[]): Promise<void> {
   const startSeq =
@@ -54,6 +57,7 @@ export async function joinChat(ctx: Context, chat: ChatRow, userIds: readonly st
     on conflict (chat_id, user_id) do update
     set state = 'active', joined_at = excluded.joined_at, start_seq = excluded.start_seq,
       joined_seq = excluded.joined_seq, seen_seq = excluded.seen_seq`.execute(ctx.db);
+  await raiseMembersVersion(ctx, chat.id);
 }
 
 export async function leaveChat(ctx: Context, chatId: string, userIds: readonly string[]): Promise<void> {
@@ -61,6 +65,7 @@ export async function leaveChat(ctx: Context, chatId: string, userIds: readonly 
     .set({ state: 'left', isAdmin: false, pinned: false, muted: false })
     .returning('userId')
     .execute();
+  await raiseMembersVersion(ctx, chatId);
   emitTo(
     ctx,
     left.map(({ userId }) => userId),

@@ -4,7 +4,7 @@ import type { PageQuery } from '@contract/kit/fields';
 import { found, type Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import type { ServerModule } from '@server/core/part';
-import { byName, selectActivePeople, toUser, userColumns } from '@server/core/people/people.queries';
+import { byNameAmongHits, selectActivePeople, toUser, userColumns } from '@server/core/people/people.queries';
 import { handle } from '@server/core/route-handler';
 import { matchesWords } from '@server/platform/database/conditions';
 import { mapPage, paginate } from '@server/platform/database/paginate';
@@ -24,7 +24,7 @@ async function findColleagues(ctx: Context, caller: Caller, { q = '', ...page }:
   const matching = colleagues(ctx, caller)
     .select(userColumns)
     .where((eb) => eb.or([matchesWords('searchText', q), ...(phone ? [eb('workPhone', '~', phone)] : [])]));
-  return mapPage(await paginate(matching, byName, page), toUser);
+  return mapPage(await paginate(matching, byNameAmongHits(q), page), toUser);
 }
 
 export const directory: ServerModule = {

@@ -60,6 +60,26 @@ test('after every action, applying events equals fetching anew, and so does catc
   await expect.poll(() => filesOf(annas)).toEqual([]);
 });
 
+test('catching up fetches a group’s members only when they have changed, also where no message was missed', async () => {
+  const { anna, luca, marc, reto } = await server.company('Anna', 'Luca', 'Marc', 'Reto');
+  const chat = await startChat(anna, [luca, marc]);
+  const lucas = await openChatApp(luca);
+  await lucas.expectInStep();
+  const { api, connection } = lucas.workspace;
+  const sync = chatSyncOf(lucas.workspace);
+  connection.close();
+
+  const call = vi.spyOn(api, 'call');
+  await sync.catchUp();
+  expect(call.mock.settledResults).toMatchObject([{ value: { items: [{ memberIds: [] }] } }]);
+  expect(lucas.chat(chat).memberIds).toHaveLength(3);
+
+  const grown = await anna.call(chatRoutes.addMembers, { params: chat, body: { memberIds: [reto.id] } });
+  sync.receive(grown.lastMessage);
+  await sync.catchUp();
+  expect(lucas.chat(chat).memberIds).toContain(reto.id);
+});
+
 test('a played mark that a dying connection has swallowed is fetched, though later changes were not missed', async () => {
   const { anna, luca } = await server.company('Anna', 'Luca');
   const chat = await startChat(anna, [luca]);

@@ -99,12 +99,26 @@ function createChatSync(workspace: Workspace) {
 
   async function fetchList(): Promise<{ chats: Chat[]; isOnePage: boolean }> {
     const chats: Chat[] = [];
+    // Large groups' members would be most of the answer, at every reconnect.
+    const members = Object.keys(store.state.getState().threads).length === 0;
     for (let cursor: string | undefined; ;) {
-      const { items, nextCursor } = await api.call(chatRoutes.list, { query: { limit: limits.pageSize, cursor } });
+      const query = { members, limit: limits.pageSize, cursor };
+      const { items, nextCursor } = await api.call(chatRoutes.list, { query });
       chats.push(...items);
       if (!nextCursor) return { chats, isOnePage: !cursor };
       cursor = nextCursor;
     }
+  }
+
+  function withHeldMembers(chat: Chat): Chat {
+    if (chat.memberIds.length > 0) return chat;
+    const { memberIds = [], membersVersion = 0 } = store.threadOf(chat.id)?.chat ?? {};
+    return { ...chat, memberIds, membersVersion };
+  }
+
+  function isBehind(chat: Chat): boolean {
+    const held = store.threadOf(chat.id);
+    return !held || held.chat.membersVersion < chat.membersVersion || catchUpOf(held.point, chat) !== 'none';
   }
 
   async function catchUp(): Promise<void> {
@@ -117,8 +131,8 @@ function createChatSync(workspace: Workspace) {
     const behind: string[] = [];
     for (const chat of chats) {
       missing.delete(chat.id);
-      take(chat, askedAt);
-      if (catchUpOf(store.threadOf(chat.id)?.point, chat) !== 'none') behind.push(chat.id);
+      take(withHeldMembers(chat), askedAt);
+      if (isBehind(chat)) behind.push(chat.id);
       else settle(chat.id);
     }
     if (isOnePage) missing.forEach((chatId) => drop(chatId, askedAt));
