@@ -23,7 +23,12 @@ const corner = 20;
 /** Two fit side by side in a wrapping `Row`. */
 export function ActionTile({ icon, tone, title, caption, badge = 0, onPress }: Props) {
   return (
-    <Tappable onPress={onPress} shrinks style={styles.cell}>
+    <Tappable
+      aria-label={[title, caption, badge].filter(Boolean).join(', ')}
+      onPress={onPress}
+      shrinks
+      style={styles.cell}
+    >
       <Glass corner={corner} style={styles.tile}>
         <Row justify="space-between" align="flex-start">
           <IconTile icon={icon} tone={tone} size={36} round />

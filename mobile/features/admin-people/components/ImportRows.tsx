@@ -2,6 +2,7 @@ import type { FieldChange } from '@contract/core/history';
 import type { ImportProblem, ImportResult } from '@contract/core/staff-import';
 import { Column, ListRow, StatusChip, Text } from '@/components/ui';
 import { refusalText } from '@/lib/i18n/error-text';
+import { formatPhone } from '@/lib/i18n/format';
 import { useT } from '../locales';
 
 export function ProblemRow({ problem }: { problem: ImportProblem }) {
@@ -20,7 +21,7 @@ export function ProblemRow({ problem }: { problem: ImportProblem }) {
 
 function CreatedRow({ user, groups }: ImportResult['created'][number]) {
   const { displayName, username, role, department, location, workPhone, language } = user;
-  const details = [username, role, department, location, workPhone, language.toUpperCase()];
+  const details = [username, role, department, location, formatPhone(workPhone ?? ''), language.toUpperCase()];
   return (
     <ListRow
       icon="person-add-outline"

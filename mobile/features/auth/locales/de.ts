@@ -3,7 +3,7 @@ import type en from './en';
 
 export default {
   welcome: 'Willkommen',
-  welcomeCaption: 'Melde dich mit den Angaben deiner Firma an.',
+  welcomeCaption: 'Melde dich mit den Angaben an, die du von deiner Firma hast.',
   companyCode: 'Firmencode',
   username: 'Benutzername',
   password: 'Passwort',

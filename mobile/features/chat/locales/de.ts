@@ -104,7 +104,7 @@ export default {
   'info.missing': 'Noch nicht erhalten · {{some}} von {{all}}',
   'info.read': 'Gelesen · {{some}} von {{all}}',
   'info.delivered': 'Zugestellt · {{some}} von {{all}}',
-  receivedBy: '{{some}} von {{all}} haben sie erhalten',
+  receivedBy: 'Bei {{some}} von {{all}} angekommen',
   messageInfo: 'Nachrichteninfo',
   listened: 'Angehört',
   sendPhotos_one: 'Foto senden',

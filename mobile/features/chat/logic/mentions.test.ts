@@ -9,6 +9,7 @@ const typed = (marked) => [marked.replace('|', ''), marked.indexOf('|')];
 test.each([
   ['@|', '', '@Luca Rossi |'],
   ['Over to @lu|', 'lu', 'Over to @Luca Rossi |'],
+  ['Hi @Luca R|', 'Luca R', 'Hi @Luca Rossi |'],
   ['Ask @lu| and @Marc', 'lu', 'Ask @Luca Rossi |and @Marc'],
   ['@ro|please come', 'ro', '@Luca Rossi |please come'],
   ['One\n@l|\nTwo', 'l', 'One\n@Luca Rossi |\nTwo'],
@@ -20,9 +21,12 @@ test.each([
   expect(mentionIdsIn(completed.draft)).toEqual(['luca']);
 });
 
-test.each(['Hallo| @lu', 'luca@ex|ample.ch', '@Luca Rossi |', '|@lu'])('in %j no name is being typed', (marked) => {
-  expect(typedMentionOf(...typed(marked))).toBeUndefined();
-});
+test.each(['Hallo| @lu', 'luca@ex|ample.ch', '@Luca Rossi |', '|@lu', 'Meet @ no|on'])(
+  'in %j no name is being typed',
+  (marked) => {
+    expect(typedMentionOf(...typed(marked))).toBeUndefined();
+  },
+);
 
 test('a mention stops counting when its name leaves the text', () => {
   const { draft } = withMention({ text: '@lu' }, 3, luca);

@@ -2,7 +2,8 @@ import type { Person } from '@contract/core/people';
 import { chatLimits } from '@contract/modules/chat/limits';
 import type { Draft } from './drafts';
 
-const openMention = /(?:^|\s)@([^\s@]*)$/;
+/** Up to two words, since colleagues share first names. */
+const openMention = /(?:^|\s)@((?:[^\s@]+ )?[^\s@]*)$/;
 
 /** What stands between an "@" and the cursor, while a name is being typed. */
 export const typedMentionOf = (text: string, cursor: number): string | undefined =>

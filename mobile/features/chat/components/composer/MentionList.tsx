@@ -16,8 +16,9 @@ interface Props {
 export function MentionList({ chat, typed, onPick }: Props) {
   const { userId } = useWorkspace();
   const matches = createMatcher(typed);
+  const isCompleted = (name: string) => typed.startsWith(`${name} `);
   const hits = Object.entries(useNames(chat.memberIds))
-    .filter(([id, name]) => id !== userId && matches(foldText(name)))
+    .filter(([id, name]) => id !== userId && matches(foldText(name)) && !isCompleted(name))
     .sort(([, a], [, b]) => a.localeCompare(b))
     .slice(0, namesShown);
   return hits.length === 0 ? null : (

@@ -11,20 +11,23 @@ import { useRouteQuery } from '@/lib/hooks/use-route';
 import { formatDateTime } from '@/lib/i18n/format';
 import { present } from '@/lib/overlays';
 import { useWorkspace } from '@/lib/session/use-workspace';
-import { useThread } from '../../hooks/use-chats';
+import { useNames, useThread } from '../../hooks/use-chats';
 import { t, useT } from '../../locales';
 import { oneAtATime } from '../../logic/one-at-a-time';
 import { previewOf } from '../../logic/preview';
 
 type InfoRow = { id: string } & ({ heading: string } | { userId: string; emoji?: string; listened?: boolean });
 
-function rowsOf({ recipients, reactions }: MessageInfo): InfoRow[] {
+function rowsOf({ recipients, reactions }: MessageInfo, names: Record<string, string>): InfoRow[] {
+  const nameOf = ({ userId }: { userId: string }) => names[userId] ?? '';
   const section = (id: string, heading: string, people: { userId: string }[]): InfoRow[] =>
     people.length === 0 ? [] : [{ id, heading }, ...people.map((person) => ({ ...person, id: id + person.userId }))];
   return [
     ...section('reactions', t('reactions'), reactions),
     ...(['missing', 'read', 'delivered'] as const).flatMap((state) => {
-      const people = recipients.filter((recipient) => recipient.state === state);
+      const people = recipients
+        .filter((recipient) => recipient.state === state)
+        .sort((a, b) => nameOf(a).localeCompare(nameOf(b)));
       return section(state, t(`info.${state}`, { some: people.length, all: recipients.length }), people);
     }),
   ];
@@ -62,6 +65,7 @@ function MessageInfoSheet({ message, onClose }: { message: Message; onClose(): v
   const t = useT();
   const { data, error, refetch } = useLiveInfo(message);
   const recipients = data?.recipients ?? [];
+  const names = useNames(recipients.map(({ userId }) => userId));
   const summary = (
     <Column gap="xs">
       <Text variant="message" numberOfLines={3}>
@@ -83,7 +87,7 @@ function MessageInfoSheet({ message, onClose }: { message: Message; onClose(): v
   return (
     <Sheet tall title={t('messageInfo')} onClose={onClose}>
       <DataList
-        list={{ data: data && rowsOf(data), error, refetch }}
+        list={{ data: data && rowsOf(data, names), error, refetch }}
         header={summary}
         empty={{ icon: 'happy-outline', title: t('noReactions') }}
         getItemType={(row) => ('heading' in row ? 'heading' : 'person')}
