@@ -6,6 +6,9 @@ config.watchFolders.push(path.resolve(config.projectRoot, '../contract'));
 // Metro's cache does not notice a changed address, nor that a DOM component's absolute path is another checkout's.
 config.cacheVersion = [process.env.EXPO_PUBLIC_SERVER_URL, config.projectRoot].join();
 
+// Compressing takes a quarter of the build's time, for a few percent of its size. Names are still shortened.
+config.transformer.minifierConfig.compress = false;
+
 // The PDF viewer's picture decoders.
 config.resolver.assetExts.push('wasm');
 

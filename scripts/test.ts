@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { Argument, program } from 'commander';
 import pLimit from 'p-limit';
+import { forCompilers } from './lib/for-compilers';
 
 const cores = availableParallelism();
 
@@ -37,7 +38,8 @@ const failed: string[] = [];
 async function runStep(name: string, command: string, stdio: 'pipe' | 'inherit'): Promise<void> {
   const startedAt = Date.now();
   console.log(`▶ ${name}`);
-  const step = spawn(command, { shell: true, stdio: ['ignore', stdio, stdio] });
+  const env = { ...process.env, ...(name in sideBySide && forCompilers) };
+  const step = spawn(command, { shell: true, env, stdio: ['ignore', stdio, stdio] });
   const chunks: Buffer[] = [];
   for (const stream of [step.stdout, step.stderr]) stream?.on('data', (chunk: Buffer) => chunks.push(chunk));
   const [code] = await once(step, 'close');

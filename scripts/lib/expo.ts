@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { forCompilers } from './for-compilers';
 
 const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 
@@ -10,6 +11,7 @@ export function runExpo(args: string[], environment: Record<string, string> = {}
     stdio: ['inherit', 2, 2],
     env: {
       ...process.env,
+      ...forCompilers,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       STORYBOOK_DISABLE_TELEMETRY: '1',
