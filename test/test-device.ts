@@ -24,6 +24,10 @@ function storageOn({ values, blobs }, alive) {
   };
 }
 
+/** All that is in a device's files. */
+export const diskTextOf = ({ disk }) =>
+  new Blob([...disk.blobs.values()].flatMap(({ content }) => [content, '\n'])).text();
+
 /** The app's real services for one person on one device, behind a `network` of its own (see `startProxy`). */
 export async function openDevice(person, parts = [], { timeoutMs = 10_000, disk = emptyDisk() } = {}) {
   const network = await startProxy(person.url);

@@ -5,7 +5,14 @@ import { defineRoutes } from '@contract/kit/route';
 import { fieldChangeSchema } from './history';
 import { userSchema } from './people';
 
-export const importLimits = { rows: 20_000, groups: 1_000, seconds: 60, memoryMegabytes: 640 } as const;
+export const importLimits = {
+  rows: 20_000,
+  groups: 1_000,
+  unpackedMegabytes: 200,
+  cells: 50_000_000,
+  seconds: 60,
+  memoryMegabytes: 640,
+} as const;
 
 export const refuseImport = defineRefusals({
   'import-no-header': [400, 'No row names a column for the username or the staff number'],

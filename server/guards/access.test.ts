@@ -118,7 +118,10 @@ test.each([
     Promise.all(
       ofModules
         .filter(({ isRead }) => isRead)
-        .map(async ({ name, send }) => [name, (await send()).text.replace(/"(rev|version)":[^,}]+/g, '')]),
+        .map(async ({ name, send }) => [
+          name,
+          (await send()).text.replace(/"(rev|version|membersVersion)":[^,}]+/g, ''),
+        ]),
     );
   const before = await readAll();
   const searchable = world.server.ctx.modules.filter(({ search }) => search).map(({ id }) => id);

@@ -1,9 +1,9 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
-import readWorkbook from 'read-excel-file/node';
 import { refuseImport } from '@contract/core/staff-import';
 import { decodeText, detectEncoding } from '@contract/rules/decode-text';
 import { positionsIn, type Positions } from './columns';
+import { readSheets } from './read-sheets';
 
 /** How far down the header may stand, below titles and empty rows. */
 const headerSearchRows = 50;
@@ -41,10 +41,7 @@ function tableOf(cells: unknown[][]): Table | undefined {
 }
 
 async function readExcel(bytes: Buffer): Promise<Table | undefined> {
-  const sheets = await readWorkbook(bytes).catch(() => {
-    throw refuseImport('import-unreadable');
-  });
-  const lists = sheets.flatMap(({ sheet, data }) => {
+  const lists = (await readSheets(bytes)).flatMap(({ sheet, data }) => {
     const table = tableOf(data);
     return table ? { sheet, table } : [];
   });

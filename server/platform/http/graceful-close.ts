@@ -11,8 +11,14 @@ export function closeGracefully(http: FastifyInstance): void {
   }
   http.server.on('connection', (socket: Socket) => sockets.add(socket.on('close', forget)));
 
+  function closeIdle(): void {
+    http.server.closeIdleConnections();
+    // Browsers connect ahead of time, which Node does not count as idle.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
   http.addHook('preClose', async () => {
-    const sweep = setInterval(() => http.server.closeIdleConnections(), 50).unref();
+    const sweep = setInterval(closeIdle, 50).unref();
     const deadline = setTimeout(() => sockets.forEach((socket) => socket.destroy()), graceMs).unref();
     http.server.once('close', () => {
       clearInterval(sweep);

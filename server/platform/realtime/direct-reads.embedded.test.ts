@@ -1,15 +1,12 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import WebSocket from 'ws';
+import { serveBareRealtime } from '@test/bare-realtime';
 import { answerEvents } from './direct-reads';
-import { openRealtime } from './realtime';
 
 /** A server that echoes each event, and a client that writes frames. */
 async function connectToEcho() {
-  const realtime = await openRealtime({}, console);
-  const http = createServer();
-  realtime.attach(http);
+  const { realtime, url } = await serveBareRealtime();
   const [heard, frames] = [[], []];
   realtime.io.on('connection', (socket) =>
     answerEvents(socket, async (name, payload) => {
@@ -18,10 +15,8 @@ async function connectToEcho() {
       return Buffer.isBuffer(payload) ? 'bytes' : payload;
     }),
   );
-  await once(http.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => realtime.io.close());
 
-  const client = new WebSocket(`ws://127.0.0.1:${http.address().port}/socket.io/?EIO=4&transport=websocket`);
+  const client = new WebSocket(`${url}/socket.io/?EIO=4&transport=websocket`);
   client.on('message', (frame) => frames.push(frame.toString()));
   await once(client, 'open');
   const send = (...all) => all.forEach((frame) => client.send(frame));

@@ -1,17 +1,11 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { io } from 'socket.io-client';
-import { expect, onTestFinished, test } from 'vitest';
-import { openRealtime } from './realtime';
+import { expect, test } from 'vitest';
+import { serveBareRealtime } from '@test/bare-realtime';
 
 async function connectOne() {
-  const realtime = await openRealtime({}, console);
-  const http = createServer();
-  realtime.attach(http);
+  const { realtime, url } = await serveBareRealtime();
   realtime.io.on('connection', (socket) => socket.join('room'));
-  await once(http.listen(0, '127.0.0.1'), 'listening');
-  const client = io(`http://127.0.0.1:${http.address().port}`, { transports: ['websocket'], reconnection: false });
-  onTestFinished(() => realtime.io.close());
+  const client = io(url, { transports: ['websocket'], reconnection: false });
   await new Promise((resolve) => client.once('connect', resolve));
   return { realtime, client };
 }

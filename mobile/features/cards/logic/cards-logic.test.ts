@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { letterInputSchema } from '@contract/modules/cards/schemas';
 import { cardFor, cardsOf, sendCard } from '@test/cards';
-import { openDevice } from '@test/test-device';
+import { diskTextOf, openDevice } from '@test/test-device';
 import { useServer } from '@test/test-server';
 import { cardsLogic, queuedCard } from './cards-logic';
 import { markOpened, receivedCardsQuery } from './received-cards';
@@ -10,10 +10,7 @@ import { markOpened, receivedCardsQuery } from './received-cards';
 const server = useServer();
 const keptOn = ({ workspace }) => workspace.queries.getQueryData(receivedCardsQuery(workspace).queryKey);
 
-async function isOnDisk({ disk }, pattern) {
-  const texts = await Promise.all([...disk.blobs.values()].map(({ content }) => new Blob([content]).text()));
-  return texts.some((text) => pattern.test(text));
-}
+const isOnDisk = async (device, pattern) => pattern.test(await diskTextOf(device));
 
 test('a card that was never looked at opens after an offline start, and its sender learns of it later', async () => {
   const { anna, luca } = await server.company('Anna', 'Luca');

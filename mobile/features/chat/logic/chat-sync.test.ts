@@ -4,6 +4,7 @@ import { chatClientEvents } from '@contract/modules/chat/events';
 import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
 import { openChatApp, openChatApps, sendBursts } from '@test/chat-app';
 import { connectDevice, connectDevices, deactivate, placeOf, startChat, switchChat } from '@test/chat-devices';
+import { diskTextOf } from '@test/test-device';
 import { useServer } from '@test/test-server';
 import { chatSyncOf } from './chat-sync';
 import { loadMessages } from './history';
@@ -11,8 +12,6 @@ import { loadMessages } from './history';
 const server = useServer();
 
 const filesOf = (app) => [...app.disk.blobs.keys()].filter((path) => path.includes('/chat/'));
-const diskTextOf = async (app) =>
-  (await Promise.all([...app.disk.blobs.values()].map(({ content }) => new Blob([content]).text()))).join();
 
 async function restartOffline(app) {
   for (const id of Object.keys(app.store().state.getState().threads)) await app.store().flush(id);

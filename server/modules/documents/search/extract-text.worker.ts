@@ -1,7 +1,8 @@
 import type { ReadableFormat } from '@contract/modules/documents/formats';
 import { decodeText } from '@contract/rules/decode-text';
 import { serveReader } from '@server/platform/file-reader/serve-reader';
-import { splitIntoPages, toSearchableText } from './searchable-text';
+import { unpackedXmlMegabytes } from '@server/platform/file-reader/unpacked-size';
+import { extractionLimits, splitIntoPages, toSearchableText } from './searchable-text';
 
 export interface ExtractionRequest {
   format: Exclude<ReadableFormat, 'image'>;
@@ -19,6 +20,7 @@ async function readPdf(bytes: Uint8Array): Promise<string[]> {
 }
 
 async function readWord(bytes: Uint8Array): Promise<string[]> {
+  if (unpackedXmlMegabytes(bytes) > extractionLimits.wordXmlMegabytes) return [];
   const { default: mammoth } = await import('mammoth');
   // Plain extraction glues the words around a line break together.
   const { value: html } = await mammoth.convertToHtml(

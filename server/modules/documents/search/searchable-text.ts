@@ -5,6 +5,8 @@ import { batchesOf } from '@server/platform/batches';
 export const extractionLimits = {
   seconds: 45,
   memoryMegabytes: 512,
+  /** More would not fit into that memory. */
+  wordXmlMegabytes: 20,
   characters: 12_000_000,
   distinctWords: 200_000,
 } as const;
