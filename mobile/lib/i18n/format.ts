@@ -19,7 +19,7 @@ extend(localizedFormat);
 followLanguage();
 i18n.on('languageChanged', followLanguage);
 
-export const formatTime = (time: ConfigType): string => dayjs(time).format('LT');
+export const formatTime = (time: ConfigType): string => dayjs(time).format('HH:mm');
 export const formatDate = (time: ConfigType): string => dayjs(time).format('ll');
 export const formatDateTime = (time: ConfigType): string => `${formatDate(time)}, ${formatTime(time)}`;
 

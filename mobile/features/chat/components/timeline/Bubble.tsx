@@ -55,15 +55,14 @@ function Stamp({ content, state, senderName, onMenu, style }: StampProps) {
   );
 }
 
-export function Bubble(props: Props) {
+function BubbleOfWidth({ width, ...props }: Props & { width?: number }) {
   const { content, quoted, state, senderName, joinsPrevious, joinsNext, onMenu, children } = props;
   const t = useT();
   const styles = useStyles();
   const { isGroup, jumpTo } = useTimeline();
-  const photoWidth = usePhotoSize(content).width;
   const { text, replyToSeq, deleted } = content;
   const isOwn = state !== undefined;
-  const isPhoto = content.kind === 'image' && !deleted;
+  const isPhoto = width !== undefined;
   const sharesLastLine = Boolean(text) && !content.editedAt;
 
   const corners = isOwn
@@ -76,7 +75,7 @@ export function Bubble(props: Props) {
       accessible={false}
       tabIndex={-1}
       {...menuGestures(onMenu, t('messageOptions'))}
-      style={[styles.bubble, isOwn && styles.own, corners, isPhoto && { width: photoWidth + 2 * space.xs }]}
+      style={[styles.bubble, isOwn && styles.own, corners, isPhoto && { width }]}
     >
       {isGroup && !isOwn && !joinsPrevious && (
         <Text
@@ -109,6 +108,16 @@ export function Bubble(props: Props) {
       <Stamp {...{ content, state, senderName, onMenu }} style={sharesLastLine ? styles.onLastLine : styles.ownLine} />
     </Pressable>
   );
+}
+
+/** Its caption wraps at the photo's edge. Only such a bubble follows the window's size. */
+function PhotoBubble(props: Props) {
+  return <BubbleOfWidth {...props} width={usePhotoSize(props.content).width + 2 * space.xs} />;
+}
+
+export function Bubble(props: Props) {
+  const { kind, deleted } = props.content;
+  return kind === 'image' && !deleted ? <PhotoBubble {...props} /> : <BubbleOfWidth {...props} />;
 }
 
 const [padX, padY] = [14, 9];

@@ -11,6 +11,7 @@ import { showError } from '@/lib/toast';
 import { radius, space, themedStyles } from '@/theme';
 import { useChatState, useNames, useQueued, useThread } from '../../hooks/use-chats';
 import { useT } from '../../locales';
+import { chatStoreOf } from '../../logic/chat-store';
 import type { QueuedMessage } from '../../logic/outgoing';
 import { peopleIn, systemLineText } from '../../logic/preview';
 import { areOneRun, startsDay } from '../../logic/runs';
@@ -47,16 +48,18 @@ function StoredBubble({ message, joinsPrevious, joinsNext, isLit }: StoredProps)
   const tick = useThread(message.chatId, ({ chat }) => (isOwn ? tickOf(message, chat) : undefined));
   const sender = usePerson(isOwn ? undefined : message.senderId);
   const hasAvatar = tools.isGroup && !isOwn;
-  const canReply = useThread(
-    message.chatId,
-    ({ chat }) => messageRights(message, chat, workspace.userId, new Date()).canReply,
-  );
   const onMenu = () => showMessageMenu(workspace, message, tools);
+
+  function canReply(): boolean {
+    const chat = chatStoreOf(workspace).threadOf(message.chatId)?.chat;
+    return chat !== undefined && messageRights(message, chat, workspace.userId, new Date()).canReply;
+  }
 
   return (
     <SwipeToReply
       testID={`message-${message.seq}`}
-      onReply={canReply ? () => tools.reply(message) : undefined}
+      canReply={canReply}
+      onReply={() => tools.reply(message)}
       style={[styles.gutter, styles.row, joinsPrevious && styles.joined, isLit && styles.lit]}
     >
       <Box style={[styles.line, isOwn && styles.ownLine, hasAvatar && joinsNext && styles.besideAvatar]}>
@@ -93,14 +96,19 @@ interface RowProps {
   endsRun: boolean;
 }
 
-/** Of a neighbour, only what never changes. */
-function useNeighbour(chatId: string, seq: number): Pick<Message, 'senderId' | 'createdAt'> | undefined {
-  return useChatState(
+/** Of the neighbours, only what never changes. */
+function useMessageAndNeighbours(chatId: string, seq: number) {
+  const [message, previousTime, previousSender = null, nextTime, nextSender = null] = useChatState(
     useShallow(({ threads }) => {
-      const message = threads[chatId]?.messages.get(seq);
-      return message && { senderId: message.senderId, createdAt: message.createdAt };
+      const [previous, own, next] = [seq - 1, seq, seq + 1].map((place) => threads[chatId]?.messages.get(place));
+      return [own, previous?.createdAt, previous?.senderId, next?.createdAt, next?.senderId] as const;
     }),
   );
+  return {
+    message,
+    previous: previousTime ? { createdAt: previousTime, senderId: previousSender } : undefined,
+    next: nextTime ? { createdAt: nextTime, senderId: nextSender } : undefined,
+  };
 }
 
 /**
@@ -110,8 +118,7 @@ function useNeighbour(chatId: string, seq: number): Pick<Message, 'senderId' | '
 export const MessageRow = memo(function MessageRow({ seq, unreadCount, isLit, startsRun, endsRun }: RowProps) {
   const styles = useStyles();
   const { chatId } = useTimeline();
-  const message = useThread(chatId, ({ messages }) => messages.get(seq));
-  const [previous, next] = [useNeighbour(chatId, seq - 1), useNeighbour(chatId, seq + 1)];
+  const { message, previous, next } = useMessageAndNeighbours(chatId, seq);
 
   if (!message) return <Box style={styles.placeholder} />;
   return (

@@ -8,32 +8,33 @@ const startDistance = 16;
 const replyDistance = 56;
 
 interface Props extends ViewProps {
-  /** Without it, the row does not move. */
-  onReply?(): void;
+  /** Otherwise the row does not move. */
+  canReply(): boolean;
+  onReply(): void;
   children: ReactNode;
 }
 
-function createSwipe(currentReply: () => Props['onReply'], onShift: (shift: number) => void) {
+function createSwipe(current: () => Pick<Props, 'canReply' | 'onReply'>, onShift: (shift: number) => void) {
   const shift = new Animated.Value(0);
   shift.addListener(({ value }) => onShift(value));
   const slideBack = () => Animated.timing(shift, { toValue: 0, duration: fadeMs, useNativeDriver: false }).start();
   return PanResponder.create({
     onMoveShouldSetPanResponder: (_event, { dx, dy }) =>
-      Boolean(currentReply()) && dx > startDistance && dx > 3 * Math.abs(dy),
+      dx > startDistance && dx > 3 * Math.abs(dy) && current().canReply(),
     onPanResponderMove: (_event, { dx }) => shift.setValue(Math.max(0, Math.min(replyDistance, dx))),
     onPanResponderTerminate: slideBack,
     onPanResponderRelease(_event, { dx }) {
       slideBack();
-      if (dx >= replyDistance) currentReply()?.();
+      if (dx >= replyDistance) current().onReply();
     },
   }).panHandlers;
 }
 
 /** A plain view on the responder system, which costs a row far less than an animated one with a gesture handler. */
-export function SwipeToReply({ onReply, style, children, ...rest }: Props) {
+export function SwipeToReply({ canReply, onReply, style, children, ...rest }: Props) {
   const [shift, setShift] = useState(0);
-  const currentReply = useLatestCallback(() => onReply);
-  const [handlers] = useState(() => createSwipe(currentReply, setShift));
+  const current = useLatestCallback(() => ({ canReply, onReply }));
+  const [handlers] = useState(() => createSwipe(current, setShift));
 
   return (
     <View {...rest} {...handlers} style={[style, styles.row, shift > 0 && { transform: [{ translateX: shift }] }]}>
