@@ -67,6 +67,23 @@ test('a long chat opens at the unread ones, does not jump while older ones load,
   await expect(bubble(page, 'Back at the end')).toBeInViewport();
 });
 
+test('rows are drawn while a scroll is still under way', async ({ company, phone }) => {
+  const { anna, luca } = await company('Anna Keller', 'Luca Rossi');
+  const chat = await startChat(anna, [luca]);
+  await sendAs(anna, chat, lines(1, 40));
+  const page = await phone(anna, `/chat/${chat.id}`);
+  await expect(page.getByTestId('message-40')).toBeInViewport();
+  await expect(page.getByTestId('message-3')).not.toBeAttached();
+
+  await page.getByTestId('messages').evaluate(async (list) => {
+    for (let frame = 0; !list.querySelector('[data-testid=message-3]'); frame++) {
+      list.scrollTop = Math.max(list.scrollTop - 50, 5 * (frame % 4));
+      await new Promise(requestAnimationFrame);
+    }
+  });
+  await expect(page.getByTestId('message-3')).toBeAttached();
+});
+
 test('offline, the oldest stored message can be read, and stays in place when older ones arrive', async ({
   company,
   phone,

@@ -5,6 +5,8 @@ import { beforePaint } from './before-paint';
 import { ListCell } from './ListCell';
 
 const drawDistance = 500;
+/** A fast scroll would leave hundreds behind, which slow down every later frame. */
+const spareRows = 12;
 const firstPaintMs = 300;
 // Its default is two rows for each round of rendering and measuring.
 const fillsAtOnce = { initialDrawBatchSize: 20 };
@@ -28,6 +30,9 @@ export function RecyclingList<Item>({ drawsAheadAtOnce = false, ...props }: Prop
     <FlashList
       CellRendererComponent={ListCell}
       renderScrollComponent={ScrollView}
+      // Without it, a browser's list hears only the start and the end of a scroll, and is blank in between.
+      scrollEventThrottle={1}
+      maxItemsInRecyclePool={spareRows}
       overrideProps={fillsAtOnce}
       drawDistance={drawsAhead ? drawDistance : 0}
       keyboardShouldPersistTaps="handled"
