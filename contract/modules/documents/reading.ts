@@ -3,6 +3,8 @@ import { idSchema, pageQuerySchema, pageSchema, timeSchema } from '@contract/kit
 import { defineRoutes } from '@contract/kit/route';
 import { daySchema } from './documents';
 
+export const groupsInReport = 20;
+
 const tally = { total: z.number(), confirmed: z.number() };
 
 const reportSummarySchema = z.object({
@@ -47,8 +49,9 @@ export const readingRoutes = defineRoutes('documents', {
   get: {
     method: 'GET',
     path: '/reading-reports/:id',
-    summary: 'How many have confirmed a document, by group',
+    summary: `How many have confirmed a document, also in the ${groupsInReport} groups furthest behind, or in \`allGroups\``,
     access: 'person-or-admin',
+    query: z.object({ allGroups: z.stringbool().default(false) }),
     response: reportSchema,
   },
   readers: {

@@ -43,7 +43,7 @@ export const routes = [
   handle(binRoutes.purge, ({ ctx, caller, params }) => purgeFromBin(ctx, caller, params.id)),
 
   handle(readingRoutes.list, ({ ctx, caller, query }) => listReports(ctx, caller, query)),
-  handle(readingRoutes.get, ({ ctx, caller, params }) => getReport(ctx, caller, params.id)),
+  handle(readingRoutes.get, ({ ctx, caller, params, query }) => getReport(ctx, caller, params.id, query.allGroups)),
   handle(readingRoutes.readers, ({ ctx, caller, params, query }) => listReaders(ctx, caller, params.id, query)),
   handle(readingRoutes.remind, ({ ctx, caller, params }) => remindMissing(ctx, caller, params.id)),
   handle(readingRoutes.export, ({ ctx, caller, params }) => exportReport(ctx, caller, params.id)),

@@ -4,7 +4,7 @@
  */
 import { isDeepStrictEqual } from 'node:util';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import type { ReadingReport } from '@contract/modules/documents/reading';
+import { groupsInReport, type ReadingReport } from '@contract/modules/documents/reading';
 import type { Caller } from '@server/core/caller';
 import type { Context } from '@server/core/context';
 import type { PersonChange } from '@server/core/part';
@@ -77,6 +77,7 @@ export async function tallyReaders(
   { id, companyId }: DocumentRow,
   fromVersion: number,
   isAsked: Expression<SqlBool>,
+  allGroups: boolean,
 ) {
   const sums = sql`coalesce(sum(total), 0) as total, coalesce(sum(confirmed), 0) as confirmed`;
   const { rows } = await sql<Pick<ReadingReport, 'total' | 'confirmed' | 'groups'>>`
@@ -90,7 +91,8 @@ export async function tallyReaders(
       select coalesce(json_agg(named order by name), '[]') from (
         select id, name, total, confirmed
         from (select id, ${sums} from cohorts, unnest(group_ids) id group by id) counted join groups using (id)
-        where company_id = ${companyId}) named
+        where company_id = ${companyId}
+        order by confirmed::real / nullif(total, 0), id limit ${allGroups ? null : groupsInReport}) named
     ) as groups
     from cohorts`.execute(ctx.db);
   return rows[0]!;

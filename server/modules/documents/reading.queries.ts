@@ -47,10 +47,10 @@ export async function readersOf(ctx: Context, document: DocumentRow) {
   };
 }
 
-export async function getReport(ctx: Context, caller: Caller, id: string): Promise<ReadingReport> {
+export async function getReport(ctx: Context, caller: Caller, id: string, allGroups: boolean): Promise<ReadingReport> {
   const document = await getReportedDocument(ctx, caller, id);
   const { isAsked } = await readersOf(ctx, document);
-  const tally = await tallyReaders(ctx, document, firstCountingVersion(document), isAsked);
+  const tally = await tallyReaders(ctx, document, firstCountingVersion(document), isAsked, allGroups);
   return { ...document, state: stateOf(document), ...tally };
 }
 

@@ -111,6 +111,17 @@ test('the totals agree with the list of readers through every change, also when 
   }
 });
 
+test('of many groups, a report names those furthest behind, and all on request', async () => {
+  const { admin, anna, marc, params, confirm } = await requiredForCare();
+  for (let ward = 10; ward < 30; ward++) await addGroup(admin, `Ward ${ward}`, anna);
+  await addGroup(admin, 'Zone', marc);
+  await confirm(anna, 1);
+
+  const { groups } = await admin.call(readingRoutes.get, { params });
+  expect([groups.length, groups[0].name, groups.at(-1).name]).toEqual([20, 'Care', 'Zone']);
+  expect((await admin.call(readingRoutes.get, { params, query: { allGroups: true } })).groups).toHaveLength(22);
+});
+
 test('the export opens in Excel with names staying text', async () => {
   const { admin, anna, params, confirm } = await requiredForCare({ username: '007', displayName: '=1+1; "Zoë"' });
   await confirm(anna, 1);

@@ -68,30 +68,33 @@ function Summary({ report }: { report: ReadingReport }) {
 const groupsShown = 4;
 
 interface GroupsProps {
-  groups: ReadingReport['groups'];
+  report: ReadingReport;
   chosenId: string | undefined;
   onChoose(id: string | undefined): void;
 }
 
 /** Those furthest behind come first. Choosing one narrows the list of people below. */
-function Groups({ groups, chosenId, onChoose }: GroupsProps) {
+function Groups({ report: { id, groups }, chosenId, onChoose }: GroupsProps) {
   const t = useT();
+  const { api } = useWorkspace();
   const sorted = [...groups].sort((a, b) => a.confirmed / a.total - b.confirmed / b.total);
   const labelOf = ({ name, confirmed, total }: (typeof groups)[number]) =>
     `${name} · ${confirmed}\u00a0/\u00a0${total}`;
-  const choose = async () =>
-    onChoose(
-      (await chooseOne(
-        t('byGroup'),
-        groups.map((group) => ({ value: group.id, label: labelOf(group) })),
-        chosenId,
-      )) ?? chosenId,
-    );
+
+  async function choose(): Promise<void> {
+    const all = await api.call(readingRoutes.get, { params: { id }, query: { allGroups: true } });
+    const choices = all.groups.map((group) => ({ value: group.id, label: labelOf(group) }));
+    onChoose((await chooseOne(t('byGroup'), choices, chosenId)) ?? chosenId);
+  }
 
   return (
     <Section
       title={t('byGroup')}
-      action={groups.length > groupsShown && <Button kind="text" label={t('allGroups')} onPress={choose} />}
+      action={
+        groups.length > groupsShown && (
+          <Button kind="text" label={t('allGroups')} onPress={() => choose().catch(showError)} />
+        )
+      }
     >
       <RowGroup>
         {sorted
@@ -137,8 +140,9 @@ export function ReportScreen() {
   const t = useT();
   const { api } = useWorkspace();
   const params = { id: useLocalSearchParams<{ id: string }>().id };
-  const report = useRouteQuery(readingRoutes.get, { params }).data;
   const [groupId, setGroupId] = useState<string>();
+  const query = { allGroups: groupId !== undefined };
+  const report = useRouteQuery(readingRoutes.get, { params, query }, { keepPrevious: true }).data;
   const [chosen, setStatus] = useState<'missing' | 'confirmed'>();
   const tally = report?.groups.find(({ id }) => id === groupId) ?? report;
   const missing = tally ? tally.total - tally.confirmed : 0;
@@ -153,7 +157,7 @@ export function ReportScreen() {
   const header = report && (
     <>
       <Summary report={report} />
-      {report.groups.length > 0 && <Groups groups={report.groups} chosenId={groupId} onChoose={setGroupId} />}
+      {report.groups.length > 0 && <Groups report={report} chosenId={groupId} onChoose={setGroupId} />}
       <Segments<typeof status>
         value={status}
         onChange={setStatus}
