@@ -137,7 +137,7 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
     setLitSeq(seq);
     return true;
   }
-  useImperativeHandle(ref, () => ({ goToEnd: jumpToNewest, show }));
+  useImperativeHandle(ref, () => ({ goToEnd: () => void (isAtEnd || jumpToNewest()), show }));
 
   const isShown = fromSeq !== undefined;
   useEffect(() => {
