@@ -72,7 +72,8 @@ create index users_leavers on users (company_id, display_name, id) where status 
 create index users_with_issued_password on users (company_id, display_name, id) where password_issued_at is not null;
 create index users_by_group on users using gin (group_ids);
 create index users_search on users using gin (search_text gin_trgm_ops);
-create index users_by_username on users using gin (username gin_trgm_ops);
+-- On an expression, or the planner would also take it for exact look-ups, which it answers slowly.
+create index users_username_search on users using gin (lower(username) gin_trgm_ops);
 create index users_by_phone on users using gin (work_phone gin_trgm_ops);
 
 -- Changes whenever what the directory shows of anyone does.

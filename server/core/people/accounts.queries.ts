@@ -25,7 +25,7 @@ export async function listAccounts(
   { q = '', status, only, groupId, ...page }: QueryOf<typeof userAdminRoutes.list>,
 ): Promise<Page<Account>> {
   const accounts = selectAccounts(ctx, companyId)
-    .where((eb) => eb.or([matchesWords('searchText', q), matchesWords('username', q)]))
+    .where((eb) => eb.or([matchesWords('searchText', q), matchesWords(eb.fn('lower', ['username']), q)]))
     .$if(status !== undefined, (query) => query.where('status', '=', status!))
     .$if(groupId !== undefined, (query) => query.where('groupIds', '@>', uuidArray([groupId!])))
     .$if(only === 'admins', (query) => query.where('isAdmin', '=', true))

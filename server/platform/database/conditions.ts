@@ -26,8 +26,9 @@ function matchesPattern(text: Expression<unknown>, pattern: string, contains: Co
 
 const matcherOf =
   (contains: Contains) =>
-  (column: string, query: string): Expression<SqlBool> => {
-    const tests = wordPatterns(query).map((pattern) => matchesPattern(sql.ref(column), pattern, contains));
+  (column: string | Expression<unknown>, query: string): Expression<SqlBool> => {
+    const text = typeof column === 'string' ? sql.ref(column) : column;
+    const tests = wordPatterns(query).map((pattern) => matchesPattern(text, pattern, contains));
     return sql<SqlBool>`(${sql.join([sql`true`, ...tests], sql` and `)})`;
   };
 
