@@ -17,6 +17,7 @@
   position: relative;
   box-sizing: border-box;
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+  text-align: start;
   overflow-wrap: break-word;
 }
 :where(.text:not(.text > *)) {
@@ -43,7 +44,6 @@
   margin: 0;
   padding: 0;
   background: none;
-  text-align: start;
   touch-action: manipulation;
 }
 :where(.tappable:enabled, .link) {

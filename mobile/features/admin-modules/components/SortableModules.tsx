@@ -38,16 +38,18 @@ export function SortableModules({
         return (
           <Box key={id} role="listitem" style={{ zIndex: isHeld ? 1 : 0, transform: [{ translateY }] }}>
             <Glass strength={isHeld ? 'high' : 'low'} corner={radius.row} style={styles.row}>
-              <DragHandle
-                testID={`drag-${id}`}
-                onDrag={(offset) => setDrag({ from: index, offset: bounded(index, offset) })}
-                onDrop={(offset) => onChange(moved(modules, index, targetOf(index, offset)))}
-                onEnd={() => setDrag(undefined)}
-                style={styles.handle}
-              >
-                <Icon name="reorder-three-outline" size={24} ink="secondary" />
-                <IconTile icon={declaration.icon} tone={enabled ? declaration.tone : 'neutral'} size={34} />
-              </DragHandle>
+              <Box style={styles.handlePlace}>
+                <DragHandle
+                  testID={`drag-${id}`}
+                  onDrag={(offset) => setDrag({ from: index, offset: bounded(index, offset) })}
+                  onDrop={(offset) => onChange(moved(modules, index, targetOf(index, offset)))}
+                  onEnd={() => setDrag(undefined)}
+                  style={styles.handle}
+                >
+                  <Icon name="reorder-three-outline" size={24} ink="secondary" />
+                  <IconTile icon={declaration.icon} tone={enabled ? declaration.tone : 'neutral'} size={34} />
+                </DragHandle>
+              </Box>
               <Column gap="none" grow>
                 <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                   {title}
@@ -80,9 +82,11 @@ export function SortableModules({
 
 const useStyles = themedStyles(() => ({
   row: { height: rowHeight, flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  // Keeps its room while the gesture's code loads.
+  handlePlace: { width: 90, alignSelf: 'stretch' },
   handle: {
     minHeight: touchTarget,
-    alignSelf: 'stretch',
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
