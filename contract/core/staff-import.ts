@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineServerEvents } from '@contract/kit/event';
+import { flagSchema } from '@contract/kit/fields';
 import { defineRefusals, refusalBodySchema } from '@contract/kit/refusal';
 import { defineRoutes } from '@contract/kit/route';
 import { fieldChangeSchema } from './history';
@@ -65,8 +66,6 @@ const importResultSchema = z.object({
   ignoredColumns: z.array(z.string()),
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
-
-const flagSchema = z.stringbool().default(false);
 
 export const importRoutes = defineRoutes(null, {
   run: {

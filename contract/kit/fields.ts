@@ -26,6 +26,9 @@ export const languageSchema = z
 
 export const searchTextSchema = z.string().trim().max(limits.searchLength);
 
+/** A switch in a query, off unless given. */
+export const flagSchema = z.stringbool().default(false);
+
 export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(limits.pageSize).default(50),
   cursor: z.string().max(2_000).optional(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, pageQuerySchema, pageSchema, timeSchema } from '@contract/kit/fields';
+import { flagSchema, idSchema, pageQuerySchema, pageSchema, timeSchema } from '@contract/kit/fields';
 import { defineRoutes } from '@contract/kit/route';
 import { daySchema } from './documents';
 
@@ -51,7 +51,7 @@ export const readingRoutes = defineRoutes('documents', {
     path: '/reading-reports/:id',
     summary: `How many have confirmed a document, also in the ${groupsInReport} groups furthest behind, or in \`allGroups\``,
     access: 'person-or-admin',
-    query: z.object({ allGroups: z.stringbool().default(false) }),
+    query: z.object({ allGroups: flagSchema }),
     response: reportSchema,
   },
   readers: {
