@@ -8,7 +8,6 @@ import type { Refusal } from '@contract/kit/refusal';
 import { parseInput } from '@contract/kit/validation';
 import { limits } from '@contract/limits';
 import { createRateGate } from '@server/platform/rate-gate';
-import { answerEvents } from '@server/platform/realtime/direct-reads';
 import { refusalOfError } from '@server/platform/refusal-of-error';
 import { authenticate, requireOwnPassword, type Session } from './accounts/sessions';
 import { signals, type AccessSignal } from './announce';
@@ -110,7 +109,10 @@ export function mountEvents(ctx: Context): void {
     if (earlier.length >= limits.socketsPerPerson) earlier[0]!.conn.close(true);
     // A room's name is the id of a person, a company or a session.
     void socket.join([caller.id, caller.companyId, id]);
-    answerEvents(socket, (name, payload) => dispatch(socket, name, payload));
+    socket.onAny((name: unknown, ...args: unknown[]) => {
+      const acknowledge = typeof args.at(-1) === 'function' ? (args.pop() as (value: unknown) => void) : undefined;
+      void dispatch(socket, name, args[0]).then(acknowledge);
+    });
     socket.emit(accountEvents.ready.name, { dataEpoch });
   });
 }

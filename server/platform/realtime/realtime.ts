@@ -5,7 +5,9 @@ import { limits } from '@contract/limits';
 import type { Config } from '../config';
 import type { Log } from '../log';
 import { joinCluster, type Cluster } from './cluster';
-import { writeDirectly } from './direct-writes';
+import { closeSlowReaders } from './slow-readers';
+
+const sweepEveryMs = 1_000;
 
 interface Delivery {
   rooms: readonly string[];
@@ -33,9 +35,6 @@ export interface Realtime {
   close(): Promise<void>;
 }
 
-/** An event packet of the Socket.IO protocol, on the default namespace. */
-const encodeEvent = (event: string, payload: unknown): string => `2${JSON.stringify([event, payload])}`;
-
 export async function openRealtime({ databaseUrl }: Config, log: Log): Promise<Realtime> {
   const signals = new EventEmitter().setMaxListeners(0);
   let isOpen = true;
@@ -59,12 +58,9 @@ export async function openRealtime({ databaseUrl }: Config, log: Log): Promise<R
   function apply(announcement: Announcement): void {
     if ('signal' in announcement) return void signals.emit(announcement.signal, announcement.payload);
     const { rooms, event, payload, exceptSocketId } = announcement;
-    let packet: string | undefined;
+    // Not `io.to(rooms)`, which takes no room to mean everyone.
     for (const room of new Set(rooms))
-      for (const socket of socketsIn(room)) {
-        // Socket.IO's own broadcast costs more than the write, and most deliveries go to one socket.
-        if (socket.id !== exceptSocketId) socket.conn.write((packet ??= encodeEvent(event, payload)));
-      }
+      for (const socket of socketsIn(room)) if (socket.id !== exceptSocketId) socket.emit(event, payload);
   }
 
   /** Closing the transport, unlike disconnecting a socket, makes a client come back, sign in and catch up. */
@@ -84,7 +80,9 @@ export async function openRealtime({ databaseUrl }: Config, log: Log): Promise<R
   return {
     io,
     attach(httpServer) {
-      io.attach(httpServer).engine.on('connection', writeDirectly);
+      io.attach(httpServer);
+      const sweeping = setInterval(() => closeSlowReaders(io.sockets.sockets.values()), sweepEveryMs).unref();
+      httpServer.once('close', () => clearInterval(sweeping));
     },
     isInStep,
     socketsIn,
