@@ -1,7 +1,8 @@
 import { useEffect, useState, type ComponentType } from 'react';
+import { View } from 'react-native';
 import { OfflineError } from '@/api/errors';
 import { space } from '@/theme';
-import { Box, ErrorState } from './ui';
+import { ErrorState } from './ui';
 
 /**
  * A component whose code loads when it is first shown. `React.lazy` would do, but React holds a suspended
@@ -21,9 +22,9 @@ export function lazyComponent<Props extends object>(
 
     if (state !== 'failed') return state && <state.Component {...props} />;
     return (
-      <Box style={{ flexGrow: 1, justifyContent: 'center', padding: space.lg }}>
+      <View style={{ flexGrow: 1, justifyContent: 'center', padding: space.lg }}>
         <ErrorState error={new OfflineError()} onRetry={() => setState(undefined)} />
-      </Box>
+      </View>
     );
   }
 

@@ -1,9 +1,9 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import { showsError, type PagedList } from '@/lib/hooks/use-route';
 import { space, useTheme } from '@/theme';
-import { Box, Column, EmptyState, type EmptyStateProps } from '../ui';
+import { Column, EmptyState, type EmptyStateProps } from '../ui';
 import { Loaded } from './Loaded';
 import { RecyclingList } from './RecyclingList';
 
@@ -47,7 +47,7 @@ export function DataList<Item>({
       data={showsError(list) ? [] : list.data}
       keyExtractor={keyOf}
       renderItem={({ item, index }) =>
-        gap ? <Box style={{ paddingBottom: space[gap] }}>{renderItem(item, index)}</Box> : renderItem(item, index)
+        gap ? <View style={{ paddingBottom: space[gap] }}>{renderItem(item, index)}</View> : renderItem(item, index)
       }
       ListHeaderComponent={header ? <Column style={{ paddingBottom: space.md }}>{header}</Column> : null}
       ListEmptyComponent={<Loaded query={list}>{() => <EmptyState {...empty} />}</Loaded>}

@@ -1,14 +1,14 @@
 import { DrawerActions } from '@react-navigation/native';
 import { router, useNavigation } from 'expo-router';
 import { use, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCommonT } from '@/lib/i18n/locales';
 import { onNextEscape } from '@/lib/keyboard';
 import { useParts } from '@/lib/parts/use-parts';
 import { useMe } from '@/lib/session/use-workspace';
 import { space } from '@/theme';
 import { Avatar } from '../people/Avatar';
-import { Box, Column, Glass, IconButton, Row, Tappable, Text } from '../ui';
+import { Column, Glass, IconButton, Row, Tappable, Text } from '../ui';
 import { ScreenPlaceContext } from './screen-place';
 
 export interface HeaderProps {
@@ -54,12 +54,12 @@ function MenuButtons() {
 export function Header({ title, subtitle, leading, onTitlePress, actions }: HeaderProps) {
   const t = useCommonT();
   const { isInMenu, openMenu } = use(ScreenPlaceContext);
-  const Title = onTitlePress ? Tappable : Box;
+  const Title = onTitlePress ? Tappable : View;
   return (
     <Row gap="sm">
       <Glass strength="high" floating style={styles.pill}>
         {!isInMenu && <IconButton icon="chevron-back" label={t('back')} onPress={goBack} />}
-        {isInMenu && (openMenu ? <DrawerButton onOpen={openMenu} /> : <Box style={{ width: space.lg }} />)}
+        {isInMenu && (openMenu ? <DrawerButton onOpen={openMenu} /> : <View style={{ width: space.lg }} />)}
         <Title onPress={onTitlePress} style={styles.title}>
           {leading}
           <Column gap="none" grow>

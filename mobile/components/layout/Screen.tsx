@@ -1,11 +1,11 @@
 import { memo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useParts, type ReadyAction } from '@/lib/parts/use-parts';
 import { useIsOffline } from '@/lib/session/use-workspace';
 import { readableWidth, space, useTheme, withAlpha } from '@/theme';
-import { Box, Column, IconButton, Row, StatusChip } from '../ui';
+import { Column, IconButton, Row, StatusChip } from '../ui';
 import { Gradient } from '../ui/Gradient';
 import { Header, headerHeight, type HeaderProps } from './Header';
 
@@ -52,7 +52,7 @@ export function Screen({
 
   return (
     <Gradient colors={screen} style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <Box style={styles.column}>
+      <View style={styles.column}>
         <Gradient
           colors={[screen[0], withAlpha(screen[0], 0.9), withAlpha(screen[0], 0)]}
           locations={[0, 0.65, 1]}
@@ -63,11 +63,11 @@ export function Screen({
         </Gradient>
         {children({ paddingTop: topHeight, paddingBottom, paddingHorizontal: space.lg })}
         {mainAction && (
-          <Box style={[styles.mainAction, { bottom: insets.bottom + space.lg }]}>
+          <View style={[styles.mainAction, { bottom: insets.bottom + space.lg }]}>
             <IconButton kind="accent" size={mainActionSize} {...mainAction} />
-          </Box>
+          </View>
         )}
-      </Box>
+      </View>
     </Gradient>
   );
 }

@@ -1,9 +1,9 @@
 import { useCameraPermissions } from 'expo-camera';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useTheme } from '@/theme';
-import { Box, Dialog, Overlay } from '../ui';
+import { Dialog, Overlay } from '../ui';
 
 /** Asks for the camera, and then shows a viewfinder and its controls on the whole screen. */
 export function CameraFrame({ label, onClose, children }: { label: string; onClose(): void; children: ReactNode }) {
@@ -25,7 +25,7 @@ export function CameraFrame({ label, onClose, children }: { label: string; onClo
   }
   return (
     <Overlay label={label} onClose={onClose}>
-      <Box style={[StyleSheet.absoluteFill, { backgroundColor: colors.photoBackdrop }]}>{children}</Box>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.photoBackdrop }]}>{children}</View>
     </Overlay>
   );
 }

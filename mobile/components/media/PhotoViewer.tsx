@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMediaUri } from '@/lib/hooks/use-media-uri';
 import { errorText } from '@/lib/i18n/error-text';
@@ -10,7 +10,7 @@ import { shareFile } from '@/services/files/share-file';
 import type { MediaRef } from '@/services/media-cache';
 import { space, useTheme } from '@/theme';
 import { Zoomable } from '../gestures';
-import { Box, IconButton, Overlay, Row, Text } from '../ui';
+import { IconButton, Overlay, Row, Text } from '../ui';
 
 function PhotoViewer({ media, caption, onClose }: { media: MediaRef; caption?: string; onClose(): void }) {
   const t = useCommonT();
@@ -21,7 +21,7 @@ function PhotoViewer({ media, caption, onClose }: { media: MediaRef; caption?: s
   const note = full.error ? errorText(full.error) : caption;
   return (
     <Overlay label={t('photo')} onClose={onClose}>
-      <Box style={[StyleSheet.absoluteFill, { backgroundColor: colors.photoBackdrop }]}>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.photoBackdrop }]}>
         <Zoomable>
           <Image
             source={full.data ?? thumbnail.data}
@@ -53,7 +53,7 @@ function PhotoViewer({ media, caption, onClose }: { media: MediaRef; caption?: s
             {note}
           </Text>
         )}
-      </Box>
+      </View>
     </Overlay>
   );
 }

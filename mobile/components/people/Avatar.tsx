@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Person } from '@contract/core/people';
 import type { IconName } from '@/lib/icon-name';
 import { useTheme } from '@/theme';
 import { MediaImage } from '../media/MediaImage';
-import { Box, Icon, Text } from '../ui';
+import { Icon, Text } from '../ui';
 
 interface Props {
   /** A person, or anything with a name; its id fixes the colour. */
@@ -27,7 +27,7 @@ export const Avatar = memo(function Avatar({ of, size = 44, icon, owner = 'core'
     ? avatars[[...of.id].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % avatars.length]
     : strongFill;
   return (
-    <Box aria-hidden style={[styles.disc, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}>
+    <View aria-hidden style={[styles.disc, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}>
       {icon ? (
         <Icon name={icon} ink="onAccent" size={size * 0.46} />
       ) : (
@@ -42,7 +42,7 @@ export const Avatar = memo(function Avatar({ of, size = 44, icon, owner = 'core'
       {of?.photoKey && (
         <MediaImage media={{ key: of.photoKey, owner, size: 'thumbnail' }} style={StyleSheet.absoluteFill} />
       )}
-    </Box>
+    </View>
   );
 });
 

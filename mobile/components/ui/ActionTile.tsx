@@ -6,7 +6,7 @@ import { CountBadge } from './CountBadge';
 import { Column, Row } from './Flex';
 import { Glass } from './Glass';
 import { IconTile } from './IconTile';
-import { Tappable } from './primitives';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props {

@@ -4,7 +4,7 @@ import type { IconName } from '@/lib/icon-name';
 import { space, textScale, touchTarget, useTheme, type Theme } from '@/theme';
 import { Row } from './Flex';
 import { Icon } from './Icon';
-import { Tappable } from './primitives';
+import { Tappable } from './Tappable';
 import { inkOf, Text, type Ink } from './Text';
 
 const looks = {

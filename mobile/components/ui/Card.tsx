@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space } from '@/theme';
 import { Glass } from './Glass';
-import { Tappable } from './primitives';
+import { Tappable } from './Tappable';
 
 interface Props {
   children: ReactNode;

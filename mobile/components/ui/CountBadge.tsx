@@ -1,6 +1,5 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, useTheme } from '@/theme';
-import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Props {
@@ -14,11 +13,11 @@ export function CountBadge({ count, urgent, style }: Props) {
   const { colors } = useTheme();
   if (count <= 0) return null;
   return (
-    <Box style={[styles.badge, { backgroundColor: urgent ? colors.badge : colors.accent }, style]}>
+    <View style={[styles.badge, { backgroundColor: urgent ? colors.badge : colors.accent }, style]}>
       <Text variant="chip" ink="onAccent" bold maxFontSizeMultiplier={1.4}>
         {count > 99 ? '99+' : count}
       </Text>
-    </Box>
+    </View>
   );
 }
 

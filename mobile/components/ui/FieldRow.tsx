@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { textScale } from '@/theme';
 import { Row } from './Flex';
-import { Box } from './primitives';
 
 const textFieldWidth = 260;
 
@@ -11,7 +11,7 @@ export function FieldRow({ leastWidths = [], children }: { leastWidths?: number[
     <Row wrap gap="lg" align="flex-start">
       {Children.map(children, (field, index) => {
         const width = leastWidths[index] ?? textFieldWidth;
-        return field && <Box style={{ flexBasis: width * textScale, flexGrow: width, flexShrink: 1 }}>{field}</Box>;
+        return field && <View style={{ flexBasis: width * textScale, flexGrow: width, flexShrink: 1 }}>{field}</View>;
       })}
     </Row>
   );

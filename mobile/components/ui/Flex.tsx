@@ -1,9 +1,7 @@
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space } from '@/theme';
-import { Box } from './primitives';
-import type { BoxProps } from './primitives/props';
 
-interface Props extends BoxProps {
+interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
@@ -15,7 +13,7 @@ interface Props extends BoxProps {
 function flexOf(isRow: boolean) {
   return function Flex({ gap = 'md', align, justify, grow, wrap, style, ...rest }: Props) {
     return (
-      <Box
+      <View
         style={[
           isRow && styles.row,
           gap !== 'none' && gaps[gap],

@@ -1,10 +1,9 @@
 import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, useTheme, type Theme } from '@/theme';
-import type { BoxProps } from './primitives/props';
 
-export interface GlassProps extends BoxProps {
+export interface GlassProps extends ViewProps {
   strength?: keyof Theme['glass'];
   corner?: number;
   /** For what hovers over scrolling content. Blur is too costly inside rows, and only iOS draws it well. */

@@ -1,11 +1,10 @@
-import type { ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { radius, themedStyles, type Theme } from '@/theme';
 import type { GlassProps } from './Glass';
-import { Box } from './primitives';
 
 /** A browser paints all layers as the background of one element. */
 export function Glass({ strength = 'middle', corner, floating, style, ...rest }: GlassProps) {
-  return <Box style={[useStyles()[strength], corner !== undefined && { borderRadius: corner }, style]} {...rest} />;
+  return <View style={[useStyles()[strength], corner !== undefined && { borderRadius: corner }, style]} {...rest} />;
 }
 
 const useStyles = themedStyles(({ glass, sheen: [bright, faint, clear], shadow }) => {

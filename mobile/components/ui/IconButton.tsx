@@ -1,9 +1,10 @@
+import { View } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
 import { radius, touchTarget, useTheme } from '@/theme';
 import { CountBadge } from './CountBadge';
 import { Glass } from './Glass';
 import { Icon } from './Icon';
-import { Box, Tappable } from './primitives';
+import { Tappable } from './Tappable';
 import type { Ink } from './Text';
 
 interface Props {
@@ -50,7 +51,7 @@ export function IconButton({
           {glyph}
         </Glass>
       ) : (
-        <Box style={[disc, kind === 'accent' && { backgroundColor: colors.accent, boxShadow: shadow }]}>{glyph}</Box>
+        <View style={[disc, kind === 'accent' && { backgroundColor: colors.accent, boxShadow: shadow }]}>{glyph}</View>
       )}
       <CountBadge count={badge} urgent style={{ position: 'absolute', top: -2, right: -2 }} />
     </Tappable>

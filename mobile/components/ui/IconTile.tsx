@@ -1,7 +1,7 @@
+import { View } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
 import { radius, useTheme, type Tone } from '@/theme';
 import { Icon } from './Icon';
-import { Box } from './primitives';
 
 interface Props {
   icon: IconName;
@@ -13,7 +13,7 @@ interface Props {
 export function IconTile({ icon, tone = 'accent', size = 40, round }: Props) {
   const { fill, border } = useTheme().tones[tone];
   return (
-    <Box
+    <View
       style={{
         width: size,
         height: size,
@@ -26,6 +26,6 @@ export function IconTile({ icon, tone = 'accent', size = 40, round }: Props) {
       }}
     >
       <Icon name={icon} ink={tone} size={Math.round(size * 0.48)} />
-    </Box>
+    </View>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type PressableProps } from 'react-native';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 import type { IconName } from '@/lib/icon-name';
 import { hasLargeText, linesFor, radius, space, type Tone } from '@/theme';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import { Box, Tappable } from './primitives';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface ListRowProps extends Pick<
@@ -71,7 +71,7 @@ export function ListRow({
           {content}
         </Tappable>
       ) : (
-        <Box style={styles.row}>{content}</Box>
+        <View style={styles.row}>{content}</View>
       )}
       {accessory}
     </Row>

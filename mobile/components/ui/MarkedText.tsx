@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
+import { Text as Span } from 'react-native';
 import { matchRanges } from '@contract/rules/matcher';
 import { useTheme } from '@/theme';
-import { Span } from './primitives';
 
 /** Marks a search's words. It goes inside a `Text`, or in a `ListRow`'s title or subtitle. */
 export function MarkedText({ text, query }: { text: string; query: string }) {

@@ -3,7 +3,7 @@ import type { IconName } from '@/lib/icon-name';
 import { linesFor, space, touchTarget } from '@/theme';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
-import { Tappable } from './primitives';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props extends FieldProps {

@@ -1,8 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '@/theme';
 import { Glass } from './Glass';
-import { Box } from './primitives';
 
 /** Rows on one glass panel, with hairlines between. Around a single row, it is a list card. */
 export function RowGroup({ children }: { children: ReactNode }) {
@@ -10,9 +9,9 @@ export function RowGroup({ children }: { children: ReactNode }) {
   return (
     <Glass strength="low" corner={radius.row} style={{ paddingHorizontal: space.md, paddingVertical: 2 }}>
       {Children.toArray(children).map((row, index) => (
-        <Box key={(row as { key?: string }).key ?? index} style={index > 0 && divider}>
+        <View key={(row as { key?: string }).key ?? index} style={index > 0 && divider}>
           {row}
-        </Box>
+        </View>
       ))}
     </Glass>
   );

@@ -1,6 +1,7 @@
+import { View } from 'react-native';
 import { radius, space, textScale, themedStyles, touchTarget } from '@/theme';
 import { CountBadge } from './CountBadge';
-import { Box, Tappable } from './primitives';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface Choice<Value extends string> {
@@ -25,7 +26,7 @@ interface Props<Value extends string> extends ChoiceProps<Value> {
 export function Segments<Value extends string>({ choices, value, onChange, loose, fieldLabel }: Props<Value>) {
   const styles = useStyles();
   return (
-    <Box
+    <View
       role={fieldLabel ? 'radiogroup' : 'tablist'}
       aria-label={fieldLabel}
       style={loose ? styles.looseRow : styles.track}
@@ -39,7 +40,7 @@ export function Segments<Value extends string>({ choices, value, onChange, loose
             onPress={() => onChange(choice.value)}
             style={[styles.target, !loose && styles.shared]}
           >
-            <Box style={[styles.segment, loose && styles.loose, isChosen && styles.chosen]}>
+            <View style={[styles.segment, loose && styles.loose, isChosen && styles.chosen]}>
               <Text
                 variant={loose ? 'body' : 'button'}
                 ink={isChosen ? 'text' : 'secondary'}
@@ -49,11 +50,11 @@ export function Segments<Value extends string>({ choices, value, onChange, loose
                 {choice.label}
               </Text>
               <CountBadge count={choice.badge ?? 0} />
-            </Box>
+            </View>
           </Tappable>
         );
       })}
-    </Box>
+    </View>
   );
 }
 

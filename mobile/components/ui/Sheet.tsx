@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonT } from '@/lib/i18n/locales';
 import { radius, space, themedStyles, wideWindow } from '@/theme';
@@ -7,7 +7,6 @@ import { FadeIn } from './FadeIn';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { Box } from './primitives';
 import { Text } from './Text';
 
 interface Props {
@@ -38,13 +37,13 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
           <IconButton icon="close" ink="secondary" label={t('close')} onPress={onClose} />
         </Row>
         {tall ? (
-          <Box style={styles.filling}>{children}</Box>
+          <View style={styles.filling}>{children}</View>
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         )}
-        {footer && <Box style={styles.footer}>{footer}</Box>}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </FadeIn>
     </Overlay>
   );

@@ -1,7 +1,7 @@
+import { View } from 'react-native';
 import { useCommonT } from '@/lib/i18n/locales';
 import { radius, space, themedStyles } from '@/theme';
 import { Column, Row } from './Flex';
-import { Box } from './primitives';
 
 export function Skeleton({ rows = 4 }: { rows?: number }) {
   const t = useCommonT();
@@ -10,10 +10,10 @@ export function Skeleton({ rows = 4 }: { rows?: number }) {
     <Column gap="lg" role="progressbar" aria-label={t('loading')} style={styles.list}>
       {Array.from({ length: rows }, (_, index) => (
         <Row key={index} style={{ opacity: 1 - index / (rows + 1) }}>
-          <Box style={styles.disc} />
+          <View style={styles.disc} />
           <Column gap="sm" grow>
-            <Box style={[styles.bar, { width: '55%' }]} />
-            <Box style={[styles.bar, { width: '85%' }]} />
+            <View style={[styles.bar, { width: '55%' }]} />
+            <View style={[styles.bar, { width: '85%' }]} />
           </Column>
         </Row>
       ))}

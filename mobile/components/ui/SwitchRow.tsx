@@ -1,6 +1,7 @@
+import { View } from 'react-native';
 import { radius, themedStyles, touchTarget } from '@/theme';
 import { ListRow, type ListRowProps } from './ListRow';
-import { Box, Tappable } from './primitives';
+import { Tappable } from './Tappable';
 
 interface Props extends Omit<ListRowProps, 'onPress' | 'trailing'> {
   value: boolean;
@@ -10,9 +11,9 @@ interface Props extends Omit<ListRowProps, 'onPress' | 'trailing'> {
 function Track({ value }: { value: boolean }) {
   const styles = useStyles();
   return (
-    <Box style={[styles.track, value && styles.on]}>
-      <Box style={styles.thumb} />
-    </Box>
+    <View style={[styles.track, value && styles.on]}>
+      <View style={styles.thumb} />
+    </View>
   );
 }
 

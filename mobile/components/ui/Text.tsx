@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import {
   hasLargeText,
   mostScaleOf,
@@ -9,8 +9,6 @@ import {
   type Tone,
   type TypeVariant,
 } from '@/theme';
-import { TextBlock } from './primitives';
-import type { TextBlockProps } from './primitives/props';
 
 const plainInks = ['text', 'secondary', 'onAccent'] as const;
 type PlainInk = (typeof plainInks)[number];
@@ -19,7 +17,7 @@ export type Ink = PlainInk | Tone;
 export const inkOf = ({ colors, tones }: Theme, ink: Ink): string =>
   tones[ink as Tone]?.text ?? colors[ink as PlainInk];
 
-interface Props extends TextBlockProps {
+interface Props extends TextProps {
   variant?: TypeVariant;
   ink?: Ink;
   centered?: boolean;
@@ -31,7 +29,7 @@ interface Props extends TextBlockProps {
 export function Text({ variant = 'body', ink = 'text', centered, bold, grow, style, ...rest }: Props) {
   const inks = useInks();
   return (
-    <TextBlock
+    <NativeText
       maxFontSizeMultiplier={mostScaleOf(variant)}
       android_hyphenationFrequency={hasLargeText ? 'normal' : 'none'}
       style={[

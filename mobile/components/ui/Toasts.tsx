@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToasts } from '@/lib/toast';
 import { linesFor, space } from '@/theme';
@@ -6,7 +6,7 @@ import { FadeIn } from './FadeIn';
 import { Column } from './Flex';
 import { Glass } from './Glass';
 import { IconTile } from './IconTile';
-import { Box, Tappable } from './primitives';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const icons = { success: 'checkmark', danger: 'alert', accent: 'information' } as const;
@@ -16,7 +16,7 @@ export function Toasts() {
   // Below the header, whose buttons must stay within reach.
   const top = useSafeAreaInsets().top + 64;
   return (
-    <Box aria-live="polite" style={[styles.stack, { top }]}>
+    <View aria-live="polite" style={[styles.stack, { top }]}>
       {toasts.map(({ id, title, text, tone = 'accent', icon = icons[tone], onPress }) => (
         <FadeIn key={id} rise={-12} style={[styles.slot, !onPress && styles.passive]}>
           <Tappable
@@ -41,7 +41,7 @@ export function Toasts() {
           </Tappable>
         </FadeIn>
       ))}
-    </Box>
+    </View>
   );
 }
 

@@ -1,12 +1,10 @@
 import { isShown, shown } from './shown';
 
-const titles = '[role=heading][aria-level="1"]';
-
 /** What has had the focus, the latest last. */
 let trail: HTMLElement[] = [];
 
 function screenTitle(): HTMLElement | undefined {
-  const [title] = shown(titles);
+  const [title] = shown('h1');
   if (title) title.tabIndex = -1;
   return title;
 }
@@ -18,7 +16,7 @@ function successorOf(lost: HTMLElement): HTMLElement | undefined {
   const sameTab = shown('[role=tab]').find(
     ({ role, textContent }) => role === lost.role && textContent === lost.textContent,
   );
-  return sameTab ?? (lost.matches(titles) ? undefined : trail.findLast(isShown)) ?? screenTitle();
+  return sameTab ?? (lost.matches('h1') ? undefined : trail.findLast(isShown)) ?? screenTitle();
 }
 
 function recover(changes: MutationRecord[]): void {

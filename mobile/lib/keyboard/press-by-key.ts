@@ -1,7 +1,13 @@
-/** A link inside a text is no `<a>`, so a browser does not follow it by itself. */
+/** What react-native-web leaves out: it knows Space only on buttons, and takes every link for an `<a>`. */
+const pressedBy: Record<string, string> = {
+  ' ': '[role=checkbox], [role=radio], [role=switch], [role=tab]',
+  Enter: '[role=link]:not(a)',
+};
+
 export function pressByKey(event: KeyboardEvent): void {
   const { key, target, repeat } = event;
-  if (key !== 'Enter' || !(target instanceof HTMLElement) || !target.matches('span[role=link]')) return;
+  const controls = pressedBy[key];
+  if (!controls || !(target instanceof HTMLElement) || !target.matches(controls)) return;
   event.preventDefault();
   if (!repeat) target.click();
 }

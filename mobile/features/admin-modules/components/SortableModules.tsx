@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { DragHandle } from '@/components/gestures';
-import { Box, Column, Glass, Icon, IconButton, IconTile, Text } from '@/components/ui';
+import { Column, Glass, Icon, IconButton, IconTile, Text } from '@/components/ui';
 import { radius, space, themedStyles, touchTarget } from '@/theme';
 import type { ShownModule } from '../hooks/use-modules';
 import { useT } from '../locales';
@@ -36,9 +37,9 @@ export function SortableModules({
         const isHeld = drag?.from === index;
         const translateY = isHeld ? drag.offset : (shown.indexOf(module) - index) * step;
         return (
-          <Box key={id} role="listitem" style={{ zIndex: isHeld ? 1 : 0, transform: [{ translateY }] }}>
+          <View key={id} role="listitem" style={{ zIndex: isHeld ? 1 : 0, transform: [{ translateY }] }}>
             <Glass strength={isHeld ? 'high' : 'low'} corner={radius.row} style={styles.row}>
-              <Box style={styles.handlePlace}>
+              <View style={styles.handlePlace}>
                 <DragHandle
                   testID={`drag-${id}`}
                   onDrag={(offset) => setDrag({ from: index, offset: bounded(index, offset) })}
@@ -49,7 +50,7 @@ export function SortableModules({
                   <Icon name="reorder-three-outline" size={24} ink="secondary" />
                   <IconTile icon={declaration.icon} tone={enabled ? declaration.tone : 'neutral'} size={34} />
                 </DragHandle>
-              </Box>
+              </View>
               <Column gap="none" grow>
                 <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                   {title}
@@ -73,7 +74,7 @@ export function SortableModules({
                 onPress={() => onChange(moved(modules, index, index + 1))}
               />
             </Glass>
-          </Box>
+          </View>
         );
       })}
     </Column>

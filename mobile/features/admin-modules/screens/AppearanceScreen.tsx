@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { accentColorSchema, companyRoutes } from '@contract/core/companies';
 import { refuse } from '@contract/core/refusals';
 import { ScrollScreen, useLeaveGuard } from '@/components/layout';
 import { MediaImage } from '@/components/media/MediaImage';
 import {
-  Box,
   Button,
   ButtonRow,
   Column,
@@ -46,9 +45,9 @@ function Sample({ scheme, accent }: { scheme: Scheme; accent: string }) {
           <IconTile icon="chatbubbles-outline" size={34} />
           <StatusChip tone="accent" label={commonT('today')} />
         </Row>
-        <Box style={[styles.bubble, { backgroundColor: theme.colors.accent }]}>
+        <View style={[styles.bubble, { backgroundColor: theme.colors.accent }]}>
           <Text ink="onAccent">{t('sampleMessage')}</Text>
-        </Box>
+        </View>
       </Column>
     </ThemeContext>
   );

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '@/assets/mark.png';
-import { Box, Button, chooseOne, Column, Text } from '@/components/ui';
+import { Button, chooseOne, Column, Text } from '@/components/ui';
 import { useDeviceSettings } from '@/lib/device-settings';
 import { i18n } from '@/lib/i18n/define-texts';
 import { languageChoices, languageNames, type Language } from '@/lib/i18n/languages';
@@ -24,7 +25,7 @@ export function WelcomeCard({ title, caption, children }: { title: string; capti
   }
 
   return (
-    <Box style={styles.screen}>
+    <View style={styles.screen}>
       <NightSky />
       <KeyboardAwareScrollView
         bottomOffset={96}
@@ -48,7 +49,7 @@ export function WelcomeCard({ title, caption, children }: { title: string; capti
         </Column>
         <Button kind="text" icon="globe-outline" label={languageNames[current]} onPress={chooseLanguage} />
       </KeyboardAwareScrollView>
-    </Box>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box, Column, Row, StatusChip, Tappable, Text } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Column, Row, StatusChip, Tappable, Text } from '@/components/ui';
 import { linesFor, space } from '@/theme';
 
 interface Props {
@@ -21,7 +21,7 @@ export function CardTile({ children, title, caption, chip, onPress }: Props) {
       shrinks
       style={styles.tile}
     >
-      <Box aria-hidden>{children}</Box>
+      <View aria-hidden>{children}</View>
       <Column gap="xs">
         <Text variant="button" numberOfLines={linesFor(1)}>
           {title}

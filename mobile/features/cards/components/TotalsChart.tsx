@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
+import { View } from 'react-native';
 import type { Occasion } from '@contract/modules/cards/designs';
 import type { CardTotal } from '@contract/modules/cards/routes';
-import { Box, Card, Column, Row, Segments, Select, Text } from '@/components/ui';
+import { Card, Column, Row, Segments, Select, Text } from '@/components/ui';
 import { formatNumber } from '@/lib/i18n/format';
 import { radius, useTheme, type Tone } from '@/theme';
 import { useT } from '../locales';
@@ -48,7 +49,7 @@ export function TotalsChart({ months, totals }: { months: string[]; totals: Card
             <Text variant="chip" centered numberOfLines={1} maxFontSizeMultiplier={1}>
               {monthTotals[index] ? formatNumber(monthTotals[index], { notation: 'compact' }) : ' '}
             </Text>
-            <Box
+            <View
               style={{
                 minHeight: 3,
                 borderRadius: 4,
@@ -58,9 +59,9 @@ export function TotalsChart({ months, totals }: { months: string[]; totals: Card
               }}
             >
               {series.map(({ name, color, counts }) => (
-                <Box key={name} style={{ height: counts[index]! * unit, backgroundColor: color }} />
+                <View key={name} style={{ height: counts[index]! * unit, backgroundColor: color }} />
               ))}
-            </Box>
+            </View>
             <Text variant="chip" ink="secondary" centered maxFontSizeMultiplier={1}>
               {monthName(month)[0]!.toUpperCase()}
             </Text>
@@ -79,7 +80,7 @@ export function TotalsChart({ months, totals }: { months: string[]; totals: Card
       {listed.length === 0 && <Text ink="secondary">{t('noTotals')}</Text>}
       {listed.map(({ name, color, inPeriod }) => (
         <Row key={name} gap="sm">
-          <Box style={{ width: 12, height: 12, borderRadius: radius.pill, backgroundColor: color }} />
+          <View style={{ width: 12, height: 12, borderRadius: radius.pill, backgroundColor: color }} />
           <Text grow>{name}</Text>
           <Text bold>{formatNumber(inPeriod)}</Text>
         </Row>

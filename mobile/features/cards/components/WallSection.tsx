@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { wallRoutes } from '@contract/modules/cards/routes';
-import { Box, Button, Row, Section } from '@/components/ui';
+import { Button, Row, Section } from '@/components/ui';
 import { useRouteQuery } from '@/lib/hooks/use-route';
 import { hasLargeText, textScale } from '@/theme';
 import { useCardOptions } from '../hooks/use-card-options';
@@ -28,7 +29,7 @@ export function WallSection() {
         {cards.map((card) => {
           const face = printable(card, namesOf(card.recipients, card.recipientCount));
           return (
-            <Box key={card.id} style={{ width: hasLargeText ? '100%' : `${100 / shown}%`, maxWidth: 220 * textScale }}>
+            <View key={card.id} style={{ width: hasLargeText ? '100%' : `${100 / shown}%`, maxWidth: 220 * textScale }}>
               <CardTile
                 title={t('for', { name: face.toName })}
                 caption={t('from', { name: face.fromName })}
@@ -36,7 +37,7 @@ export function WallSection() {
               >
                 <CardFace card={face} />
               </CardTile>
-            </Box>
+            </View>
           );
         })}
       </Row>

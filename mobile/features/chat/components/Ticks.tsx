@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Tick } from '@contract/modules/chat/rules';
-import { Box, Icon } from '@/components/ui';
+import { Icon } from '@/components/ui';
 import { radius, useTheme } from '@/theme';
 import { useT } from '../locales';
 
@@ -22,7 +22,7 @@ export const Ticks = memo(function Ticks({ state, onAccent }: { state: SendState
   const color = inks[state] ?? (onAccent ? colors.onAccent : colors.secondary);
   const ground = onAccent && state === 'read' && { backgroundColor: colors.readTickGround };
   return (
-    <Box role="img" aria-label={t(`tick.${state}`)} style={[styles.frame, ground]}>
+    <View role="img" aria-label={t(`tick.${state}`)} style={[styles.frame, ground]}>
       {state === 'queued' || state === 'failed' ? (
         <Icon name={state === 'queued' ? 'time-outline' : 'alert-circle'} size={14} color={color} />
       ) : (
@@ -36,7 +36,7 @@ export const Ticks = memo(function Ticks({ state, onAccent }: { state: SendState
           />
         </Svg>
       )}
-    </Box>
+    </View>
   );
 });
 

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
+import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 import { readableFormatOf } from '@contract/modules/documents/formats';
 import { lazyComponent } from '@/components/lazy-component';
 import { Zoomable } from '@/components/gestures';
-import { Box, Column } from '@/components/ui';
+import { Column } from '@/components/ui';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { showError } from '@/lib/toast';
@@ -98,7 +98,7 @@ export function Preview({ file, startPage = 1, query = '' }: Props) {
 
   return (
     <Column grow gap="sm">
-      <Box style={styles.viewer}>
+      <View style={styles.viewer}>
         {!reading && (
           <ActivityIndicator aria-label={common('loading')} color={colors.secondary} style={StyleSheet.absoluteFill} />
         )}
@@ -117,7 +117,7 @@ export function Preview({ file, startPage = 1, query = '' }: Props) {
           <WordViewer {...viewer} onLink={async (url) => void Linking.openURL(url).catch(showError)} />
         )}
         {format === 'text' && <TextViewer {...viewer} />}
-      </Box>
+      </View>
       <ReadingBar
         reading={reading}
         zoom={zoom}

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { StoredDocument } from '@contract/modules/documents/documents';
 import { documentOptionsSchema } from '@contract/modules/documents/options';
 import { isRefusal } from '@/api/errors';
 import { goBack, Loaded, Screen } from '@/components/layout';
-import { Box, Column, ErrorState, IconButton, Notice, ProgressBar } from '@/components/ui';
+import { Column, ErrorState, IconButton, Notice, ProgressBar } from '@/components/ui';
 import { formatDate } from '@/lib/i18n/format';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useModuleOptions, useWorkspace } from '@/lib/session/use-workspace';
@@ -98,10 +98,10 @@ export function DocumentScreen() {
               query={q}
               startPage={Math.max(1, parseInt(page ?? '', 10) || 1)}
             />
-            <Box style={inset}>{version === document.version && <ConfirmBar document={document} />}</Box>
+            <View style={inset}>{version === document.version && <ConfirmBar document={document} />}</View>
           </Column>
         ) : (
-          <Box style={[inset, { paddingTop }]}>{placeholder()}</Box>
+          <View style={[inset, { paddingTop }]}>{placeholder()}</View>
         )
       }
     </Screen>

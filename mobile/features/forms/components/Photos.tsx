@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MediaImage } from '@/components/media/MediaImage';
 import { showPhoto } from '@/components/media/PhotoViewer';
-import { Box, IconButton, Row, Tappable } from '@/components/ui';
+import { IconButton, Row, Tappable } from '@/components/ui';
 import { useCommonT } from '@/lib/i18n/locales';
 import { radius } from '@/theme';
 
@@ -11,16 +11,16 @@ export function Photos({ keys, onRemove }: { keys: string[]; onRemove?(key: stri
   return (
     <Row gap="sm" wrap>
       {keys.map((key, index) => (
-        <Box key={key}>
+        <View key={key}>
           <Tappable aria-label={`${common('photo')} ${index + 1}`} onPress={() => showPhoto({ key, owner: 'forms' })}>
             <MediaImage media={{ key, owner: 'forms', size: 'thumbnail' }} style={styles.photo} />
           </Tappable>
           {onRemove && (
-            <Box style={styles.remove}>
+            <View style={styles.remove}>
               <IconButton kind="glass" size={44} icon="close" label={common('remove')} onPress={() => onRemove(key)} />
-            </Box>
+            </View>
           )}
-        </Box>
+        </View>
       ))}
     </Row>
   );

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { NewsPost } from '@contract/modules/news/routes';
 import { ListScreen } from '@/components/layout';
-import { Box, ListRow, RowGroup, Section } from '@/components/ui';
+import { ListRow, RowGroup, Section } from '@/components/ui';
 import { formatDay } from '@/lib/i18n/format';
 import { useModuleTitle } from '@/lib/parts/use-parts';
 import { space } from '@/theme';
@@ -35,9 +35,9 @@ function PinnedStrip({ posts }: { posts: NewsPost[] }) {
       contentContainerStyle={styles.stripContent}
     >
       {posts.map((post) => (
-        <Box key={post.id} style={styles.pinned}>
+        <View key={post.id} style={styles.pinned}>
           <PinnedPost post={post} />
-        </Box>
+        </View>
       ))}
     </ScrollView>
   );

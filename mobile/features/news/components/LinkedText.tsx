@@ -1,4 +1,5 @@
-import { Span, Text } from '@/components/ui';
+import { Text as Span } from 'react-native';
+import { Text } from '@/components/ui';
 import { openLink } from '@/lib/open-link';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { piecesOf } from '@/lib/text-pieces';

@@ -1,5 +1,6 @@
+import { View } from 'react-native';
 import type { StoredNotification } from '@contract/core/notifications';
-import { Box, Column, ListRow, RowGroup, Text } from '@/components/ui';
+import { Column, ListRow, RowGroup, Text } from '@/components/ui';
 import { formatWhen } from '@/lib/i18n/format';
 import { moduleById } from '@/lib/parts/registry';
 import { useMe, useWorkspace } from '@/lib/session/use-workspace';
@@ -40,7 +41,7 @@ export function NotificationRow({ notification }: { notification: StoredNotifica
               {when}
             </Text>
             {!readAt && (
-              <Box style={{ width: 10, height: 10, borderRadius: radius.pill, backgroundColor: tones.accent.text }} />
+              <View style={{ width: 10, height: 10, borderRadius: radius.pill, backgroundColor: tones.accent.text }} />
             )}
           </Column>
         }

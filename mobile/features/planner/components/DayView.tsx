@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import type { Booking } from '@contract/modules/planner/schemas';
-import { Box, Notice, Tappable, Text } from '@/components/ui';
+import { Notice, Tappable, Text } from '@/components/ui';
 import { radius, space, textScale, themedStyles, useTheme } from '@/theme';
 import { usePlannerClock } from '../hooks/use-planner-clock';
 import { useT } from '../locales';
@@ -65,13 +66,13 @@ export function DayView({ date, bookings }: { date: string; bookings: Booking[] 
   return (
     <>
       <Notice icon="calendar-outline" tone="neutral" text={bookings.length === 0 ? t('emptyDay') : undefined} />
-      <Box>
+      <View>
         {Array.from({ length: last - first }, (_, index) => (
           <Hour key={index} {...clock.read(Date.parse(day.start) + (first + index) * hourMs)} />
         ))}
-        <Box style={styles.lanes}>
+        <View style={styles.lanes}>
           {blocks.map(({ booking, from, to, lane, lanes }) => (
-            <Box
+            <View
               key={booking.id}
               style={[
                 styles.place,
@@ -84,10 +85,10 @@ export function DayView({ date, bookings }: { date: string; bookings: Booking[] 
               ]}
             >
               <Block booking={booking} date={date} hours={to - from} />
-            </Box>
+            </View>
           ))}
-        </Box>
-      </Box>
+        </View>
+      </View>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { Box, CountBadge, Icon, Tappable, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { CountBadge, Icon, Tappable, Text } from '@/components/ui';
 import type { MenuEntry } from '@/lib/parts/menu-entries';
 import { radius, space, themedStyles } from '@/theme';
 
@@ -24,9 +25,9 @@ const Link = memo(function Link({ href, icon, title, isActive, onOpen, count }: 
       onPress={() => onOpen(href)}
       style={[styles.row, isActive && styles.activeRow]}
     >
-      <Box style={[styles.tile, isActive && styles.activeTile]}>
+      <View style={[styles.tile, isActive && styles.activeTile]}>
         <Icon name={icon} size={18} ink={isActive ? 'onAccent' : 'secondary'} />
-      </Box>
+      </View>
       <Text variant="button" ink={isActive ? 'text' : 'secondary'} numberOfLines={2} grow>
         {title}
       </Text>

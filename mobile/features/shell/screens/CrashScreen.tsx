@@ -1,6 +1,7 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
-import { Box, Button, EmptyState } from '@/components/ui';
+import { View } from 'react-native';
+import { Button, EmptyState } from '@/components/ui';
 import { dismissOverlays } from '@/lib/overlays';
 import { reportCrash } from '@/services/crash-reports';
 import { space, useTheme } from '@/theme';
@@ -19,7 +20,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   }
 
   return (
-    <Box style={{ flex: 1, justifyContent: 'center', padding: space.lg, backgroundColor: colors.screen[0] }}>
+    <View style={{ flex: 1, justifyContent: 'center', padding: space.lg, backgroundColor: colors.screen[0] }}>
       <EmptyState
         icon="bandage-outline"
         tone="warning"
@@ -27,6 +28,6 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
         caption={t('crashCaption')}
         action={<Button label={t('goHome')} onPress={startOver} />}
       />
-    </Box>
+    </View>
   );
 }

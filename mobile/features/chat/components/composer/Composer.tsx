@@ -4,7 +4,7 @@ import type { Person } from '@contract/core/people';
 import { chatLimits } from '@contract/modules/chat/limits';
 import { isTextTooLong } from '@contract/modules/chat/message';
 import { chatOptionsSchema } from '@contract/modules/chat/options';
-import { Box, Column, Glass, IconButton, Notice, Row, Text } from '@/components/ui';
+import { Column, Glass, IconButton, Notice, Row, Text } from '@/components/ui';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useModuleOptions, useWorkspace } from '@/lib/session/use-workspace';
 import { space, themedStyles, touchTarget, typeScale, useTheme } from '@/theme';
@@ -108,14 +108,14 @@ export function Composer({ chat, ref }: { chat: ChatOutline; ref: Ref<ComposerHa
             {...(hasMentions && cursor.input)}
           />
           {options.photos && !isEditing && (
-            <Box style={styles.attach}>
+            <View style={styles.attach}>
               <IconButton
                 icon="camera-outline"
                 ink="secondary"
                 label={common('addPhoto')}
                 onPress={() => sendPhotos(chat.id)}
               />
-            </Box>
+            </View>
           )}
         </Glass>
         {!showMicrophone && (

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box, Button, Notice } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { space, themedStyles } from '@/theme';
 import { useT } from '../../locales';
@@ -16,7 +16,7 @@ export function ComposerBar({ chat, ref }: { chat: ChatOutline; ref: Ref<Compose
   const styles = useStyles();
   const workspace = useWorkspace();
   return (
-    <Box style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom + space.sm }]}>
+    <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom + space.sm }]}>
       {chat.readOnlyReason ? (
         <Notice tone="neutral" icon="lock-closed-outline" text={t(`refusal.${chat.readOnlyReason}`)} />
       ) : (
@@ -30,7 +30,7 @@ export function ComposerBar({ chat, ref }: { chat: ChatOutline; ref: Ref<Compose
           onPress={() => deleteChat(workspace, chat)}
         />
       )}
-    </Box>
+    </View>
   );
 }
 

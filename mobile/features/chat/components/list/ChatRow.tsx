@@ -1,8 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { View } from 'react-native';
 import type { Chat } from '@contract/modules/chat/chat';
 import { SwipeToDelete } from '@/components/gestures';
-import { Box, Column, CountBadge, Icon, Row, StatusChip, Tappable, Text } from '@/components/ui';
+import { Column, CountBadge, Icon, Row, StatusChip, Tappable, Text } from '@/components/ui';
 import { formatWhen } from '@/lib/i18n/format';
 import { useCommonT } from '@/lib/i18n/locales';
 import type { IconName } from '@/lib/icon-name';
@@ -17,9 +18,9 @@ import { LastLine } from './LastLine';
 
 function Mark({ icon, label }: { icon: IconName; label: string }) {
   return (
-    <Box role="img" aria-label={label}>
+    <View role="img" aria-label={label}>
       <Icon name={icon} size={16} ink="secondary" />
-    </Box>
+    </View>
   );
 }
 
@@ -42,18 +43,18 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
       {...menuGestures(() => isSwiped || showChatMenu(workspace, chat.id), common('more'))}
       style={styles.row}
     >
-      <Box style={isFormer && styles.faded}>
+      <View style={isFormer && styles.faded}>
         <ChatAvatar chat={chat} size={54} />
-      </Box>
+      </View>
       <Column gap="xs" grow>
-        <Box style={!hasLargeText && styles.head}>
+        <View style={!hasLargeText && styles.head}>
           <Text variant="rowTitle" bold={isUnread} numberOfLines={hasLargeText ? 2 : 1} grow={!hasLargeText}>
             {chat.title}
           </Text>
           <Text variant="caption" ink={isUnread && !chat.muted ? 'accent' : 'secondary'} bold={isUnread}>
             {formatWhen(chat.lastMessageAt)}
           </Text>
-        </Box>
+        </View>
         <Row gap="sm">
           <LastLine chat={chat} />
           {isFormer && <StatusChip label={common('formerColleague')} />}
@@ -63,9 +64,9 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
           {chat.muted && <Mark icon="notifications-off" label={t('muted')} />}
           {chat.pinned && <Mark icon="pin" label={t('pinned')} />}
           {isUnread && (
-            <Box role="img" aria-label={t('unreadMessages', { count: chat.unreadCount })}>
+            <View role="img" aria-label={t('unreadMessages', { count: chat.unreadCount })}>
               <CountBadge count={chat.unreadCount} style={chat.muted && styles.quietBadge} />
-            </Box>
+            </View>
           )}
         </Row>
       </Column>

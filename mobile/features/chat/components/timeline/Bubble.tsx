@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, type ViewStyle } from 'react-native';
+import { Pressable, View, type ViewStyle } from 'react-native';
 import type { Message } from '@contract/modules/chat/message';
-import { Box, Icon, Row, Tappable, Text } from '@/components/ui';
+import { Icon, Row, Tappable, Text } from '@/components/ui';
 import { formatTime } from '@/lib/i18n/format';
 import { space, themedStyles } from '@/theme';
 import { useT } from '../../locales';
@@ -93,7 +93,7 @@ function BubbleOfWidth({ width, ...props }: Props & { width?: number }) {
           <QuoteBlock quoted={quoted} onAccent={isOwn} />
         </Tappable>
       )}
-      {children && <Box style={isPhoto ? styles.photo : styles.player}>{children}</Box>}
+      {children && <View style={isPhoto ? styles.photo : styles.player}>{children}</View>}
       {deleted && (
         <Row gap="xs">
           <Icon name="ban-outline" size={15} ink={isOwn ? 'onAccent' : 'secondary'} />

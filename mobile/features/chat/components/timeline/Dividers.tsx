@@ -1,15 +1,16 @@
-import { Box, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
 import { formatDay } from '@/lib/i18n/format';
 import { radius, space, textScale, themedStyles } from '@/theme';
 import { useT } from '../../locales';
 
 export function Pill({ text }: { text: string }) {
   return (
-    <Box style={useStyles().pill}>
+    <View style={useStyles().pill}>
       <Text variant="caption" ink="secondary" centered>
         {text}
       </Text>
-    </Box>
+    </View>
   );
 }
 
@@ -21,13 +22,13 @@ export function UnreadDivider({ count }: { count: number }) {
   const t = useT();
   const styles = useStyles();
   return (
-    <Box style={styles.unread}>
-      <Box style={styles.line} />
+    <View style={styles.unread}>
+      <View style={styles.line} />
       <Text variant="caption" ink="accent" bold>
         {t('unreadMessages', { count })}
       </Text>
-      <Box style={styles.line} />
-    </Box>
+      <View style={styles.line} />
+    </View>
   );
 }
 

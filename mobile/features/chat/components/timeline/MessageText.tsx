@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text as Span, View } from 'react-native';
 import { showPerson } from '@/components/people/PersonRow';
-import { Box, Span, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { openLink } from '@/lib/open-link';
 import { appPathOf, moduleOfPath } from '@/lib/parts/navigation-rules';
 import { useParts } from '@/lib/parts/use-parts';
@@ -25,9 +25,9 @@ function AppLinkPreview({ path }: { path: string }) {
   const LinkPreview = useParts().find(({ id }) => id !== null && id === moduleOfPath(path))?.LinkPreview;
   if (!LinkPreview) return null;
   return (
-    <Box style={[styles.preview, { backgroundColor: colors.surface }]}>
+    <View style={[styles.preview, { backgroundColor: colors.surface }]}>
       <LinkPreview key={path} path={path} />
-    </Box>
+    </View>
   );
 }
 

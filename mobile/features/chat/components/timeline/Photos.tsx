@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Message } from '@contract/modules/chat/message';
 import { MediaImage } from '@/components/media/MediaImage';
 import { showPhoto } from '@/components/media/PhotoViewer';
-import { Box, ProgressBar, Tappable } from '@/components/ui';
+import { ProgressBar, Tappable } from '@/components/ui';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { radius, space, useTheme } from '@/theme';
 import { useT } from '../../locales';
@@ -41,7 +41,7 @@ export function QueuedPhoto({ item }: { item: QueuedMessage }) {
     queryFn: async () => (await outbox.fileUriOf(item)) ?? null,
   });
   return (
-    <Box>
+    <View>
       <Image
         source={uri}
         accessibilityLabel={t('photo')}
@@ -50,11 +50,11 @@ export function QueuedPhoto({ item }: { item: QueuedMessage }) {
         style={[styles.photo, usePhotoSize(item.payload)]}
       />
       {progress !== undefined && (
-        <Box style={[styles.progress, { backgroundColor: colors.surface }]}>
+        <View style={[styles.progress, { backgroundColor: colors.surface }]}>
           <ProgressBar fraction={progress} label={t('uploading')} />
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
+import { View } from 'react-native';
 import type { Message } from '@contract/modules/chat/message';
 import { MediaImage } from '@/components/media/MediaImage';
-import { Box, Column, Text } from '@/components/ui';
+import { Column, Text } from '@/components/ui';
 import { usePerson, useWorkspace } from '@/lib/session/use-workspace';
 import { radius, space, themedStyles } from '@/theme';
 import { useT } from '../../locales';
@@ -16,7 +17,7 @@ export function QuoteBlock({ quoted, onAccent }: { quoted: Quoted | undefined; o
   const name = quoted?.senderId === useWorkspace().userId ? t('you') : (sender?.displayName ?? '…');
   const ink = onAccent ? 'onAccent' : 'text';
   return (
-    <Box style={[styles.block, onAccent && styles.onAccent]}>
+    <View style={[styles.block, onAccent && styles.onAccent]}>
       <Column gap="none" style={styles.words}>
         {quoted && (
           <Text variant="caption" ink={ink} bold numberOfLines={1}>
@@ -30,7 +31,7 @@ export function QuoteBlock({ quoted, onAccent }: { quoted: Quoted | undefined; o
       {quoted?.kind === 'image' && quoted.mediaKey && (
         <MediaImage media={{ key: quoted.mediaKey, owner: 'chat', size: 'thumbnail' }} style={styles.thumbnail} />
       )}
-    </Box>
+    </View>
   );
 }
 

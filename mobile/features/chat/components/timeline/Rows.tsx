@@ -1,9 +1,10 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { Message, SystemLine } from '@contract/modules/chat/message';
 import { messageRights, tickOf } from '@contract/modules/chat/rules';
 import { Avatar } from '@/components/people/Avatar';
-import { Box, Button, Row, Text } from '@/components/ui';
+import { Button, Row, Text } from '@/components/ui';
 import { refusalText } from '@/lib/i18n/error-text';
 import { useCommonT } from '@/lib/i18n/locales';
 import { usePerson, useWorkspace } from '@/lib/session/use-workspace';
@@ -62,7 +63,7 @@ function StoredBubble({ message, joinsPrevious, joinsNext, isLit }: StoredProps)
       onReply={() => tools.reply(message)}
       style={[styles.gutter, styles.row, joinsPrevious && styles.joined, isLit && styles.lit]}
     >
-      <Box style={[styles.line, isOwn && styles.ownLine, hasAvatar && joinsNext && styles.besideAvatar]}>
+      <View style={[styles.line, isOwn && styles.ownLine, hasAvatar && joinsNext && styles.besideAvatar]}>
         {hasAvatar && !joinsNext && <Avatar of={sender} size={avatarSize} />}
         <Bubble
           content={message}
@@ -77,11 +78,11 @@ function StoredBubble({ message, joinsPrevious, joinsNext, isLit }: StoredProps)
             <VoiceMessage key={message.id} message={message} />
           )}
         </Bubble>
-      </Box>
+      </View>
       {message.reactions && (
-        <Box style={[styles.line, isOwn && styles.ownLine, hasAvatar && styles.besideAvatar]}>
+        <View style={[styles.line, isOwn && styles.ownLine, hasAvatar && styles.besideAvatar]}>
           <Reactions message={message} />
-        </Box>
+        </View>
       )}
     </SwipeToReply>
   );
@@ -120,19 +121,19 @@ export const MessageRow = memo(function MessageRow({ seq, unreadCount, isLit, st
   const { chatId } = useTimeline();
   const { message, previous, next } = useMessageAndNeighbours(chatId, seq);
 
-  if (!message) return <Box style={styles.placeholder} />;
+  if (!message) return <View style={styles.placeholder} />;
   return (
     <>
       {!previous && (
-        <Box style={styles.above}>
+        <View style={styles.above}>
           <DayDivider time={message.createdAt} />
-        </Box>
+        </View>
       )}
       {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
       {message.system ? (
-        <Box testID={`message-${seq}`} style={styles.gutter}>
+        <View testID={`message-${seq}`} style={styles.gutter}>
           <SystemRow line={message.system} />
-        </Box>
+        </View>
       ) : (
         <StoredBubble
           message={message}
@@ -158,9 +159,9 @@ export const QueuedRow = memo(function QueuedRow({ item }: { item: QueuedMessage
   const joinsPrevious = !isFirst || areOneRun(previous, self);
 
   return (
-    <Box testID={`queued-${id}`} style={styles.gutter}>
+    <View testID={`queued-${id}`} style={styles.gutter}>
       {isFirst && startsDay(previous, self) && <DayDivider time={createdAt} />}
-      <Box style={[styles.row, joinsPrevious && styles.joined, styles.line, styles.ownLine]}>
+      <View style={[styles.row, joinsPrevious && styles.joined, styles.line, styles.ownLine]}>
         <Bubble
           content={{ ...payload, createdAt, replyToSeq: quoted?.seq }}
           quoted={quoted}
@@ -176,9 +177,9 @@ export const QueuedRow = memo(function QueuedRow({ item }: { item: QueuedMessage
             <VoiceMessage key={id} queued={item} />
           )}
         </Bubble>
-      </Box>
+      </View>
       {failure && (
-        <Box style={styles.failure}>
+        <View style={styles.failure}>
           <Text role="alert" variant="caption" ink="danger" style={styles.reason}>
             {t('notSent', { reason: refusalText(failure) })}
           </Text>
@@ -190,9 +191,9 @@ export const QueuedRow = memo(function QueuedRow({ item }: { item: QueuedMessage
             />
             <Button kind="text" label={common('retry')} onPress={() => workspace.outbox.retry(id).catch(showError)} />
           </Row>
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 });
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Animated, PanResponder, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { Box, Icon } from '@/components/ui';
+import { Icon } from '@/components/ui';
 import { fadeMs } from '@/theme';
 
 const startDistance = 16;
@@ -39,9 +39,9 @@ export function SwipeToReply({ canReply, onReply, style, children, ...rest }: Pr
   return (
     <View {...rest} {...handlers} style={[style, styles.row, shift > 0 && { transform: [{ translateX: shift }] }]}>
       {shift > 0 && (
-        <Box style={[styles.hint, { opacity: shift / replyDistance }]}>
+        <View style={[styles.hint, { opacity: shift / replyDistance }]}>
           <Icon name="arrow-undo" ink="accent" />
-        </Box>
+        </View>
       )}
       {children}
     </View>

@@ -1,9 +1,9 @@
 import type { FlashListRef, ListRenderItem, ViewToken } from '@shopify/flash-list';
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { OfflineError } from '@/api/errors';
 import { RecyclingList } from '@/components/layout/RecyclingList';
-import { Box, EmptyState, ErrorState, IconButton, Tappable } from '@/components/ui';
+import { EmptyState, ErrorState, IconButton, Tappable } from '@/components/ui';
 import { errorText } from '@/lib/i18n/error-text';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useWorkspace } from '@/lib/session/use-workspace';
@@ -178,7 +178,7 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
 
   if (items.length === 0 || (!isShown && !error))
     return (
-      <Box style={[styles.blank, { paddingTop }]}>
+      <View style={[styles.blank, { paddingTop }]}>
         {isShown ? (
           <EmptyState
             icon="chatbubble-ellipses-outline"
@@ -190,12 +190,12 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
         ) : (
           <Spinner />
         )}
-      </Box>
+      </View>
     );
 
   const openingIndex = opening.seq === undefined ? -1 : items.indexOf(opening.seq);
   return (
-    <Box style={styles.fill}>
+    <View style={styles.fill}>
       <RecyclingList
         ref={list}
         testID="messages"
@@ -215,12 +215,12 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
         {...handlers}
       />
       {hasOlder && seqAtTop === fromSeq && (
-        <Box style={[styles.older, { top: paddingTop }]}>
+        <View style={[styles.older, { top: paddingTop }]}>
           <OlderStatus error={error} onRetry={retry} />
-        </Box>
+        </View>
       )}
       {!isAtEnd && (
-        <Box style={styles.jump}>
+        <View style={styles.jump}>
           <IconButton
             kind="glass"
             size={44}
@@ -229,9 +229,9 @@ export function Timeline({ chat, opening, unread, paddingTop, ref }: Props) {
             badge={lastSeq - lastSeqAtEnd}
             onPress={jumpToNewest}
           />
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,8 +1,8 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { OfflineError } from '@/api/errors';
-import { Box, Column, Icon, Row, Tappable, Text } from '@/components/ui';
+import { Column, Icon, Row, Tappable, Text } from '@/components/ui';
 import { useCommonT } from '@/lib/i18n/locales';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { radius, space, touchTarget, useTheme } from '@/theme';
@@ -57,13 +57,13 @@ export function ClipPlayer({ track, waveform, onAccent, mark }: Props) {
           onPress={() => player.toggle(track)}
           style={styles.button}
         >
-          <Box style={[styles.disc, { backgroundColor: disc }]}>
+          <View style={[styles.disc, { backgroundColor: disc }]}>
             {status === 'loading' ? (
               <ActivityIndicator aria-hidden color={glyph} />
             ) : (
               <Icon name={isPlaying ? 'pause' : 'play'} color={glyph} size={18} />
             )}
-          </Box>
+          </View>
         </Tappable>
         <Scrubber
           waveform={waveform}
@@ -78,18 +78,18 @@ export function ClipPlayer({ track, waveform, onAccent, mark }: Props) {
           <Column gap="none" align="center" style={isDraft ? undefined : styles.slot}>
             {time}
             {mark && (
-              <Box accessible role="img" aria-label={t(`mark.${mark}`)}>
+              <View accessible role="img" aria-label={t(`mark.${mark}`)}>
                 {mark === 'listened' ? (
                   <Icon name="headset" size={13} color={colors.readTick} />
                 ) : (
-                  <Box style={[styles.dot, { backgroundColor: strong }]} />
+                  <View style={[styles.dot, { backgroundColor: strong }]} />
                 )}
-              </Box>
+              </View>
             )}
           </Column>
         )}
       </Row>
-      {showsRate && <Box style={styles.onStampLine}>{time}</Box>}
+      {showsRate && <View style={styles.onStampLine}>{time}</View>}
       {error !== undefined && (
         <Text role="alert" variant="caption" ink={ink}>
           {error instanceof OfflineError ? commonT('needsConnection') : t('cannotPlay')}

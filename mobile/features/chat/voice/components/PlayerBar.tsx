@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Box, Glass, IconButton, Tappable, Text } from '@/components/ui';
+import { Glass, IconButton, Tappable, Text } from '@/components/ui';
 import { usePerson, useWorkspace } from '@/lib/session/use-workspace';
 import { radius, space, touchTarget, useTheme } from '@/theme';
 import { chatStoreOf } from '../../logic/chat-store';
@@ -31,8 +31,8 @@ function Bar({ track, origin }: { track: Track; origin: NonNullable<Track['origi
       </Tappable>
       <RateButton />
       <IconButton icon="close" ink="secondary" label={t('closePlayer')} onPress={() => player.stop()} />
-      <Box style={styles.line}>
-        <Box
+      <View style={styles.line}>
+        <View
           style={{
             height: 2,
             borderRadius: radius.pill,
@@ -40,7 +40,7 @@ function Bar({ track, origin }: { track: Track; origin: NonNullable<Track['origi
             backgroundColor: tones.accent.text,
           }}
         />
-      </Box>
+      </View>
     </Glass>
   );
 }

@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Box, Tappable, Text } from '@/components/ui';
+import { Tappable, Text } from '@/components/ui';
 import { formatNumber } from '@/lib/i18n/format';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import { radius, touchTarget, useTheme } from '@/theme';
@@ -14,11 +14,11 @@ export function RateButton({ onAccent }: { onAccent?: boolean }) {
   const rate = `${formatNumber(useStore(player.state, (state) => state.rate))}×`;
   return (
     <Tappable aria-label={t('speed', { rate })} onPress={player.cycleRate} style={styles.button}>
-      <Box style={[styles.pill, { borderColor: onAccent ? colors.onAccentSoft : colors.inputBorder }]}>
+      <View style={[styles.pill, { borderColor: onAccent ? colors.onAccentSoft : colors.inputBorder }]}>
         <Text variant="caption" ink={onAccent ? 'onAccent' : 'text'} bold maxFontSizeMultiplier={1.2}>
           {rate}
         </Text>
-      </Box>
+      </View>
     </Tappable>
   );
 }

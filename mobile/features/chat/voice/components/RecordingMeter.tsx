@@ -1,6 +1,7 @@
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { chatLimits } from '@contract/modules/chat/limits';
-import { Box, Row, Text } from '@/components/ui';
+import { Row, Text } from '@/components/ui';
 import { radius, useTheme } from '@/theme';
 import { useT } from '../locales';
 import { clockText } from '../logic/clock-text';
@@ -21,19 +22,19 @@ export function RecordingMeter({ recorder, barCount }: { recorder: Recorder; bar
 
   return (
     <Row gap="sm" grow>
-      <Box style={{ width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.badge }} />
-      <Box accessible role="timer" aria-label={t('recording', { time: clockText(seconds) })}>
+      <View style={{ width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.badge }} />
+      <View accessible role="timer" aria-label={t('recording', { time: clockText(seconds) })}>
         <Text variant="rowTitle" ink={isNearLimit ? 'danger' : 'text'} style={{ fontVariant: ['tabular-nums'] }}>
           {clockText(seconds)}
         </Text>
-      </Box>
-      <Box style={{ flex: 1 }}>
+      </View>
+      <View style={{ flex: 1 }}>
         <Waveform
           bars={barsOf(latest, Math.max(...amplitudes))}
           progress={Math.max(0, 1 - amplitudes.length / barCount)}
           colors={[colors.divider, tones.accent.text]}
         />
-      </Box>
+      </View>
     </Row>
   );
 }

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { Box } from '@/components/ui';
 import { radius, touchTarget } from '@/theme';
 import { useT } from '../locales';
 import { clockText, lengthText } from '../logic/clock-text';
@@ -80,7 +79,7 @@ export function Scrubber({ waveform, durationMs, positionMs, colors, onSeek }: P
       style={[styles.track, Platform.OS === 'web' && webTouch]}
     >
       <Waveform bars={resample(waveform, barCount)} progress={progress} colors={colors} />
-      {isInUse && <Box style={[styles.knob, { left: `${progress * 100}%`, backgroundColor: colors[0] }]} />}
+      {isInUse && <View style={[styles.knob, { left: `${progress * 100}%`, backgroundColor: colors[0] }]} />}
     </View>
   );
 }

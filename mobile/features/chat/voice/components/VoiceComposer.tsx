@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, Animated, StyleSheet } from 'react-native';
+import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Box, Column, Glass, Icon, IconButton, Row, Text } from '@/components/ui';
+import { Column, Glass, Icon, IconButton, Row, Text } from '@/components/ui';
 import { space, touchTarget, useTheme } from '@/theme';
 import { useRecorder } from '../hooks/use-recorder';
 import { useT } from '../locales';
@@ -102,21 +102,21 @@ export function VoiceComposer({ chatId, onSend, showMicrophone, children }: Prop
             />
             {state.phase === 'draft' ? (
               <Strip bare>
-                <Box style={styles.fills}>
+                <View style={styles.fills}>
                   <ClipPlayer track={draftTrackOf(state.clip)} waveform={state.clip.waveform} />
-                </Box>
+                </View>
               </Strip>
             ) : (
               <Strip>
                 <RecordingMeter recorder={recorder} barCount={28} />
-                <Box style={styles.stop}>
+                <View style={styles.stop}>
                   <IconButton
                     icon="stop-circle"
                     ink="danger"
                     label={t('stop')}
                     onPress={() => dispatch({ type: 'stop' })}
                   />
-                </Box>
+                </View>
               </Strip>
             )}
             <IconButton kind="accent" icon="send" label={t('send')} onPress={() => dispatch({ type: 'send' })} />

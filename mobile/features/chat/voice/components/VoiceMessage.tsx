@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Message } from '@contract/modules/chat/message';
-import { Box } from '@/components/ui';
 import { useWorkspace } from '@/lib/session/use-workspace';
 import type { QueuedMessage } from '../../logic/outgoing';
 import { playedMarksOf } from '../logic/played-marks';
@@ -30,7 +29,7 @@ export function VoiceMessage(props: Props) {
   const workspace = useWorkspace();
   const width = Math.min(290, useWindowDimensions().width * 0.66);
   return (
-    <Box style={{ width, maxWidth: '100%' }}>
+    <View style={{ width, maxWidth: '100%' }}>
       {'message' in props ? (
         <StoredClip message={props.message} />
       ) : (
@@ -40,6 +39,6 @@ export function VoiceMessage(props: Props) {
           onAccent
         />
       )}
-    </Box>
+    </View>
   );
 }
