@@ -2,7 +2,6 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useState, type Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { beforePaint } from './before-paint';
-import { ListCell } from './ListCell';
 
 const drawDistance = 500;
 /** A fast scroll would leave hundreds behind, which slow down every later frame. */
@@ -28,7 +27,6 @@ export function RecyclingList<Item>({ drawsAheadAtOnce = false, ...props }: Prop
 
   return (
     <FlashList
-      CellRendererComponent={ListCell}
       renderScrollComponent={ScrollView}
       // Without it, a browser's list hears only the start and the end of a scroll, and is blank in between.
       scrollEventThrottle={1}
