@@ -1,20 +1,20 @@
 import { Image } from 'expo-image';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { MediaImage } from '@/components/media/MediaImage';
-import { colorsOf, pictureSvg, type Look } from '../designs/card';
+import { colorsOf, knownDesign, pictureSvg, type Look } from '../designs/card';
 import { envelopeLayers, type EnvelopeLayer } from '../designs/envelope';
 import { toSvg } from '../designs/svg';
 import { pictureOf } from '../logic/received-cards';
+import { pictures } from '../pictures';
 
-const drawn = new Map<string, string>();
+const sourceOf = (svg: string) => `data:image/svg+xml;base64,${btoa(svg)}`;
 
-/** As an image, which is drawn once and cached: a scene has up to two thousand shapes, too many for views. */
-function Vector({ name, draw }: { name: string; draw(): string }) {
-  if (!drawn.has(name)) drawn.set(name, `data:image/svg+xml;base64,${btoa(draw())}`);
+function Layer({ source }: { source: string | number }) {
   return (
     <Image
-      source={drawn.get(name)}
-      recyclingKey={name}
+      source={source}
+      recyclingKey={String(source)}
       accessibilityLabel=""
       cachePolicy="memory"
       contentPosition="top"
@@ -26,19 +26,21 @@ function Vector({ name, draw }: { name: string; draw(): string }) {
 /** A card without its words, filling its parent. `localUri` is a company's picture that is not uploaded yet. */
 export function Picture({ look, localUri }: { look: Look; localUri?: string }) {
   const { design, artwork } = look;
+  if (!artwork) return <Layer source={pictures[knownDesign(design)]} />;
   return (
     <>
       {localUri ? (
         <Image source={localUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       ) : (
-        artwork && <MediaImage media={pictureOf(artwork.imageKey)} style={StyleSheet.absoluteFill} />
+        <MediaImage media={pictureOf(artwork.imageKey)} style={StyleSheet.absoluteFill} />
       )}
-      <Vector name={artwork ? JSON.stringify([artwork.textArea, artwork.ink]) : design} draw={() => pictureSvg(look)} />
+      <Layer source={sourceOf(pictureSvg(look))} />
     </>
   );
 }
 
 export function EnvelopePart({ look, layer }: { look: Look; layer: EnvelopeLayer }) {
   const { accent } = colorsOf(look);
-  return <Vector name={layer + accent} draw={() => toSvg(envelopeLayers[layer](accent))} />;
+  const source = useMemo(() => sourceOf(toSvg(envelopeLayers[layer](accent))), [layer, accent]);
+  return <Layer source={source} />;
 }

@@ -41,7 +41,10 @@ const inks = {
 };
 
 /** A design from a later release than this app's is drawn as the first one. */
-const sceneOf = (design: string): Scene => scenes[design as BuiltInDesignId] ?? scenes.bouquet;
+export const knownDesign = (design: string): BuiltInDesignId =>
+  design in scenes ? (design as BuiltInDesignId) : 'bouquet';
+
+const sceneOf = (design: string): Scene => scenes[knownDesign(design)];
 
 export const colorsOf = ({ design, artwork }: Look): Omit<Scene, 'draw'> =>
   artwork ? inks[artwork.ink] : sceneOf(design);

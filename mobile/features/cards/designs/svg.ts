@@ -1,4 +1,4 @@
-// A small pen for SVG text. It keeps to what react-native-svg, browsers and print engines all draw: no filters, no CSS.
+// A small pen for SVG text. It keeps to what phones, browsers and print engines all draw: no filters, no CSS.
 
 export const cardSize = { width: 600, height: 840 } as const;
 
