@@ -51,6 +51,11 @@ test('leaving the editor asks before typed text is lost', async ({ company, phon
     await tap(page, 'Cancel');
     await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Half a thought');
   }
+  const address = page.url();
+  await page.goBack();
+  await tap(page, 'Cancel');
+  await expect(page).toHaveURL(address);
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Half a thought');
   const question = page.waitForEvent('dialog');
   await page.close({ runBeforeUnload: true });
   await (await question).dismiss();

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { undoOfBrowserBack } from '@/lib/browser-back';
 import { guardUnload } from '@/lib/guard-unload';
 import { confirmDiscard } from '../ui';
 
@@ -10,11 +11,13 @@ export function useLeaveGuard(hasUnsavedChanges: boolean, ask = confirmDiscard):
   const isSaved = useRef(false);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const before = new Set(navigation.getState()!.routes.map((route) => route.key));
+    const restoreAddress = undoOfBrowserBack();
     const mayLeave = isSaved.current || (await ask());
     // The menu goes Home and then opens its screen, and only the first of the two has been held back.
     const { routes } = navigation.getState()!;
     const covering = routes.slice(routes.findIndex((route) => route.key === key) + 1);
-    if (!mayLeave) return covering.length > 0 && navigation.dispatch(StackActions.pop(covering.length));
+    if (!mayLeave)
+      return covering.length > 0 ? navigation.dispatch(StackActions.pop(covering.length)) : restoreAddress?.();
     navigation.dispatch(data.action);
     for (const { name, params } of covering.filter((route) => !before.has(route.key)))
       navigation.dispatch(StackActions.push(name, params));

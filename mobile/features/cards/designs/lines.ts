@@ -47,7 +47,7 @@ interface Piece {
 }
 
 const toPieces = (text: string): Piece[] =>
-  Array.from(splitGraphemes(text), (text) => ({ text, width: widthOfCharacter(text) }));
+  Array.from(splitGraphemes(text), (text) => ({ text, width: widths.get(text) ?? widthOfCharacter(text) }));
 const widthOf = (pieces: Piece[]) => pieces.reduce((sum, { width }) => sum + width, 0);
 const textOf = (pieces: Piece[]) => pieces.map(({ text }) => text).join('');
 
@@ -57,13 +57,16 @@ export const measure = (text: string): number => widthOf(toPieces(text));
 function wrap(paragraph: Piece[], maxWidth: number): string[] {
   const lines: string[] = [];
   let line: Piece[] = [];
+  let lineWidth = 0;
   for (const piece of paragraph) {
-    if (piece.text !== ' ' && line.length > 0 && widthOf(line) + piece.width > maxWidth) {
+    if (piece.text !== ' ' && line.length > 0 && lineWidth + piece.width > maxWidth) {
       const end = line.map(({ text }) => text).lastIndexOf(' ') + 1 || line.length;
       lines.push(textOf(line.slice(0, end)).trim());
       line = line.slice(end);
+      lineWidth = widthOf(line);
     }
     line.push(piece);
+    lineWidth += piece.width;
   }
   return [...lines, textOf(line).trim()];
 }

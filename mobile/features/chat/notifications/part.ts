@@ -4,6 +4,7 @@ import type { Message } from '@contract/modules/chat/message';
 import { pushOf } from '@/services/push/local-push';
 import type { PushNotification } from '@/services/push/push';
 import type { Workspace } from '@/services/workspace/workspace';
+import { chatPath } from '../logic/chat-path';
 import { chatStoreOf, totalUnread, type ChatState } from '../logic/chat-store';
 import { previewOf } from '../logic/preview';
 import { t } from './locales';
@@ -47,7 +48,7 @@ export function startChatNotifications(workspace: Workspace): () => void {
       module: 'chat',
       title: unreadCount > 1 ? t('titleWithCount', { title, unreadCount }) : title,
       body: wordsOf(messages.get(seq) ?? message, chat),
-      href: `/chat/${chatId}`,
+      href: chatPath(chatId),
       subject: { chatId, seq },
       wasMissed: (liveSeqs.get(chatId) ?? 0) < seq,
     });

@@ -34,7 +34,7 @@ function Overview({ chat }: { chat: Chat }) {
           {chat.counterpart ? jobOf(chat.counterpart) : common('people', { count: chat.memberIds.length })}
         </Text>
       </Column>
-      {chat.teamGroupId && <Notice icon="briefcase-outline" text={t('refusal.team-chat-follows-group')} />}
+      {chat.teamGroupId && <Notice icon="briefcase-outline" text={`${t('refusal.team-chat-follows-group')}.`} />}
       <RowGroup>
         <SwitchRow
           icon="pin-outline"

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Glass, IconButton, Tappable, Text } from '@/components/ui';
 import { usePerson, useWorkspace } from '@/lib/session/use-workspace';
 import { radius, space, touchTarget, useTheme } from '@/theme';
+import { chatPath } from '../../logic/chat-path';
 import { chatStoreOf } from '../../logic/chat-store';
 import { useT } from '../locales';
 import { clockText, lengthText } from '../logic/clock-text';
@@ -21,7 +22,7 @@ function Bar({ track, origin }: { track: Track; origin: NonNullable<Track['origi
   return (
     <Glass strength="high" floating style={styles.bar}>
       <IconButton icon={action} ink="accent" label={t(action)} onPress={() => player.toggle(track)} />
-      <Tappable role="link" onPress={() => router.push(`/chat/${origin.chatId}`)} style={styles.words}>
+      <Tappable role="link" onPress={() => router.push(chatPath(origin.chatId))} style={styles.words}>
         <Text bold numberOfLines={1} style={styles.name}>
           {sender?.displayName ?? t('voiceMessage')}
         </Text>
