@@ -23,6 +23,19 @@ function keptOf(data: unknown): unknown {
     : data;
 }
 
+/** react-query lets a first load that is under way answer an invalidation, though it may have read before the change. */
+function repeatOutdatedFetches(queries: QueryClient): void {
+  const outdated = new WeakSet<object>();
+  queries.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated') return;
+    const { action, query } = event;
+    if (action.type === 'invalidate' && query.state.fetchStatus === 'fetching') outdated.add(query);
+    if (action.type === 'fetch') outdated.delete(query);
+    if (action.type === 'success' && !action.manual && outdated.delete(query))
+      setTimeout(() => void queries.invalidateQueries({ queryKey: query.queryKey, exact: true }));
+  });
+}
+
 /** The query cache of one session. Queries that use `persister` are also kept on the device, each in a file. */
 export function createServerData(storage: PersonStorage, connection: Connection) {
   const { files } = storage;
@@ -54,6 +67,7 @@ export function createServerData(storage: PersonStorage, connection: Connection)
       mutations: { networkMode: 'always' },
     },
   });
+  repeatOutdatedFetches(queries);
 
   queries.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated') return;
