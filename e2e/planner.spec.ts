@@ -42,8 +42,8 @@ test('acceptance check 10: a clash shows its message and saves nothing', async (
   await tap(desk, /Handover.*Room 1/);
   await tap(desk, 'Accept');
   await expect(seen(page, 'Accepted', { exact: true })).toBeVisible();
-  await tap(page, 'Cancel booking');
-  await tap(page.getByRole('dialog'), 'Cancel booking');
-  await expect(seen(page, 'Booking cancelled')).toBeVisible();
+  await tap(page, 'Call off booking');
+  await tap(page.getByRole('dialog'), 'Call off booking');
+  await expect(seen(page, 'Booking called off')).toBeVisible();
   expect((await admin.call(bookingRoutes.list)).items).toMatchObject([{ title: 'Interview' }]);
 });

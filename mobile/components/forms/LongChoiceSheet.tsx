@@ -14,12 +14,14 @@ interface Props {
   onClose(value?: string): void;
 }
 
-/** A choice among hundreds, with a search. */
+/** A choice among hundreds, with a search. The current one comes first. */
 export function LongChoiceSheet({ title, choices, current, noMatch, onClose }: Props) {
   const t = useCommonT();
   const [typed, setTyped] = useState('');
   const matches = createMatcher(typed);
-  const data = choices.data?.filter(({ label, caption = '' }) => matches(foldText(`${label} ${caption}`)));
+  const data = choices.data
+    ?.filter(({ label, caption = '' }) => matches(foldText(`${label} ${caption}`)))
+    .sort((a, b) => Number(b.value === current) - Number(a.value === current));
   return (
     <Sheet tall title={title} onClose={() => onClose()}>
       <SearchPill value={typed} onChange={setTyped} autoFocus />

@@ -45,7 +45,12 @@ export function ListRow({
       {!hasLargeText && (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
       <Column gap="none" grow>
         {hasLargeText && leading}
-        <Text variant="rowTitle" ink={tone === 'danger' ? 'danger' : 'text'} numberOfLines={linesFor(3)}>
+        <Text
+          variant="rowTitle"
+          ink={tone === 'danger' ? 'danger' : 'text'}
+          numberOfLines={linesFor(3)}
+          style={styles.title}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
@@ -90,5 +95,7 @@ const styles = StyleSheet.create({
     // A list would cut off a focus ring around the row.
     outlineOffset: -1,
   },
+  // A name in Arabic or Hebrew stays above its subtitle.
+  title: { textAlign: 'left' },
   extras: { marginTop: space.xs },
 });

@@ -12,7 +12,8 @@ export function OverlayHost({ layer }: { layer: number }) {
   return (
     <IsHostedContext value>
       {presented.map(({ id, content }) => id > layer && id < nextLayer && <Fragment key={id}>{content}</Fragment>)}
-      {nextLayer === Infinity && <Toasts />}
+      {/* The header's buttons must stay within reach, and under an overlay, those of a tall sheet. */}
+      {nextLayer === Infinity && <Toasts isOverHeader={layer > 0} />}
     </IsHostedContext>
   );
 }

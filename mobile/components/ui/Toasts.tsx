@@ -11,10 +11,9 @@ import { Text } from './Text';
 
 const icons = { success: 'checkmark', danger: 'alert', accent: 'information' } as const;
 
-export function Toasts() {
+export function Toasts({ isOverHeader }: { isOverHeader: boolean }) {
   const { toasts } = useToasts();
-  // Below the header, whose buttons must stay within reach.
-  const top = useSafeAreaInsets().top + 64;
+  const top = useSafeAreaInsets().top + (isOverHeader ? space.sm : 64);
   return (
     <View aria-live="polite" style={[styles.stack, { top }]}>
       {toasts.map(({ id, title, text, tone = 'accent', icon = icons[tone], onPress }) => (
