@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { DragHandle } from '@/components/gestures';
 import { Column, Glass, Icon, IconButton, IconTile, Text } from '@/components/ui';
-import { radius, space, themedStyles, touchTarget } from '@/theme';
+import { radius, space, themedStyles } from '@/theme';
 import type { ShownModule } from '../hooks/use-modules';
 import { useT } from '../locales';
 
@@ -39,17 +39,16 @@ export function SortableModules({
         return (
           <View key={id} role="listitem" style={{ zIndex: isHeld ? 1 : 0, transform: [{ translateY }] }}>
             <Glass strength={isHeld ? 'high' : 'low'} corner={radius.row} style={styles.row}>
-              <View style={styles.handlePlace}>
+              <View style={styles.handle}>
+                <Icon name="reorder-three-outline" size={24} ink="secondary" />
+                <IconTile icon={declaration.icon} tone={enabled ? declaration.tone : 'neutral'} size={34} />
                 <DragHandle
                   testID={`drag-${id}`}
                   onDrag={(offset) => setDrag({ from: index, offset: bounded(index, offset) })}
                   onDrop={(offset) => onChange(moved(modules, index, targetOf(index, offset)))}
                   onEnd={() => setDrag(undefined)}
-                  style={styles.handle}
-                >
-                  <Icon name="reorder-three-outline" size={24} ink="secondary" />
-                  <IconTile icon={declaration.icon} tone={enabled ? declaration.tone : 'neutral'} size={34} />
-                </DragHandle>
+                  style={styles.grip}
+                />
               </View>
               <Column gap="none" grow>
                 <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -83,15 +82,13 @@ export function SortableModules({
 
 const useStyles = themedStyles(() => ({
   row: { height: rowHeight, flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
-  // Keeps its room while the gesture's code loads.
-  handlePlace: { width: 90, alignSelf: 'stretch' },
   handle: {
-    minHeight: touchTarget,
-    flexGrow: 1,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
-    cursor: 'pointer',
   },
+  // Apart from the icons, which so show while the gesture's code loads.
+  grip: { position: 'absolute', inset: 0, cursor: 'pointer' },
 }));

@@ -83,7 +83,7 @@ function BubbleOfWidth({ width, ...props }: Props & { width?: number }) {
           ink="accent"
           bold
           numberOfLines={1}
-          style={[styles.sender, isPhoto && styles.abovePhoto]}
+          style={[styles.sender, isPhoto && styles.abovePhoto, replyToSeq !== undefined && styles.aboveQuote]}
         >
           {senderName}
         </Text>
@@ -140,6 +140,7 @@ const useStyles = themedStyles(({ colors }) => ({
   joinsBottomRight: { borderBottomRightRadius: joinedCorner },
   sender: { marginTop: -2, marginBottom: 1 },
   abovePhoto: { marginBottom: padY },
+  aboveQuote: { marginBottom: 6 },
   quote: { marginHorizontal: -space.sm, marginTop: -2, marginBottom: 6, minWidth: 140 },
   photo: { marginHorizontal: space.xs - padX, marginTop: space.xs - padY, marginBottom: space.xs },
   player: { marginLeft: -6 },
