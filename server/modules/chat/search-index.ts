@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { foldText } from '@contract/rules/matcher';
 import { transact, type Context } from '@server/core/context';
 import { isAnyOf, uuidArray } from '@server/platform/database/conditions';
+import { restAfter } from '@server/platform/database/rest-after';
 import type { Tables } from '@server/platform/database/tables';
 import { lockChats } from './access';
 import type { ChatRow } from './chat.tables';
@@ -15,7 +16,7 @@ import { signatureOf } from './search-signature';
 export const indexEveryMs = 5_000;
 export const blockSize = 32;
 // Short enough not to hold up these chats, or on the embedded database, everyone.
-const blocksPerTransaction = 32;
+const blocksPerTransaction = 16;
 
 export const searchTextOf = (text: string): string => foldText(text).replace(/[^\S ]/g, ' ');
 
@@ -70,6 +71,8 @@ export async function indexFullBlocks(ctx: Context): Promise<void> {
     .groupBy('companyId')
     .execute();
   for (const { companyId, dueIds } of companies)
-    while (dueIds.length > 0)
-      dueIds.push(...(await indexNextBlocks(ctx, companyId, dueIds.splice(0, blocksPerTransaction))));
+    while (dueIds.length > 0) {
+      const chatIds = dueIds.splice(0, blocksPerTransaction);
+      dueIds.push(...(await restAfter(() => indexNextBlocks(ctx, companyId, chatIds))));
+    }
 }

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { readableFormatOf } from '@contract/modules/documents/formats';
 import { transact, type Context } from '@server/core/context';
@@ -6,11 +5,11 @@ import { defineJob } from '@server/core/jobs/job';
 import { selectMedia } from '@server/core/media/media.queries';
 import { readMediaBytes } from '@server/core/media/media.service';
 import { batchesOf } from '@server/platform/batches';
+import { restAfter } from '@server/platform/database/rest-after';
 import { createExtractor } from './extractor';
 import type { SearchableText } from './searchable-text';
 
 const pagesPerStatement = 20;
-const longestRestMs = 40;
 
 /**
  * Counts a slice's words up or down. Locking them in order keeps two nodes from a deadlock, and because the
@@ -21,13 +20,8 @@ const countWords = (companyId: string, step: 1 | -1) => sql`
   select ${companyId}::uuid, word, ${step}::int from slice, unnest(string_to_array(slice.words, ' ')) word order by word
   on conflict (word, company_id) do update set uses = document_words.uses + excluded.uses`;
 
-/** Chat shares the embedded database's one connection. With a rest after each step, a message waits for one at most. */
 async function stepByStep<Step>(steps: Iterable<Step>, run: (step: Step) => Promise<unknown>): Promise<void> {
-  for (const step of steps) {
-    const start = performance.now();
-    await run(step);
-    await sleep(Math.min(longestRestMs, 2 * (performance.now() - start)));
-  }
+  for (const step of steps) await restAfter(() => run(step));
 }
 
 async function storeText(ctx: Context, companyId: string, versionId: string, text: SearchableText): Promise<void> {
