@@ -3,6 +3,7 @@ import { searchRoutes } from '@contract/core/search';
 import { chatRoutes, messageRoutes } from '@contract/modules/chat/routes';
 import { connectDevices, placeOf, startChat } from '@test/chat-devices';
 import { useServer } from '@test/test-server';
+import { blockSize, readNextBlocks, storeBlocks } from './search-index';
 
 const server = useServer();
 
@@ -45,6 +46,26 @@ test('search finds the same before and after indexing, and follows edits and del
     cursor = page.nextCursor;
   } while (cursor);
   expect(seqs).toEqual(Array.from({ length: 300 }, (_, n) => 301 - n));
+});
+
+test('a message that is deleted while its block is being indexed stays out of the index', async () => {
+  const { anna, luca } = await server.company('Anna', 'Luca');
+  const [annas] = await connectDevices(anna);
+  const chat = await startChat(anna, [luca]);
+  const secret = await annas.send(chat, 'Geheim');
+  await Promise.all(Array.from({ length: blockSize }, () => annas.send(chat, 'Offen')));
+  const stored = () =>
+    server.ctx.db.selectFrom('chatSearchBlocks').select('lines').where('chatId', '=', chat.id).execute();
+
+  const outdated = await readNextBlocks(server.ctx, [chat.id]);
+  await anna.call(messageRoutes.remove, { params: placeOf(secret) });
+  await storeBlocks(server.ctx, outdated);
+  expect(await stored()).toEqual([]);
+
+  const current = await readNextBlocks(server.ctx, [chat.id]);
+  await annas.send(chat, 'Später');
+  await Promise.all([storeBlocks(server.ctx, current), storeBlocks(server.ctx, current)]);
+  expect(await stored()).toEqual([{ lines: '\noffen'.repeat(blockSize - 1) }]);
 });
 
 test('the search over everything finds only what the person may see', async () => {
