@@ -1,7 +1,8 @@
 import { writeFile } from 'node:fs/promises';
-import { designIds, drawCardPicture, pictureFileOf } from './lib/card-pictures';
+import { builtInDesignIds } from '@contract/modules/cards/designs';
+import { drawCardPicture, pictureFileOf } from './lib/card-pictures';
 
-for (const design of designIds)
+for (const design of builtInDesignIds)
   await writeFile(
     pictureFileOf(design),
     await drawCardPicture(design).webp({ quality: 88, smartSubsample: true }).toBuffer(),

@@ -1,11 +1,9 @@
 import sharp, { type Sharp } from 'sharp';
-import { builtInDesigns, type BuiltInDesignId } from '@contract/modules/cards/designs';
+import type { BuiltInDesignId } from '@contract/modules/cards/designs';
 import { pictureSvg } from '@/features/cards/designs/card';
 
 /** A card across a phone with three pixels to the point. */
 const width = 1_050;
-
-export const designIds = Object.keys(builtInDesigns) as BuiltInDesignId[];
 
 export const pictureFileOf = (design: BuiltInDesignId): string => `mobile/assets/cards/${design}.webp`;
 

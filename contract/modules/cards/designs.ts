@@ -33,6 +33,7 @@ export const builtInDesigns = {
   viaduct: 'farewell',
 } as const satisfies Record<string, Occasion>;
 export type BuiltInDesignId = keyof typeof builtInDesigns;
+export const builtInDesignIds = Object.keys(builtInDesigns) as BuiltInDesignId[];
 
 const share = z.number().min(0).max(1);
 const roundingSlack = 1.001;

@@ -1,4 +1,10 @@
-import { builtInDesigns, type BuiltInDesignId, type Design, type Occasion } from '@contract/modules/cards/designs';
+import {
+  builtInDesignIds,
+  builtInDesigns,
+  type BuiltInDesignId,
+  type Design,
+  type Occasion,
+} from '@contract/modules/cards/designs';
 import type { Face, Letter } from '@contract/modules/cards/schemas';
 import type { Look, Words } from './designs/card';
 import { t } from './locales';
@@ -33,11 +39,10 @@ export function printable(face: Face, toName: string): Printable {
   return { design, occasion, artwork, message, value, toName, fromName };
 }
 
-const builtInIds = Object.keys(builtInDesigns) as BuiltInDesignId[];
-
 /** A company's own design borrows the headline of its occasion's first design. */
 export function wordsOf({ design, occasion, message, value, toName, fromName }: Printable): Words {
-  const like = builtInIds.find((id) => id === design) ?? builtInIds.find((id) => builtInDesigns[id] === occasion);
+  const like =
+    builtInDesignIds.find((id) => id === design) ?? builtInDesignIds.find((id) => builtInDesigns[id] === occasion);
   const byline = toName ? t('byline', { to: toName, from: fromName }) : t('from', { name: fromName });
   return { headline: t(`headline.${like ?? 'bouquet'}`), message, value, byline };
 }
